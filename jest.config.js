@@ -1,0 +1,35 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+
+const UNCOMPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'moti',
+  'lucide-react-native',
+  '@shopify/flash-list',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'unit',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,dev,tools,test}/**/*.test.ts'],
+    },
+    {
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/android/setup.js'],
+      transform: { '\\.mjs$': androidPreset.transform['\\.[jt]sx?$'] },
+      transformIgnorePatterns: [
+        `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`,
+        ...androidPreset.transformIgnorePatterns.slice(1),
+      ],
+    },
+  ],
+};
