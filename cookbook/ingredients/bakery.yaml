@@ -9,7 +9,7 @@ baguette: { plural: baguettes, synonyms: [French bread, French stick, French bag
 ciabatta: { plural: ciabattas, synonyms: [ciabatta bread], parent: bread, substitutes: [baguette], allergens: [gluten], nutrientRef: usda:18033, gramsPerCup: 45, gramsPerPiece: 270, gramsPerUnit: { slice: 30 } }
 brioche: { synonyms: [brioche bread], substitutes: [challah], allergens: [gluten, eggs, milk], strictestDiet: vegetarian, nutrientRef: ciqual:7740, gramsPerCup: 45, gramsPerUnit: { slice: 38 } }
 challah: { synonyms: [challah bread, egg bread], substitutes: [brioche], allergens: [gluten, eggs], strictestDiet: vegetarian, nutrientRef: usda:18027, gramsPerCup: 45, gramsPerUnit: { slice: 40 } }
-focaccia: { allergens: [gluten] }
+focaccia: { allergens: [gluten], nutrientRef: usda:18973, gramsPerUnit: { slice: 57 } }
 cornbread: { synonyms: [corn bread], allergens: [gluten, eggs, milk], strictestDiet: vegetarian }
 gluten-free-bread: { name: gluten-free bread, allergens: [eggs], strictestDiet: vegetarian, nutrientRef: ciqual:7116, gramsPerUnit: { slice: 30 } }
 bagel: { plural: bagels, allergens: [gluten], nutrientRef: ciqual:7258, gramsPerPiece: 100 }

@@ -41,7 +41,7 @@ brown-sugar: { synonyms: [soft brown sugar], substitutes: [coconut-sugar], nutri
 light-brown-sugar: { synonyms: [light muscovado sugar, golden brown sugar], parent: brown-sugar, substitutes: [dark-brown-sugar], nutrientRef: ciqual:31017, gramsPerCup: 220 }
 dark-brown-sugar: { synonyms: [muscovado sugar, dark muscovado sugar], parent: brown-sugar, substitutes: [light-brown-sugar], nutrientRef: ciqual:31017, gramsPerCup: 220 }
 powdered-sugar: { synonyms: [confectioners' sugar, icing sugar], nutrientRef: usda:19336, gramsPerCup: 120 }
-turbinado-sugar: { synonyms: [demerara sugar, raw sugar, coarse sugar], substitutes: [sugar], nutrientRef: usda:19908, gramsPerCup: 200 }
+turbinado-sugar: { synonyms: [demerara sugar, raw sugar, coarse sugar], substitutes: [sugar], nutrientRef: ciqual:31017, gramsPerCup: 200 } # nearest food
 coconut-sugar: { substitutes: [brown-sugar], nutrientRef: ciqual:31017, gramsPerCup: 170 } # nearest food
 palm-sugar: { synonyms: [jaggery], substitutes: [brown-sugar], nutrientRef: ciqual:31017, gramsPerCup: 200 } # nearest food
 vanilla-sugar: { nutrientRef: ciqual:31044, gramsPerCup: 200 }

@@ -1,6 +1,6 @@
 # Beans and vegetables. Weights are drained weights, except for tomatoes, purees and sauces.
 chickpea: { plural: chickpeas, synonyms: [garbanzo bean, garbanzo, chick pea], nutrientRef: ciqual:20532, gramsPerCup: 160, gramsPerUnit: { can: 253 } }
-black-bean: { plural: black beans, synonyms: [black turtle bean], substitutes: [pinto-bean, kidney-bean], nutrientRef: usda:16316, gramsPerCup: 172, gramsPerUnit: { can: 260 } } # nearest food
+black-bean: { plural: black beans, synonyms: [black turtle bean], substitutes: [pinto-bean, kidney-bean], nutrientRef: usda:16315, gramsPerCup: 172, gramsPerUnit: { can: 260 } }
 kidney-bean: { plural: kidney beans, synonyms: [red kidney bean, red bean], substitutes: [black-bean, pinto-bean], nutrientRef: ciqual:20524, gramsPerCup: 170, gramsPerUnit: { can: 266 } }
 pinto-bean: { plural: pinto beans, synonyms: [borlotti bean], substitutes: [black-bean, kidney-bean], nutrientRef: usda:16146, gramsPerCup: 170, gramsPerUnit: { can: 277 } }
 white-bean: { plural: white beans, nutrientRef: ciqual:20511, gramsPerCup: 175, gramsPerUnit: { can: 260 } }
@@ -23,7 +23,7 @@ marinara-sauce: { synonyms: [marinara, pasta sauce, spaghetti sauce, napoletana 
 pizza-sauce: { substitutes: [marinara-sauce, tomato-sauce], isLiquid: true, nutrientRef: ciqual:25525, gramsPerCup: 252 }
 alfredo-sauce: { name: Alfredo sauce, allergens: [eggs, milk], strictestDiet: omnivore, isLiquid: true, nutrientRef: ciqual:11189, gramsPerCup: 250 } # nearest food
 enchilada-sauce: { synonyms: [red enchilada sauce], isLiquid: true, nutrientRef: usda:27063, gramsPerCup: 240, gramsPerUnit: { can: 283 } }
-sun-dried-tomato: { name: sun-dried tomato, plural: sun-dried tomatoes, synonyms: [sundried tomato, dried tomato, semi-dried tomato, sun-blushed tomato], allergens: [sulfites], nutrientRef: ciqual:11215, gramsPerCup: 110, gramsPerPiece: 4 } # nearest food
+sun-dried-tomato: { name: sun-dried tomato, plural: sun-dried tomatoes, synonyms: [sundried tomato, dried tomato, semi-dried tomato, sun-blushed tomato], allergens: [sulfites], nutrientRef: usda:11955, gramsPerCup: 80, gramsPerPiece: 3 }
 roasted-red-pepper: { plural: roasted red peppers, synonyms: [roasted pepper, pimento, pimiento, piquillo pepper, roasted red bell pepper, jarred red pepper], nutrientRef: ciqual:20275, gramsPerCup: 150, gramsPerPiece: 70 }
 canned-green-chiles: { synonyms: [diced green chiles, canned green chilies], nutrientRef: usda:11329, gramsPerCup: 139, gramsPerUnit: { can: 113 } }
 chipotle-in-adobo: { plural: chipotles in adobo, synonyms: [chipotle, chipotle pepper, chipotle chile, chipotle pepper in adobo, chipotle pepper in adobo sauce, chipotle chile in adobo, adobo sauce], substitutes: [chipotle-paste], nutrientRef: usda:11820, gramsPerCup: 240, gramsPerPiece: 12, gramsPerUnit: { can: 198 } } # nearest food
@@ -44,7 +44,7 @@ grape-leaf: { plural: grape leaves, synonyms: [vine leaf] }
 applesauce: { synonyms: [apple sauce, apple puree], nutrientRef: ciqual:13187, gramsPerCup: 244 }
 canned-pineapple: { synonyms: [pineapple ring, crushed pineapple, pineapple chunk, pineapple tidbit], parent: pineapple, nutrientRef: usda:09354, gramsPerCup: 181, gramsPerPiece: 47, gramsPerUnit: { can: 340, slice: 47 } }
 canned-peaches: { nutrientRef: ciqual:13731, gramsPerCup: 250, gramsPerUnit: { can: 425 } }
-cherry-pie-filling: { nutrientRef: usda:09314, gramsPerCup: 264, gramsPerUnit: { can: 595 } } # nearest food
+cherry-pie-filling: { nutrientRef: usda:19312, gramsPerCup: 264, gramsPerUnit: { can: 595 } } # nearest food
 apple-pie-filling: { nutrientRef: usda:19312, gramsPerCup: 255, gramsPerUnit: { can: 595 } }
 cranberry-sauce: { nutrientRef: usda:09081, gramsPerCup: 277, gramsPerUnit: { can: 397 } }
 maraschino-cherry: { plural: maraschino cherries, synonyms: [cocktail cherry], allergens: [sulfites], nutrientRef: usda:09328, gramsPerPiece: 5 }

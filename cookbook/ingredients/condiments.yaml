@@ -25,7 +25,7 @@ beef-tallow: { synonyms: [beef dripping, suet, tallow], strictestDiet: omnivore 
 vinegar: { isLiquid: true, nutrientRef: ciqual:11018, gramsPerCup: 238 }
 white-vinegar: { synonyms: [distilled vinegar, distilled white vinegar], parent: vinegar, substitutes: [apple-cider-vinegar, white-wine-vinegar], isLiquid: true, nutrientRef: usda:02053, gramsPerCup: 238 }
 apple-cider-vinegar: { synonyms: [cider vinegar], parent: vinegar, substitutes: [white-wine-vinegar, rice-vinegar, white-vinegar], allergens: [sulfites], isLiquid: true, nutrientRef: usda:02048, gramsPerCup: 239 }
-red-wine-vinegar: { synonyms: [wine vinegar], parent: vinegar, substitutes: [white-wine-vinegar, sherry-vinegar, apple-cider-vinegar], allergens: [sulfites], isLiquid: true, nutrientRef: ciqual:11018, gramsPerCup: 239 }
+red-wine-vinegar: { synonyms: [wine vinegar], parent: vinegar, substitutes: [white-wine-vinegar, sherry-vinegar, apple-cider-vinegar], allergens: [sulfites], isLiquid: true, nutrientRef: usda:02068, gramsPerCup: 239 }
 white-wine-vinegar: { synonyms: [Champagne vinegar], parent: vinegar, substitutes: [apple-cider-vinegar, red-wine-vinegar], allergens: [sulfites], isLiquid: true, nutrientRef: ciqual:11018, gramsPerCup: 239 }
 sherry-vinegar: { parent: vinegar, substitutes: [red-wine-vinegar], allergens: [sulfites], isLiquid: true, nutrientRef: ciqual:11018, gramsPerCup: 239 }
 balsamic-vinegar: { synonyms: [balsamic, white balsamic vinegar], parent: vinegar, allergens: [sulfites], isLiquid: true, nutrientRef: ciqual:11091, gramsPerCup: 255 }
@@ -47,19 +47,19 @@ hoisin-sauce: { synonyms: [hoisin], allergens: [gluten, soy, sesame], isLiquid: 
 teriyaki-sauce: { synonyms: [teriyaki marinade], allergens: [gluten, soy], isLiquid: true, nutrientRef: ciqual:11301, gramsPerCup: 288 }
 ponzu: { synonyms: [ponzu sauce], allergens: [gluten, fish, soy], strictestDiet: pescatarian, isLiquid: true }
 black-bean-sauce: { synonyms: [black bean garlic sauce], allergens: [gluten, soy] }
-plum-sauce: { synonyms: [duck sauce], substitutes: [sweet-chili-sauce], isLiquid: true, nutrientRef: usda:06151, gramsPerCup: 305 }
+plum-sauce: { synonyms: [duck sauce], substitutes: [sweet-chili-sauce], isLiquid: true, nutrientRef: usda:27046, gramsPerCup: 305 }
 sweet-and-sour-sauce: { isLiquid: true, nutrientRef: ciqual:11163, gramsPerCup: 270 }
-sweet-chili-sauce: { synonyms: [sweet chilli sauce, Thai sweet chili sauce, sweet chile sauce], isLiquid: true, nutrientRef: usda:06151, gramsPerCup: 300 } # nearest food
+sweet-chili-sauce: { synonyms: [sweet chilli sauce, Thai sweet chili sauce, sweet chile sauce], isLiquid: true, nutrientRef: usda:27046, gramsPerCup: 300 } # nearest food
 worcestershire-sauce: { name: Worcestershire sauce, synonyms: [Worcestershire, Worcester sauce], allergens: [gluten, fish], strictestDiet: pescatarian, isLiquid: true, nutrientRef: usda:06971, gramsPerCup: 275 }
 tonkatsu-sauce: { synonyms: [katsu sauce], allergens: [gluten, soy], isLiquid: true, nutrientRef: ciqual:11100, gramsPerCup: 280 } # nearest food
 steak-sauce: { synonyms: [brown sauce, HP sauce], allergens: [gluten], isLiquid: true, nutrientRef: usda:27048, gramsPerCup: 272 }
 hot-sauce: { synonyms: [hot pepper sauce, Tabasco, Tabasco sauce, pepper sauce, chili sauce, chilli sauce], substitutes: [sriracha], isLiquid: true, nutrientRef: usda:06168, gramsPerCup: 226 }
 buffalo-sauce: { name: Buffalo sauce, synonyms: [Buffalo wing sauce, wing sauce], substitutes: [hot-sauce], allergens: [milk], strictestDiet: vegetarian, isLiquid: true, nutrientRef: usda:06168, gramsPerCup: 226 } # nearest food
-sriracha: { synonyms: [sriracha sauce], substitutes: [chili-garlic-sauce, hot-sauce, sambal-oelek], allergens: [sulfites], isLiquid: true, nutrientRef: usda:06631, gramsPerCup: 312 }
-chili-garlic-sauce: { synonyms: [chilli garlic sauce], substitutes: [sambal-oelek, sriracha], allergens: [sulfites], nutrientRef: usda:06631, gramsPerCup: 312 } # nearest food
-sambal-oelek: { synonyms: [sambal, chili paste, chilli paste, chile paste], substitutes: [chili-garlic-sauce, sriracha], allergens: [sulfites], nutrientRef: usda:06631, gramsPerCup: 312 } # nearest food
+sriracha: { synonyms: [sriracha sauce], substitutes: [chili-garlic-sauce, hot-sauce, sambal-oelek], allergens: [sulfites], isLiquid: true, nutrientRef: usda:06631, gramsPerCup: 280 }
+chili-garlic-sauce: { synonyms: [chilli garlic sauce], substitutes: [sambal-oelek, sriracha], allergens: [sulfites], nutrientRef: usda:06631, gramsPerCup: 260 } # nearest food
+sambal-oelek: { synonyms: [sambal, chili paste, chilli paste, chile paste], substitutes: [chili-garlic-sauce, sriracha], allergens: [sulfites], nutrientRef: usda:06631, gramsPerCup: 260 } # nearest food
 peri-peri-sauce: { name: peri-peri sauce, synonyms: [piri-piri sauce], substitutes: [hot-sauce], isLiquid: true, nutrientRef: usda:06168, gramsPerCup: 226 } # nearest food
-chili-crisp: { synonyms: [chili crunch, crispy chilli oil], substitutes: [chili-oil], allergens: [peanuts, soy, sesame], nutrientRef: ciqual:11179, gramsPerCup: 220 } # nearest food
+chili-crisp: { synonyms: [chili crunch, crispy chilli oil], substitutes: [chili-oil], allergens: [peanuts, soy, sesame], nutrientRef: ciqual:17001, gramsPerCup: 220 } # nearest food
 gochujang: { synonyms: [Korean chili paste, gochujang paste], allergens: [gluten, soy], nutrientRef: usda:06175, gramsPerCup: 300 } # nearest food
 doubanjiang: { synonyms: [chili bean paste, chilli bean sauce], allergens: [gluten, soy], nutrientRef: ciqual:20916, gramsPerCup: 275 } # nearest food
 miso: { synonyms: [miso paste], allergens: [gluten, soy], nutrientRef: ciqual:20916, gramsPerCup: 275 }
@@ -87,13 +87,13 @@ dijon-mustard: { name: Dijon mustard, synonyms: [Dijon, Dijon-style mustard], pa
 yellow-mustard: { synonyms: [American mustard], parent: mustard, substitutes: [dijon-mustard], allergens: [mustard], nutrientRef: usda:02046, gramsPerCup: 249 }
 whole-grain-mustard: { name: whole-grain mustard, synonyms: [wholegrain mustard, grainy mustard, seeded mustard, stone-ground mustard, spicy brown mustard], parent: mustard, substitutes: [dijon-mustard], allergens: [mustard, sulfites], nutrientRef: ciqual:11021, gramsPerCup: 250 }
 english-mustard: { name: English mustard, synonyms: [hot mustard], parent: mustard, substitutes: [dijon-mustard], allergens: [gluten, mustard], nutrientRef: ciqual:11013, gramsPerCup: 250 }
-honey-mustard: { allergens: [eggs, mustard], strictestDiet: vegetarian, nutrientRef: usda:27046, gramsPerCup: 250 } # nearest food
+honey-mustard: { allergens: [eggs, mustard], strictestDiet: vegetarian, nutrientRef: usda:04703, gramsPerCup: 250 }
 barbecue-sauce: { synonyms: [BBQ sauce, barbeque sauce], allergens: [mustard], isLiquid: true, nutrientRef: ciqual:11100, gramsPerCup: 286 }
 tartar-sauce: { synonyms: [tartare sauce], allergens: [eggs, mustard], strictestDiet: vegetarian, nutrientRef: ciqual:11051, gramsPerCup: 230 }
-cocktail-sauce: { synonyms: [seafood sauce], allergens: [fish], strictestDiet: pescatarian, nutrientRef: ciqual:11008, gramsPerCup: 260 } # nearest food
+cocktail-sauce: { synonyms: [seafood sauce], allergens: [fish], strictestDiet: pescatarian, nutrientRef: usda:27051, gramsPerCup: 260 }
 horseradish: { synonyms: [prepared horseradish], allergens: [sulfites], nutrientRef: usda:02055, gramsPerCup: 240 }
 horseradish-sauce: { synonyms: [creamed horseradish, horseradish cream], allergens: [eggs, milk, mustard, sulfites], strictestDiet: vegetarian }
-wasabi: { synonyms: [wasabi paste], allergens: [mustard] }
+wasabi: { synonyms: [wasabi paste], allergens: [mustard], nutrientRef: usda:27064, gramsPerCup: 320 }
 ranch-dressing: { synonyms: [ranch], allergens: [eggs, soy, milk, mustard], strictestDiet: vegetarian, isLiquid: true, nutrientRef: usda:04639, gramsPerCup: 240 }
 blue-cheese-dressing: { substitutes: [ranch-dressing], allergens: [eggs, soy, milk, mustard], strictestDiet: vegetarian, isLiquid: true, nutrientRef: usda:04539, gramsPerCup: 245 }
 caesar-dressing: { name: Caesar dressing, allergens: [eggs, fish, soy, milk, mustard], strictestDiet: omnivore, isLiquid: true, nutrientRef: usda:43015, gramsPerCup: 235 }

@@ -5,7 +5,7 @@ low-fat-milk: { name: low-fat milk, synonyms: ["2% milk", "1% milk", semi-skimme
 skim-milk: { synonyms: [skimmed milk, nonfat milk, fat-free milk], parent: milk, substitutes: [low-fat-milk], allergens: [milk], strictestDiet: vegetarian, isLiquid: true, nutrientRef: ciqual:19051, gramsPerCup: 245 }
 buttermilk: { substitutes: [kefir, yogurt], allergens: [milk], strictestDiet: vegetarian, isLiquid: true, nutrientRef: usda:01088, gramsPerCup: 245 }
 kefir: { substitutes: [buttermilk], allergens: [milk], strictestDiet: vegetarian, isLiquid: true, nutrientRef: ciqual:19865, gramsPerCup: 243 }
-cream: { allergens: [milk], strictestDiet: vegetarian, isLiquid: true, nutrientRef: ciqual:19417, gramsPerCup: 120 }
+cream: { allergens: [milk], strictestDiet: vegetarian, isLiquid: true, nutrientRef: ciqual:19417, gramsPerCup: 238 }
 heavy-cream: { synonyms: [double cream, whipping cream, heavy whipping cream, thickened cream], parent: cream, allergens: [milk], strictestDiet: vegetarian, isLiquid: true, nutrientRef: usda:01053, gramsPerCup: 238 }
 light-cream: { synonyms: [single cream, pouring cream], parent: cream, substitutes: [half-and-half, heavy-cream], allergens: [milk], strictestDiet: vegetarian, isLiquid: true, nutrientRef: ciqual:19436, gramsPerCup: 240 }
 half-and-half: { name: half-and-half, synonyms: [half & half, half-and-half cream], substitutes: [light-cream, whole-milk], allergens: [milk], strictestDiet: vegetarian, isLiquid: true, nutrientRef: usda:01049, gramsPerCup: 242 }
@@ -41,27 +41,27 @@ cheddar: { synonyms: [cheddar cheese, sharp cheddar, tasty cheese, white cheddar
 monterey-jack: { name: Monterey Jack, synonyms: [Monterey Jack cheese, Jack cheese], parent: cheese, substitutes: [cheddar, pepper-jack, colby], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01025, gramsPerCup: 113, gramsPerUnit: { slice: 21 } }
 pepper-jack: { name: pepper Jack, synonyms: [pepper Jack cheese], parent: cheese, substitutes: [monterey-jack], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01025, gramsPerCup: 113, gramsPerUnit: { slice: 21 } } # nearest food
 colby: { name: Colby, synonyms: [Colby cheese, Colby Jack, red Leicester], parent: cheese, substitutes: [cheddar], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01011, gramsPerCup: 113, gramsPerUnit: { slice: 21 } }
-mexican-cheese-blend: { name: Mexican cheese blend, synonyms: [Mexican blend cheese, taco cheese], parent: cheese, substitutes: [cheddar, monterey-jack], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01209, gramsPerCup: 113 }
+mexican-cheese-blend: { name: Mexican cheese blend, synonyms: [Mexican blend cheese, taco cheese], parent: cheese, substitutes: [cheddar, monterey-jack], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01251, gramsPerCup: 113 }
 american-cheese: { name: American cheese, synonyms: [processed cheese, cheese single], parent: cheese, substitutes: [cheddar], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12300, gramsPerCup: 113, gramsPerUnit: { slice: 21 } }
 swiss-cheese: { name: Swiss cheese, synonyms: [Emmental, Emmentaler, Jarlsberg], parent: cheese, substitutes: [gruyere, gouda], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12115, gramsPerCup: 108, gramsPerUnit: { slice: 21 } }
-gouda: { name: Gouda, synonyms: [smoked Gouda], parent: cheese, substitutes: [edam, cheddar], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12736, gramsPerCup: 113, gramsPerUnit: { slice: 21 } }
-edam: { name: Edam, parent: cheese, substitutes: [gouda], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12729, gramsPerCup: 113, gramsPerUnit: { slice: 21 } }
-havarti: { name: Havarti, parent: cheese, substitutes: [gouda], allergens: [milk], strictestDiet: vegetarian }
-muenster: { name: Muenster, parent: cheese, substitutes: [monterey-jack], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01030, gramsPerCup: 113, gramsPerUnit: { slice: 21 } }
+gouda: { name: Gouda, synonyms: [smoked Gouda, Gouda cheese], parent: cheese, substitutes: [edam, cheddar], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12736, gramsPerCup: 113, gramsPerUnit: { slice: 21 } }
+edam: { name: Edam, synonyms: [Edam cheese], parent: cheese, substitutes: [gouda], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12729, gramsPerCup: 113, gramsPerUnit: { slice: 21 } }
+havarti: { name: Havarti, synonyms: [Havarti cheese], parent: cheese, substitutes: [gouda], allergens: [milk], strictestDiet: vegetarian }
+muenster: { name: Muenster, synonyms: [Muenster cheese], parent: cheese, substitutes: [monterey-jack], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01030, gramsPerCup: 113, gramsPerUnit: { slice: 21 } }
 gruyere: { name: Gruyère, synonyms: [Gruyère cheese], substitutes: [swiss-cheese, comte], allergens: [milk], strictestDiet: omnivore, nutrientRef: ciqual:12114, gramsPerCup: 108, gramsPerUnit: { slice: 21 } }
-comte: { name: Comté, substitutes: [gruyere], allergens: [milk], strictestDiet: omnivore, nutrientRef: ciqual:12110, gramsPerCup: 108 }
+comte: { name: Comté, synonyms: [Comté cheese], substitutes: [gruyere], allergens: [milk], strictestDiet: omnivore, nutrientRef: ciqual:12110, gramsPerCup: 108 }
 mozzarella: { synonyms: [mozzarella cheese, low-moisture mozzarella, pizza cheese], substitutes: [provolone], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01026, gramsPerCup: 112, gramsPerUnit: { slice: 21 } }
 fresh-mozzarella: { synonyms: [buffalo mozzarella, bocconcini, mozzarella ball, mozzarella pearls, fresh mozzarella cheese], parent: mozzarella, allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:19590, gramsPerCup: 150, gramsPerPiece: 125, gramsPerUnit: { slice: 28 } }
 string-cheese: { synonyms: [mozzarella string cheese, cheese stick], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01029, gramsPerCup: 132, gramsPerPiece: 28 }
-burrata: { substitutes: [fresh-mozzarella], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12072, gramsPerPiece: 125 }
+burrata: { synonyms: [burrata cheese], substitutes: [fresh-mozzarella], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12072, gramsPerPiece: 125 }
 provolone: { synonyms: [provolone cheese], substitutes: [mozzarella], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12716, gramsPerCup: 113, gramsPerUnit: { slice: 21 } }
-fontina: { substitutes: [gruyere, provolone], allergens: [milk], strictestDiet: omnivore, nutrientRef: ciqual:12121, gramsPerCup: 108, gramsPerUnit: { slice: 21 } }
-parmesan: { name: Parmesan, synonyms: [Parmesan cheese, Parmigiano-Reggiano, Parmigiano, parm], substitutes: [grana-padano, pecorino, vegetarian-hard-cheese], allergens: [milk], strictestDiet: omnivore, nutrientRef: ciqual:12120, gramsPerCup: 100 }
+fontina: { synonyms: [fontina cheese], substitutes: [gruyere, provolone], allergens: [milk], strictestDiet: omnivore, nutrientRef: ciqual:12121, gramsPerCup: 108, gramsPerUnit: { slice: 21 } }
+parmesan: { name: Parmesan, synonyms: [Parmesan cheese, Parmigiano-Reggiano, Parmigiano, parm, Parmigiano-Reggiano cheese], substitutes: [grana-padano, pecorino, vegetarian-hard-cheese], allergens: [milk], strictestDiet: omnivore, nutrientRef: ciqual:12120, gramsPerCup: 100 }
 grana-padano: { name: Grana Padano, substitutes: [parmesan], allergens: [eggs, milk], strictestDiet: omnivore, nutrientRef: ciqual:12123, gramsPerCup: 100 }
-pecorino: { synonyms: [Pecorino Romano, Romano cheese], substitutes: [parmesan], allergens: [milk], strictestDiet: omnivore, nutrientRef: ciqual:12122, gramsPerCup: 100 }
+pecorino: { synonyms: [Pecorino Romano, Romano cheese, pecorino cheese, Pecorino Romano cheese], substitutes: [parmesan], allergens: [milk], strictestDiet: omnivore, nutrientRef: ciqual:12122, gramsPerCup: 100 }
 vegetarian-hard-cheese: { synonyms: [vegetarian Parmesan, Italian-style hard cheese], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12120, gramsPerCup: 100 } # nearest food
-asiago: { name: Asiago, substitutes: [parmesan], allergens: [milk], strictestDiet: omnivore, nutrientRef: ciqual:12761, gramsPerCup: 100 }
-manchego: { name: Manchego, substitutes: [pecorino], allergens: [eggs, milk], strictestDiet: omnivore, nutrientRef: ciqual:12747, gramsPerCup: 113, gramsPerUnit: { slice: 20 } } # nearest food
+asiago: { name: Asiago, synonyms: [Asiago cheese], substitutes: [parmesan], allergens: [milk], strictestDiet: omnivore, nutrientRef: ciqual:12761, gramsPerCup: 100 }
+manchego: { name: Manchego, synonyms: [Manchego cheese], substitutes: [pecorino], allergens: [eggs, milk], strictestDiet: omnivore, nutrientRef: ciqual:12747, gramsPerCup: 113, gramsPerUnit: { slice: 20 } } # nearest food
 feta: { synonyms: [feta cheese, fetta], substitutes: [goat-cheese], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12066, gramsPerCup: 150 }
 goat-cheese: { synonyms: [goat's cheese, chèvre], substitutes: [feta], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12805, gramsPerCup: 140 }
 halloumi: { synonyms: [haloumi, halloumi cheese, grilling cheese], substitutes: [paneer], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01019, gramsPerCup: 150, gramsPerUnit: { slice: 28 } } # nearest food
@@ -70,15 +70,15 @@ queso-fresco: { synonyms: [queso blanco], substitutes: [feta, cotija], allergens
 cotija: { synonyms: [cotija cheese], substitutes: [feta, queso-fresco], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01267, gramsPerCup: 120 }
 oaxaca-cheese: { name: Oaxaca cheese, synonyms: [queso Oaxaca], substitutes: [mozzarella], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01026, gramsPerCup: 112 } # nearest food
 blue-cheese: { synonyms: [bleu cheese], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12520, gramsPerCup: 135 }
-gorgonzola: { name: Gorgonzola, synonyms: [dolcelatte], parent: blue-cheese, allergens: [milk], strictestDiet: omnivore, nutrientRef: ciqual:12524, gramsPerCup: 135 }
-roquefort: { name: Roquefort, parent: blue-cheese, allergens: [milk], strictestDiet: omnivore, nutrientRef: ciqual:12500, gramsPerCup: 135 }
-stilton: { name: Stilton, parent: blue-cheese, allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12520, gramsPerCup: 135 }
-brie: { name: Brie, substitutes: [camembert], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12020, gramsPerCup: 144, gramsPerPiece: 227, gramsPerUnit: { slice: 20 } }
-camembert: { name: Camembert, substitutes: [brie], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12001, gramsPerCup: 144, gramsPerPiece: 250 }
-taleggio: { name: Taleggio, allergens: [milk], strictestDiet: omnivore }
+gorgonzola: { name: Gorgonzola, synonyms: [dolcelatte, Gorgonzola cheese], parent: blue-cheese, allergens: [milk], strictestDiet: omnivore, nutrientRef: ciqual:12524, gramsPerCup: 135 }
+roquefort: { name: Roquefort, synonyms: [Roquefort cheese], parent: blue-cheese, allergens: [milk], strictestDiet: omnivore, nutrientRef: ciqual:12500, gramsPerCup: 135 }
+stilton: { name: Stilton, synonyms: [Stilton cheese], parent: blue-cheese, allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12520, gramsPerCup: 135 }
+brie: { name: Brie, synonyms: [Brie cheese], substitutes: [camembert], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12020, gramsPerCup: 144, gramsPerPiece: 227, gramsPerUnit: { slice: 20 } }
+camembert: { name: Camembert, synonyms: [Camembert cheese], substitutes: [brie], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12001, gramsPerCup: 144, gramsPerPiece: 250 }
+taleggio: { name: Taleggio, synonyms: [Taleggio cheese], allergens: [milk], strictestDiet: omnivore }
 cream-cheese: { synonyms: [soft cheese, Philadelphia, Neufchâtel], substitutes: [mascarpone], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01017, gramsPerCup: 232 }
 garlic-and-herb-cheese: { synonyms: [Boursin], substitutes: [cream-cheese], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12070, gramsPerCup: 230 }
-mascarpone: { substitutes: [cream-cheese], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:19584, gramsPerCup: 230 }
+mascarpone: { synonyms: [mascarpone cheese], substitutes: [cream-cheese], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:19584, gramsPerCup: 230 }
 ricotta: { synonyms: [ricotta cheese, whole-milk ricotta], substitutes: [cottage-cheese], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01036, gramsPerCup: 246 }
 ricotta-salata: { substitutes: [feta], allergens: [milk], strictestDiet: vegetarian }
 cottage-cheese: { substitutes: [ricotta], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01012, gramsPerCup: 225 }

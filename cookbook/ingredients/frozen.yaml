@@ -7,10 +7,10 @@ frozen-peas-and-carrots: { synonyms: [peas and carrots], substitutes: [frozen-mi
 edamame: { synonyms: [edamame beans, soybeans, soya beans], allergens: [soy], nutrientRef: usda:11212, gramsPerCup: 155 }
 edamame-in-the-pod: { synonyms: [edamame pods], parent: edamame, allergens: [soy], nutrientRef: usda:11212, gramsPerCup: 75, refusePercent: 45 }
 frozen-french-fries: { name: frozen French fries, synonyms: [French fries, fries, oven chips, frozen fries, frozen chips], nutrientRef: usda:11402, gramsPerCup: 90 }
-frozen-sweet-potato-fries: { synonyms: [sweet potato fries] }
+frozen-sweet-potato-fries: { synonyms: [sweet potato fries], nutrientRef: usda:31023, gramsPerCup: 90 }
 tater-tot: { plural: tater tots, synonyms: [potato gem, potato puff, potato tot], nutrientRef: usda:11398, gramsPerCup: 130, gramsPerPiece: 9 }
-hash-browns: { synonyms: [frozen hash browns, hash brown potatoes], nutrientRef: usda:11390, gramsPerCup: 140 }
-chicken-nugget: { plural: chicken nuggets, allergens: [gluten, eggs, milk], strictestDiet: omnivore }
+hash-browns: { synonyms: [frozen hash browns, hash brown potatoes], nutrientRef: ciqual:4008, gramsPerCup: 140 } # nearest food
+chicken-nugget: { plural: chicken nuggets, allergens: [gluten, eggs, milk], strictestDiet: omnivore, nutrientRef: ciqual:36027, gramsPerPiece: 18 }
 fish-stick: { plural: fish sticks, synonyms: [fish finger], allergens: [gluten, fish], strictestDiet: pescatarian, nutrientRef: ciqual:26029, gramsPerPiece: 28 }
 frozen-dumpling: { plural: frozen dumplings, synonyms: [dumpling, potsticker, gyoza], allergens: [gluten, crustaceans, eggs, soy, sesame], strictestDiet: omnivore }
 pierogi: { allergens: [gluten, eggs, milk], strictestDiet: vegetarian }

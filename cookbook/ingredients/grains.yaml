@@ -16,7 +16,7 @@ rolled-oats: { synonyms: [oats, oatmeal, porridge oats, old-fashioned oats, old-
 quick-oats: { synonyms: [instant oats, quick-cooking oats], substitutes: [rolled-oats], allergens: [gluten], nutrientRef: ciqual:32140, gramsPerCup: 85 }
 steel-cut-oats: { name: steel-cut oats, synonyms: [pinhead oats, Irish oats], allergens: [gluten] }
 gluten-free-oats: { name: gluten-free oats, synonyms: [gluten-free rolled oats], nutrientRef: ciqual:32140, gramsPerCup: 85 }
-quinoa: { nutrientRef: usda:20035, gramsPerCup: 170 }
+quinoa: { nutrientRef: ciqual:9345, gramsPerCup: 170 } # nearest food
 cooked-quinoa: { parent: quinoa, nutrientRef: ciqual:9341, gramsPerCup: 185 }
 couscous: { allergens: [gluten], nutrientRef: ciqual:9681, gramsPerCup: 173 }
 cooked-couscous: { parent: couscous, allergens: [gluten], nutrientRef: ciqual:9683, gramsPerCup: 157 }
@@ -37,21 +37,21 @@ oat-bran: { allergens: [gluten], nutrientRef: ciqual:9640, gramsPerCup: 94 }
 
 # Pasta and noodles
 pasta: { synonyms: [dried pasta, pasta shapes], allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 100 }
-spaghetti: { parent: pasta, substitutes: [linguine, fettuccine], allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 100 }
-linguine: { synonyms: [linguini], parent: pasta, substitutes: [spaghetti, fettuccine], allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 100 }
-fettuccine: { parent: pasta, substitutes: [linguine, tagliatelle], allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 100 }
+spaghetti: { synonyms: [spaghetti pasta], parent: pasta, substitutes: [linguine, fettuccine], allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 100 }
+linguine: { synonyms: [linguini, linguine pasta], parent: pasta, substitutes: [spaghetti, fettuccine], allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 100 }
+fettuccine: { synonyms: [fettuccine pasta], parent: pasta, substitutes: [linguine, tagliatelle], allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 100 }
 tagliatelle: { parent: pasta, substitutes: [fettuccine], allergens: [gluten, eggs], strictestDiet: vegetarian, nutrientRef: ciqual:9821 }
 pappardelle: { parent: pasta, substitutes: [tagliatelle], allergens: [gluten, eggs], strictestDiet: vegetarian, nutrientRef: ciqual:9821 }
 angel-hair-pasta: { synonyms: [angel hair, capellini, vermicelli], parent: pasta, allergens: [gluten], nutrientRef: ciqual:9810 }
 bucatini: { parent: pasta, substitutes: [spaghetti], allergens: [gluten], nutrientRef: ciqual:9810 }
-penne: { synonyms: [ziti], parent: pasta, substitutes: [rigatoni, fusilli], allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 95 }
-rigatoni: { parent: pasta, substitutes: [penne], allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 85 }
-fusilli: { synonyms: [rotini], parent: pasta, substitutes: [penne, farfalle], allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 90 }
-farfalle: { synonyms: [bow tie pasta], parent: pasta, substitutes: [fusilli, penne], allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 80 }
+penne: { synonyms: [ziti, penne pasta], parent: pasta, substitutes: [rigatoni, fusilli], allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 95 }
+rigatoni: { synonyms: [rigatoni pasta], parent: pasta, substitutes: [penne], allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 85 }
+fusilli: { synonyms: [rotini, fusilli pasta], parent: pasta, substitutes: [penne, farfalle], allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 90 }
+farfalle: { synonyms: [bow tie pasta, farfalle pasta], parent: pasta, substitutes: [fusilli, penne], allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 80 }
 macaroni: { synonyms: [elbow macaroni], parent: pasta, substitutes: [pasta-shells], allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 115 }
 pasta-shells: { synonyms: [conchiglie], parent: pasta, substitutes: [macaroni], allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 85 }
 orecchiette: { parent: pasta, allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 95 }
-orzo: { synonyms: [risoni], parent: pasta, allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 180 }
+orzo: { synonyms: [risoni, orzo pasta], parent: pasta, allergens: [gluten], nutrientRef: ciqual:9810, gramsPerCup: 180 }
 lasagna-noodle: { plural: lasagna noodles, synonyms: [lasagne sheet, lasagna sheet], parent: pasta, allergens: [gluten], nutrientRef: ciqual:9810, gramsPerPiece: 25, gramsPerUnit: { sheet: 25 } }
 whole-wheat-pasta: { synonyms: [wholemeal pasta], parent: pasta, allergens: [gluten], nutrientRef: ciqual:9870, gramsPerCup: 100 }
 cooked-pasta: { parent: pasta, allergens: [gluten], nutrientRef: ciqual:9811, gramsPerCup: 140 }

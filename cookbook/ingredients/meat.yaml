@@ -14,8 +14,8 @@ chicken-wing: { plural: chicken wings, synonyms: [wing, party wing, chicken wing
 chicken-liver: { plural: chicken livers, strictestDiet: omnivore, rawProtein: poultry, nutrientRef: ciqual:40111, gramsPerPiece: 44 }
 ground-chicken: { synonyms: [chicken mince, minced chicken], substitutes: [ground-turkey], strictestDiet: omnivore, rawProtein: poultry, nutrientRef: usda:05332, gramsPerCup: 225 }
 cooked-chicken: { synonyms: [rotisserie chicken, shredded chicken, leftover chicken, roast chicken, roasted chicken, cooked chicken breast], substitutes: [cooked-turkey], strictestDiet: omnivore, nutrientRef: usda:05013, gramsPerCup: 140 }
-chicken-sausage: { plural: chicken sausages, substitutes: [turkey-sausage], strictestDiet: omnivore, rawProtein: poultry, nutrientRef: usda:07955, gramsPerPiece: 85 } # nearest food
-cornish-hen: { name: Cornish hen, plural: Cornish hens, synonyms: [Cornish game hen, poussin], strictestDiet: omnivore, rawProtein: poultry, nutrientRef: ciqual:36016, gramsPerPiece: 650, refusePercent: 32 } # nearest food
+chicken-sausage: { plural: chicken sausages, substitutes: [turkey-sausage], strictestDiet: omnivore, rawProtein: poultry, nutrientRef: usda:07976, gramsPerPiece: 85 }
+cornish-hen: { name: Cornish hen, plural: Cornish hens, synonyms: [Cornish game hen, poussin], strictestDiet: omnivore, rawProtein: poultry, nutrientRef: usda:05307, gramsPerPiece: 650, refusePercent: 32 }
 turkey: { synonyms: [whole turkey], strictestDiet: omnivore, rawProtein: poultry, nutrientRef: ciqual:36300, refusePercent: 29 }
 turkey-breast: { plural: turkey breasts, synonyms: [turkey breast roast], parent: turkey, strictestDiet: omnivore, rawProtein: poultry, nutrientRef: ciqual:36304, gramsPerPiece: 1100 }
 bone-in-turkey-breast: { name: bone-in turkey breast, plural: bone-in turkey breasts, synonyms: [turkey crown], parent: turkey-breast, strictestDiet: omnivore, rawProtein: poultry, nutrientRef: ciqual:36300, gramsPerPiece: 1800, refusePercent: 15 }
@@ -25,7 +25,7 @@ turkey-leg: { plural: turkey legs, synonyms: [turkey drumstick], parent: turkey,
 ground-turkey: { synonyms: [turkey mince, minced turkey], substitutes: [ground-chicken], strictestDiet: omnivore, rawProtein: poultry, nutrientRef: usda:05305, gramsPerCup: 225 }
 cooked-turkey: { synonyms: [leftover turkey, roast turkey], substitutes: [cooked-chicken], strictestDiet: omnivore, nutrientRef: usda:05168, gramsPerCup: 140 }
 deli-turkey: { synonyms: [sliced turkey, smoked turkey, turkey slices], substitutes: [ham], strictestDiet: omnivore, nutrientRef: ciqual:28964, gramsPerUnit: { slice: 25 } }
-turkey-bacon: { strictestDiet: omnivore, nutrientRef: usda:07254, gramsPerPiece: 15, gramsPerUnit: { slice: 15 } }
+turkey-bacon: { strictestDiet: omnivore, nutrientRef: usda:07974, gramsPerPiece: 15, gramsPerUnit: { slice: 15 } }
 turkey-sausage: { plural: turkey sausages, substitutes: [chicken-sausage], strictestDiet: omnivore, rawProtein: poultry, nutrientRef: usda:07955, gramsPerPiece: 85 }
 duck: { synonyms: [whole duck], strictestDiet: omnivore, rawProtein: poultry, nutrientRef: ciqual:36204, refusePercent: 28 }
 duck-breast: { plural: duck breasts, synonyms: [magret], parent: duck, strictestDiet: omnivore, rawProtein: poultry, nutrientRef: ciqual:36206, gramsPerPiece: 225 }
@@ -42,10 +42,10 @@ ribeye-steak: { plural: ribeye steaks, synonyms: [ribeye, rib-eye steak, rib eye
 sirloin-steak: { plural: sirloin steaks, synonyms: [sirloin, top sirloin, rump steak, beef sirloin, top sirloin steak, beef sirloin steak], parent: steak, substitutes: [strip-steak, ribeye-steak], strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:6206, gramsPerPiece: 250 }
 strip-steak: { plural: strip steaks, synonyms: [New York strip, New York strip steak, striploin], parent: steak, substitutes: [ribeye-steak, sirloin-steak], strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: usda:13909, gramsPerPiece: 280 }
 flank-steak: { plural: flank steaks, synonyms: [bavette, London broil], parent: steak, substitutes: [skirt-steak], strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:6212, gramsPerPiece: 680 }
-skirt-steak: { plural: skirt steaks, parent: steak, substitutes: [flank-steak], strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: usda:13970, gramsPerPiece: 450 } # nearest food
+skirt-steak: { plural: skirt steaks, parent: steak, substitutes: [flank-steak], strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: usda:23163, gramsPerPiece: 450 }
 hanger-steak: { plural: hanger steaks, synonyms: [onglet], parent: steak, substitutes: [flank-steak], strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:6204, gramsPerPiece: 450 }
 flat-iron-steak: { plural: flat iron steaks, synonyms: [oyster blade steak], parent: steak, substitutes: [sirloin-steak], strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:6002, gramsPerPiece: 225 }
-t-bone-steak: { name: T-bone steak, plural: T-bone steaks, synonyms: [porterhouse steak], parent: steak, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:6103, gramsPerPiece: 450, refusePercent: 18 } # nearest food
+t-bone-steak: { name: T-bone steak, plural: T-bone steaks, synonyms: [porterhouse steak], parent: steak, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: usda:23005, gramsPerPiece: 450, refusePercent: 18 }
 filet-mignon: { plural: filet mignons, synonyms: [fillet steak, tenderloin steak, eye fillet], parent: steak, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:6116, gramsPerPiece: 170 }
 beef-tenderloin: { plural: beef tenderloins, synonyms: [beef fillet, fillet of beef], parent: beef, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:6116 }
 beef-roast: { plural: beef roasts, synonyms: [eye of round, top round, topside, silverside, rump roast, beef joint], parent: beef, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:6106, gramsPerPiece: 1100 }
@@ -84,7 +84,7 @@ baby-back-ribs: { synonyms: [pork back ribs, pork loin ribs], parent: pork-ribs,
 spare-ribs: { synonyms: [spareribs, pork spare ribs, pork spareribs, St. Louis ribs], parent: pork-ribs, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:28400, gramsPerPiece: 1300, refusePercent: 30 }
 ground-pork: { synonyms: [pork mince, minced pork], substitutes: [ground-beef], strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: usda:10219, gramsPerCup: 225 }
 bacon: { synonyms: [streaky bacon, bacon rasher, smoked bacon, smoked streaky bacon, slab bacon], substitutes: [pancetta], strictestDiet: omnivore, nutrientRef: usda:10123, gramsPerCup: 225, gramsPerPiece: 28, gramsPerUnit: { slice: 28 } }
-thick-cut-bacon: { name: thick-cut bacon, parent: bacon, strictestDiet: omnivore, nutrientRef: usda:10123, gramsPerPiece: 40, gramsPerUnit: { slice: 40 } }
+thick-cut-bacon: { name: thick-cut bacon, parent: bacon, strictestDiet: omnivore, nutrientRef: usda:10123, gramsPerCup: 225, gramsPerPiece: 40, gramsPerUnit: { slice: 40 } }
 canadian-bacon: { name: Canadian bacon, synonyms: [back bacon, smoked back bacon], substitutes: [ham], strictestDiet: omnivore, nutrientRef: ciqual:28727, gramsPerPiece: 20, gramsPerUnit: { slice: 20 } }
 lardons: { synonyms: [bacon lardons], substitutes: [bacon, pancetta], strictestDiet: omnivore, nutrientRef: ciqual:28501, gramsPerCup: 150 }
 pancetta: { substitutes: [bacon, guanciale], strictestDiet: omnivore, nutrientRef: ciqual:28858, gramsPerCup: 150, gramsPerUnit: { slice: 10 } }
@@ -96,14 +96,14 @@ ham-hock: { plural: ham hocks, synonyms: [smoked ham hock, pork knuckle], strict
 prosciutto: { synonyms: [Parma ham, prosciutto di Parma], substitutes: [serrano-ham], strictestDiet: omnivore, nutrientRef: ciqual:28844, gramsPerUnit: { slice: 14 } }
 serrano-ham: { name: Serrano ham, synonyms: [jamón], substitutes: [prosciutto], strictestDiet: omnivore, nutrientRef: ciqual:28845, gramsPerUnit: { slice: 14 } }
 sausage: { plural: sausages, synonyms: [pork sausage, banger, snag, chipolata], allergens: [gluten, sulfites], strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: ciqual:30110, gramsPerPiece: 75 }
-italian-sausage: { name: Italian sausage, plural: Italian sausages, synonyms: [sweet Italian sausage, hot Italian sausage, mild Italian sausage, spicy Italian sausage], parent: sausage, substitutes: [bratwurst], strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: ciqual:30110, gramsPerPiece: 100 } # nearest food
+italian-sausage: { name: Italian sausage, plural: Italian sausages, synonyms: [sweet Italian sausage, hot Italian sausage, mild Italian sausage, spicy Italian sausage], parent: sausage, substitutes: [bratwurst], strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: usda:07036, gramsPerPiece: 100 }
 bratwurst: { plural: bratwursts, synonyms: [brat], parent: sausage, substitutes: [italian-sausage], allergens: [milk, mustard], strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: ciqual:30110, gramsPerPiece: 85 } # nearest food
 breakfast-sausage: { plural: breakfast sausages, synonyms: [breakfast link, sausage link], parent: sausage, strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: usda:07063, gramsPerPiece: 25 }
 sausage-meat: { synonyms: [sausagemeat, bulk sausage, ground sausage, sausage mince, bulk pork sausage], parent: sausage, allergens: [gluten, sulfites], strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: usda:07063, gramsPerCup: 225 }
 chorizo: { synonyms: [Spanish chorizo, cured chorizo, chorizo sausage], strictestDiet: omnivore, nutrientRef: ciqual:30316, gramsPerCup: 140, gramsPerPiece: 60, gramsPerUnit: { slice: 4 } }
 mexican-chorizo: { name: Mexican chorizo, synonyms: [fresh chorizo, cooking chorizo, raw chorizo], strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: ciqual:30315, gramsPerCup: 225, gramsPerPiece: 90 }
 smoked-sausage: { plural: smoked sausages, substitutes: [kielbasa, andouille-sausage], allergens: [mustard], strictestDiet: omnivore, nutrientRef: usda:07916, gramsPerCup: 140, gramsPerPiece: 85 }
-kielbasa: { synonyms: [Polish sausage], substitutes: [smoked-sausage], allergens: [mustard], strictestDiet: omnivore, nutrientRef: usda:07916, gramsPerCup: 140, gramsPerPiece: 370 } # nearest food
+kielbasa: { synonyms: [Polish sausage], substitutes: [smoked-sausage], allergens: [mustard], strictestDiet: omnivore, nutrientRef: usda:07970, gramsPerCup: 140, gramsPerPiece: 370 }
 andouille-sausage: { plural: andouille sausages, synonyms: [andouille], substitutes: [smoked-sausage, kielbasa], allergens: [mustard], strictestDiet: omnivore, nutrientRef: usda:07916, gramsPerCup: 140, gramsPerPiece: 85 } # nearest food
 hot-dog: { plural: hot dogs, synonyms: [frankfurter, wiener, frank], allergens: [mustard], strictestDiet: omnivore, nutrientRef: ciqual:30134, gramsPerPiece: 48 }
 cocktail-sausage: { plural: cocktail sausages, synonyms: [little smokies, cocktail frank], allergens: [mustard], strictestDiet: omnivore, nutrientRef: ciqual:30746, gramsPerPiece: 10 }
@@ -119,7 +119,7 @@ rack-of-lamb: { plural: racks of lamb, synonyms: [lamb rack], parent: lamb, stri
 leg-of-lamb: { plural: legs of lamb, synonyms: [lamb leg, lamb leg steak], parent: lamb, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:21502 }
 lamb-shoulder: { synonyms: [shoulder of lamb], parent: lamb, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:21504 }
 lamb-shank: { plural: lamb shanks, parent: lamb, strictestDiet: omnivore, rawProtein: whole-meat }
-ground-lamb: { synonyms: [lamb mince, minced lamb], substitutes: [ground-beef], strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: ciqual:21504, gramsPerCup: 225 } # nearest food
+ground-lamb: { synonyms: [lamb mince, minced lamb], substitutes: [ground-beef], strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: usda:17224, gramsPerCup: 225 }
 merguez: { synonyms: [merguez sausage], strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: ciqual:30150, gramsPerPiece: 60 }
 goat: { synonyms: [goat meat], strictestDiet: omnivore, rawProtein: whole-meat }
 venison: { strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: ciqual:14006 }

@@ -56,7 +56,7 @@ corn-kernels: { synonyms: [sweetcorn kernels, sweet corn kernels], parent: corn,
 cucumber: { plural: cucumbers, synonyms: [Kirby cucumber, pickling cucumber], nutrientRef: ciqual:20019, gramsPerCup: 120, gramsPerPiece: 289, gramsPerUnit: { slice: 7 }, refusePercent: 3 }
 english-cucumber: { name: English cucumber, plural: English cucumbers, synonyms: [hothouse cucumber, continental cucumber, telegraph cucumber], parent: cucumber, substitutes: [persian-cucumber], nutrientRef: ciqual:20019, gramsPerCup: 120, gramsPerPiece: 340, refusePercent: 3 }
 persian-cucumber: { name: Persian cucumber, plural: Persian cucumbers, synonyms: [Lebanese cucumber, mini cucumber], parent: cucumber, substitutes: [english-cucumber], nutrientRef: ciqual:20019, gramsPerCup: 120, gramsPerPiece: 88, refusePercent: 3 }
-daikon: { synonyms: [mooli, daikon radish, white radish], nutrientRef: usda:11429, gramsPerCup: 116, gramsPerPiece: 376, refusePercent: 10 }
+daikon: { synonyms: [mooli, daikon radish, white radish], nutrientRef: usda:11430, gramsPerCup: 116, gramsPerPiece: 428, refusePercent: 21 }
 eggplant: { plural: eggplants, synonyms: [aubergine, brinjal, globe eggplant, Italian eggplant], nutrientRef: ciqual:20053, gramsPerCup: 82, gramsPerPiece: 482, refusePercent: 5 }
 japanese-eggplant: { name: Japanese eggplant, plural: Japanese eggplants, synonyms: [Chinese eggplant, Lebanese eggplant, Asian eggplant], parent: eggplant, nutrientRef: ciqual:20053, gramsPerCup: 82, gramsPerPiece: 179, refusePercent: 5 }
 endive: { plural: endives, synonyms: [Belgian endive, chicory, witlof], nutrientRef: ciqual:20026, gramsPerCup: 90, gramsPerPiece: 112, gramsPerUnit: { head: 100 }, refusePercent: 11 }
@@ -77,7 +77,7 @@ kale: { synonyms: [curly kale, baby kale], nutrientRef: ciqual:20218, gramsPerCu
 lacinato-kale: { synonyms: [cavolo nero, Tuscan kale, dinosaur kale], parent: kale, nutrientRef: ciqual:20346, gramsPerCup: 25, gramsPerUnit: { bunch: 180 }, refusePercent: 28 }
 kohlrabi: { nutrientRef: ciqual:20065, gramsPerCup: 135, gramsPerPiece: 435, refusePercent: 54 }
 leek: { plural: leeks, nutrientRef: ciqual:20039, gramsPerCup: 89, gramsPerPiece: 202, refusePercent: 56 }
-lemongrass: { synonyms: [lemon grass], nutrientRef: ciqual:20039, gramsPerCup: 67, gramsPerPiece: 23, gramsPerUnit: { stalk: 15 }, refusePercent: 35 } # nearest food
+lemongrass: { synonyms: [lemon grass], nutrientRef: ciqual:11080, gramsPerCup: 67, gramsPerPiece: 23, gramsPerUnit: { stalk: 15 }, refusePercent: 35 } # nearest food
 lettuce: { synonyms: [green leaf lettuce, red leaf lettuce, leaf lettuce], nutrientRef: ciqual:20031, gramsPerCup: 36, gramsPerUnit: { head: 360, leaf: 15 }, refusePercent: 36 }
 romaine-lettuce: { synonyms: [romaine, cos lettuce, cos, romaine heart, little gem, little gem lettuce, gem lettuce], parent: lettuce, substitutes: [iceberg-lettuce, butter-lettuce], nutrientRef: ciqual:20171, gramsPerCup: 47, gramsPerUnit: { head: 400, leaf: 20 }, refusePercent: 6 }
 iceberg-lettuce: { synonyms: [iceberg], parent: lettuce, substitutes: [romaine-lettuce, butter-lettuce], nutrientRef: ciqual:20200, gramsPerCup: 57, gramsPerUnit: { head: 539, leaf: 15 }, refusePercent: 5 }
@@ -88,7 +88,7 @@ mushroom: { plural: mushrooms, nutrientRef: ciqual:20056, gramsPerCup: 70, grams
 button-mushroom: { plural: button mushrooms, synonyms: [white mushroom, white button mushroom, closed cup mushroom], parent: mushroom, substitutes: [cremini-mushroom], nutrientRef: ciqual:20056, gramsPerCup: 70, gramsPerPiece: 18.6, refusePercent: 3 }
 cremini-mushroom: { plural: cremini mushrooms, synonyms: [cremini, crimini mushroom, chestnut mushroom, baby bella mushroom, Swiss brown mushroom, brown mushroom], parent: mushroom, substitutes: [button-mushroom], nutrientRef: usda:11266, gramsPerCup: 72, gramsPerPiece: 21, refusePercent: 3 }
 portobello-mushroom: { plural: portobello mushrooms, synonyms: [portobello, portabella mushroom, field mushroom, flat mushroom, portobello mushroom cap], parent: mushroom, nutrientRef: usda:11265, gramsPerCup: 86, gramsPerPiece: 87, refusePercent: 3 }
-shiitake-mushroom: { plural: shiitake mushrooms, synonyms: [shiitake], parent: mushroom, substitutes: [cremini-mushroom], nutrientRef: ciqual:20010, gramsPerCup: 70, gramsPerPiece: 22, refusePercent: 15 } # nearest food
+shiitake-mushroom: { plural: shiitake mushrooms, synonyms: [shiitake], parent: mushroom, substitutes: [cremini-mushroom], nutrientRef: usda:11238, gramsPerCup: 70, gramsPerPiece: 22, refusePercent: 15 }
 oyster-mushroom: { plural: oyster mushrooms, parent: mushroom, nutrientRef: ciqual:20114, gramsPerCup: 86, gramsPerPiece: 16.9, refusePercent: 11 }
 king-oyster-mushroom: { plural: king oyster mushrooms, synonyms: [king trumpet mushroom], parent: mushroom, nutrientRef: ciqual:20114, gramsPerCup: 86, gramsPerPiece: 101, refusePercent: 11 }
 chanterelle: { plural: chanterelles, synonyms: [chanterelle mushroom, girolle], parent: mushroom, nutrientRef: ciqual:20103, gramsPerCup: 54 }
@@ -202,7 +202,7 @@ cherry: { plural: cherries, synonyms: [sweet cherry, Bing cherry], nutrientRef: 
 sour-cherry: { plural: sour cherries, synonyms: [tart cherry, morello cherry], parent: cherry }
 clementine: { plural: clementines, synonyms: [mandarin, mandarin orange, tangerine, satsuma], substitutes: [orange], nutrientRef: ciqual:13024, gramsPerCup: 195, gramsPerPiece: 100, refusePercent: 26 }
 coconut: { plural: coconuts, nutrientRef: ciqual:15006, gramsPerCup: 80, gramsPerPiece: 763, refusePercent: 48 }
-fig: { plural: figs, nutrientRef: ciqual:13012, gramsPerPiece: 51, refusePercent: 1 }
+fig: { plural: figs, nutrientRef: ciqual:13012, gramsPerCup: 150, gramsPerPiece: 51, refusePercent: 1 }
 grape: { plural: grapes, synonyms: [red grape, green grape, black grape, white grape], nutrientRef: ciqual:13395, gramsPerCup: 151, gramsPerPiece: 5.2, refusePercent: 4 }
 grapefruit: { plural: grapefruits, synonyms: [pink grapefruit, ruby grapefruit], nutrientRef: ciqual:13040, gramsPerCup: 230, gramsPerPiece: 482, refusePercent: 49 }
 guava: { plural: guavas, nutrientRef: ciqual:13083, gramsPerCup: 165, gramsPerPiece: 71, refusePercent: 22 }

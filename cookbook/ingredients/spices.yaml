@@ -39,7 +39,7 @@ cinnamon-stick: { plural: cinnamon sticks, synonyms: [cinnamon quill, stick cinn
 ground-cloves: { substitutes: [allspice], nutrientRef: ciqual:11052, gramsPerCup: 104 }
 whole-clove: { plural: whole cloves, synonyms: [clove], nutrientRef: ciqual:11052, gramsPerCup: 100, gramsPerPiece: 0.1 }
 ground-coriander: { synonyms: [coriander powder, dried coriander], substitutes: [coriander-seed], nutrientRef: ciqual:11081, gramsPerCup: 80 } # nearest food
-coriander-seed: { plural: coriander seeds, substitutes: [ground-coriander], nutrientRef: ciqual:11081, gramsPerCup: 80 } # nearest food
+coriander-seed: { plural: coriander seeds, synonyms: [whole coriander], substitutes: [ground-coriander], nutrientRef: ciqual:11081, gramsPerCup: 80 } # nearest food
 cumin: { synonyms: [ground cumin, cumin powder], substitutes: [cumin-seed], nutrientRef: ciqual:11042, gramsPerCup: 96 }
 cumin-seed: { plural: cumin seeds, synonyms: [jeera, whole cumin], substitutes: [cumin], nutrientRef: ciqual:11042, gramsPerCup: 96 }
 fennel-seed: { plural: fennel seeds, synonyms: [ground fennel], nutrientRef: ciqual:11066, gramsPerCup: 93 }
@@ -69,7 +69,7 @@ turmeric: { synonyms: [ground turmeric, turmeric powder, haldi], nutrientRef: ci
 # Dried herbs
 bay-leaf: { plural: bay leaves, synonyms: [bay, fresh bay leaf], nutrientRef: ciqual:11053, gramsPerPiece: 0.2, gramsPerUnit: { leaf: 0.2 } }
 dried-basil: { substitutes: [italian-seasoning, dried-oregano], nutrientRef: ciqual:11032, gramsPerCup: 34 }
-dried-chives: { substitutes: [chives], nutrientRef: usda:11615, gramsPerCup: 3 }
+dried-chives: { substitutes: [chives], nutrientRef: ciqual:11024, gramsPerCup: 3 } # nearest food
 dried-dill: { synonyms: [dried dill weed], substitutes: [dill], nutrientRef: ciqual:11024, gramsPerCup: 50 } # nearest food
 dried-marjoram: { synonyms: [marjoram], substitutes: [dried-oregano], nutrientRef: ciqual:11034, gramsPerCup: 27 }
 dried-mint: { substitutes: [mint], nutrientRef: ciqual:11032, gramsPerCup: 26 } # nearest food
@@ -89,18 +89,18 @@ poultry-seasoning: { substitutes: [dried-sage], nutrientRef: usda:02034, gramsPe
 curry-powder: { synonyms: [Madras curry powder], substitutes: [garam-masala], allergens: [mustard], nutrientRef: ciqual:11005, gramsPerCup: 101 }
 garam-masala: { substitutes: [curry-powder], nutrientRef: ciqual:11005, gramsPerCup: 101 } # nearest food
 tandoori-masala: { synonyms: [tandoori spice, tandoori seasoning], substitutes: [garam-masala], nutrientRef: ciqual:11005, gramsPerCup: 101 } # nearest food
-chaat-masala: { nutrientRef: usda:02074, gramsPerCup: 130 } # nearest food
+chaat-masala: { nutrientRef: usda:02075, gramsPerCup: 130 } # nearest food
 five-spice-powder: { name: five-spice powder, synonyms: [Chinese five-spice, five-spice, Chinese five-spice powder, "5-spice powder"], nutrientRef: ciqual:11081, gramsPerCup: 100 } # nearest food
-cajun-seasoning: { name: Cajun seasoning, synonyms: [Cajun spice, Creole seasoning, blackening seasoning], substitutes: [old-bay-seasoning], nutrientRef: usda:02074, gramsPerCup: 140 } # nearest food
-old-bay-seasoning: { name: Old Bay seasoning, synonyms: [Old Bay, seafood seasoning], substitutes: [cajun-seasoning], allergens: [celery, mustard], nutrientRef: usda:02074, gramsPerCup: 115 } # nearest food
-taco-seasoning: { synonyms: [taco seasoning mix], substitutes: [fajita-seasoning, chili-powder], nutrientRef: usda:02074, gramsPerCup: 137 }
-fajita-seasoning: { substitutes: [taco-seasoning], nutrientRef: usda:02074, gramsPerCup: 137 } # nearest food
-jerk-seasoning: { synonyms: [jerk spice, Jamaican jerk seasoning], nutrientRef: usda:02074, gramsPerCup: 130 } # nearest food
-lemon-pepper: { synonyms: [lemon pepper seasoning], nutrientRef: usda:02074, gramsPerCup: 135 } # nearest food
-ranch-seasoning: { synonyms: [ranch seasoning mix, ranch dressing mix], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:02074, gramsPerCup: 145 } # nearest food
-steak-seasoning: { synonyms: [Montreal steak seasoning], nutrientRef: usda:02074, gramsPerCup: 155 } # nearest food
-barbecue-rub: { synonyms: [BBQ rub, barbecue seasoning, BBQ seasoning], allergens: [mustard], nutrientRef: usda:02074, gramsPerCup: 145 } # nearest food
-chili-lime-seasoning: { synonyms: [Tajín], nutrientRef: usda:02074, gramsPerCup: 190 } # nearest food
+cajun-seasoning: { name: Cajun seasoning, synonyms: [Cajun spice, Creole seasoning, blackening seasoning], substitutes: [old-bay-seasoning], nutrientRef: usda:02075, gramsPerCup: 140 } # nearest food
+old-bay-seasoning: { name: Old Bay seasoning, synonyms: [Old Bay, seafood seasoning], substitutes: [cajun-seasoning], allergens: [celery, mustard], nutrientRef: usda:02075, gramsPerCup: 115 } # nearest food
+taco-seasoning: { synonyms: [taco seasoning mix], substitutes: [fajita-seasoning, chili-powder], nutrientRef: usda:02075, gramsPerCup: 137 }
+fajita-seasoning: { substitutes: [taco-seasoning], nutrientRef: usda:02075, gramsPerCup: 137 } # nearest food
+jerk-seasoning: { synonyms: [jerk spice, Jamaican jerk seasoning], nutrientRef: usda:02075, gramsPerCup: 130 } # nearest food
+lemon-pepper: { synonyms: [lemon pepper seasoning], nutrientRef: usda:02075, gramsPerCup: 135 } # nearest food
+ranch-seasoning: { synonyms: [ranch seasoning mix, ranch dressing mix], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:02075, gramsPerCup: 145 } # nearest food
+steak-seasoning: { synonyms: [Montreal steak seasoning], nutrientRef: usda:02075, gramsPerCup: 155 } # nearest food
+barbecue-rub: { synonyms: [BBQ rub, barbecue seasoning, BBQ seasoning], allergens: [mustard], nutrientRef: usda:02075, gramsPerCup: 145 } # nearest food
+chili-lime-seasoning: { synonyms: [Tajín], nutrientRef: usda:02075, gramsPerCup: 190 } # nearest food
 adobo-seasoning: {}
 everything-bagel-seasoning: { synonyms: [everything seasoning], allergens: [sesame], nutrientRef: ciqual:15010, gramsPerCup: 145 } # nearest food
 zaatar: { name: za'atar, synonyms: [zatar, za'atar seasoning], allergens: [sesame], nutrientRef: ciqual:11038, gramsPerCup: 110 } # nearest food
