@@ -7,7 +7,7 @@ import type { RecipeIngredient } from './recipe';
 const LOW_CARB_MAX_CARBS_G = 15;
 const HIGH_PROTEIN_MIN_PROTEIN_G = 30;
 
-/** Includes optional ingredients. Returns null if any ingredient's allergens are unknown. */
+/** Includes optional ingredients. Returns null if the list is empty or has an unknown entry. */
 export function deriveAllergens(
   recipeIngredients: readonly RecipeIngredient[],
   ingredientsById: IngredientsById,
@@ -15,7 +15,7 @@ export function deriveAllergens(
   const allergenLists = recipeIngredients.map(
     ({ ingredientId }) => ingredientsById.get(ingredientId)?.allergens ?? null,
   );
-  if (allergenLists.includes(null)) return null;
+  if (allergenLists.length === 0 || allergenLists.includes(null)) return null;
   const presentAllergens = new Set(allergenLists.flat());
   return ALLERGENS.filter((allergen) => presentAllergens.has(allergen));
 }
@@ -29,6 +29,7 @@ export function deriveDietTags(
   const allergens = deriveAllergens(recipeIngredients, ingredientsById) ?? ALLERGENS;
 
   function hasOnlyDiets(...diets: Ingredient['strictestDiet'][]): boolean {
+    if (recipeIngredients.length === 0) return false;
     return recipeIngredients.every(({ ingredientId }) => {
       const ingredient = ingredientsById.get(ingredientId);
       return ingredient !== undefined && diets.includes(ingredient.strictestDiet);
