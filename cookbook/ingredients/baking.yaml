@@ -12,13 +12,14 @@ gluten-free-flour: { name: gluten-free flour, synonyms: [gluten-free all-purpose
 almond-flour: { synonyms: [ground almonds, almond meal], allergens: [nuts], nutrientRef: ciqual:15041, gramsPerCup: 100 }
 coconut-flour: {}
 chickpea-flour: { synonyms: [gram flour, besan, garbanzo flour], nutrientRef: ciqual:9580, gramsPerCup: 92 }
-rice-flour: { synonyms: [white rice flour, ground rice], substitutes: [cornstarch], nutrientRef: ciqual:9520, gramsPerCup: 158 }
+rice-flour: { synonyms: [white rice flour, ground rice, brown rice flour], substitutes: [cornstarch], nutrientRef: ciqual:9520, gramsPerCup: 158 }
 glutinous-rice-flour: { synonyms: [sweet rice flour, mochiko], nutrientRef: ciqual:9520, gramsPerCup: 130 } # nearest food
 cornstarch: { synonyms: [cornflour, corn starch], substitutes: [potato-starch, tapioca-starch, arrowroot], nutrientRef: ciqual:9510, gramsPerCup: 128 }
 potato-starch: { substitutes: [cornstarch], nutrientRef: ciqual:9510, gramsPerCup: 160 } # nearest food
 tapioca-starch: { synonyms: [tapioca flour, tapioca], nutrientRef: ciqual:4000, gramsPerCup: 120 }
 arrowroot: { synonyms: [arrowroot powder], substitutes: [cornstarch], nutrientRef: ciqual:9510, gramsPerCup: 128 } # nearest food
 cornmeal: { synonyms: [yellow cornmeal, maize meal], substitutes: [polenta], nutrientRef: usda:20022, gramsPerCup: 157 }
+corn-flour: { synonyms: [maize flour], nutrientRef: ciqual:9545, gramsPerCup: 117 }
 masa-harina: { synonyms: [masa], nutrientRef: usda:20017, gramsPerCup: 114 }
 masarepa: { synonyms: [arepa flour, precooked cornmeal], nutrientRef: usda:20022, gramsPerCup: 150 } # nearest food
 vital-wheat-gluten: { allergens: [gluten], nutrientRef: usda:48052, gramsPerCup: 120 }
@@ -45,6 +46,7 @@ turbinado-sugar: { synonyms: [demerara sugar, raw sugar, coarse sugar], substitu
 coconut-sugar: { substitutes: [brown-sugar], nutrientRef: ciqual:31017, gramsPerCup: 170 } # nearest food
 palm-sugar: { synonyms: [jaggery], substitutes: [brown-sugar], nutrientRef: ciqual:31017, gramsPerCup: 200 } # nearest food
 vanilla-sugar: { nutrientRef: ciqual:31044, gramsPerCup: 200 }
+jam-sugar: { synonyms: [preserving sugar] }
 cinnamon-sugar: { nutrientRef: ciqual:31016, gramsPerCup: 195 } # nearest food
 sweetener: { synonyms: [stevia, erythritol, sugar substitute] }
 molasses: { synonyms: [black treacle, treacle, blackstrap molasses], isLiquid: true, nutrientRef: ciqual:31067, gramsPerCup: 337 }
@@ -55,7 +57,7 @@ simple-syrup: { synonyms: [sugar syrup], isLiquid: true }
 # Chocolate, flavorings and decorations
 chocolate: { allergens: [soy, milk], strictestDiet: vegetarian, nutrientRef: ciqual:31005, gramsPerCup: 170 }
 dark-chocolate: { synonyms: [bittersweet chocolate, plain chocolate], parent: chocolate, substitutes: [semisweet-chocolate, chocolate-chips], allergens: [soy, milk], strictestDiet: vegetarian, nutrientRef: ciqual:31074, gramsPerCup: 170 }
-semisweet-chocolate: { synonyms: [cooking chocolate], parent: chocolate, substitutes: [dark-chocolate, chocolate-chips], allergens: [soy, milk], strictestDiet: vegetarian, nutrientRef: ciqual:31005, gramsPerCup: 170 }
+semisweet-chocolate: { synonyms: [cooking chocolate, semisweet baking chocolate], parent: chocolate, substitutes: [dark-chocolate, chocolate-chips], allergens: [soy, milk], strictestDiet: vegetarian, nutrientRef: ciqual:31005, gramsPerCup: 170 }
 milk-chocolate: { synonyms: [chocolate bar, milk chocolate chips], parent: chocolate, substitutes: [semisweet-chocolate], allergens: [soy, milk], strictestDiet: vegetarian, nutrientRef: ciqual:31004, gramsPerCup: 170 }
 chocolate-chips: { synonyms: [semisweet chocolate chips, dark chocolate chips, choc chips, mini chocolate chips, chocolate chunks, bittersweet chocolate chips], parent: chocolate, substitutes: [semisweet-chocolate, dark-chocolate], allergens: [soy, milk], strictestDiet: vegetarian, nutrientRef: usda:19080, gramsPerCup: 170 }
 dairy-free-chocolate-chips: { name: dairy-free chocolate chips, synonyms: [vegan chocolate chips, vegan chocolate, dairy-free chocolate], allergens: [soy], nutrientRef: usda:19080, gramsPerCup: 170 } # nearest food

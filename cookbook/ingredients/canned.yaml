@@ -1,13 +1,14 @@
 # Beans and vegetables. Weights are drained weights, except for tomatoes, purees and sauces.
 chickpea: { plural: chickpeas, synonyms: [garbanzo bean, garbanzo, chick pea], nutrientRef: ciqual:20532, gramsPerCup: 160, gramsPerUnit: { can: 253 } }
-black-bean: { plural: black beans, synonyms: [black turtle bean], substitutes: [pinto-bean, kidney-bean], nutrientRef: usda:16315, gramsPerCup: 172, gramsPerUnit: { can: 260 } }
-kidney-bean: { plural: kidney beans, synonyms: [red kidney bean, red bean], substitutes: [black-bean, pinto-bean], nutrientRef: ciqual:20524, gramsPerCup: 170, gramsPerUnit: { can: 266 } }
-pinto-bean: { plural: pinto beans, synonyms: [borlotti bean], substitutes: [black-bean, kidney-bean], nutrientRef: usda:16146, gramsPerCup: 170, gramsPerUnit: { can: 277 } }
-white-bean: { plural: white beans, nutrientRef: ciqual:20511, gramsPerCup: 175, gramsPerUnit: { can: 260 } }
+bean: { plural: beans, synonyms: [mixed beans], nutrientRef: ciqual:20524, gramsPerCup: 170, gramsPerUnit: { can: 260 } } # nearest food
+black-bean: { plural: black beans, synonyms: [black turtle bean], parent: bean, substitutes: [pinto-bean, kidney-bean], nutrientRef: usda:16315, gramsPerCup: 172, gramsPerUnit: { can: 260 } }
+kidney-bean: { plural: kidney beans, synonyms: [red kidney bean, red bean], parent: bean, substitutes: [black-bean, pinto-bean], nutrientRef: ciqual:20524, gramsPerCup: 170, gramsPerUnit: { can: 266 } }
+pinto-bean: { plural: pinto beans, synonyms: [borlotti bean], parent: bean, substitutes: [black-bean, kidney-bean], nutrientRef: usda:16146, gramsPerCup: 170, gramsPerUnit: { can: 277 } }
+white-bean: { plural: white beans, parent: bean, nutrientRef: ciqual:20511, gramsPerCup: 175, gramsPerUnit: { can: 260 } }
 cannellini-bean: { plural: cannellini beans, synonyms: [cannellini, white kidney bean], parent: white-bean, substitutes: [navy-bean, great-northern-bean], nutrientRef: ciqual:20511, gramsPerCup: 175, gramsPerUnit: { can: 260 } }
 navy-bean: { plural: navy beans, synonyms: [haricot bean], parent: white-bean, substitutes: [cannellini-bean], nutrientRef: ciqual:20511, gramsPerCup: 175, gramsPerUnit: { can: 260 } }
 great-northern-bean: { plural: great northern beans, parent: white-bean, substitutes: [cannellini-bean], nutrientRef: ciqual:20511, gramsPerCup: 175, gramsPerUnit: { can: 260 } }
-butter-bean: { plural: butter beans, synonyms: [lima bean], substitutes: [cannellini-bean], nutrientRef: ciqual:20511, gramsPerCup: 175, gramsPerUnit: { can: 260 } } # nearest food
+butter-bean: { plural: butter beans, synonyms: [lima bean], parent: bean, substitutes: [cannellini-bean], nutrientRef: ciqual:20511, gramsPerCup: 175, gramsPerUnit: { can: 260 } } # nearest food
 black-eyed-pea: { name: black-eyed pea, plural: black-eyed peas, synonyms: [black-eyed bean], nutrientRef: usda:16363, gramsPerCup: 171, gramsPerUnit: { can: 260 } }
 cooked-lentils: { synonyms: [canned lentils], nutrientRef: ciqual:20360, gramsPerCup: 198, gramsPerUnit: { can: 250 } }
 refried-beans: { strictestDiet: omnivore, nutrientRef: usda:16103, gramsPerCup: 238, gramsPerUnit: { can: 454 } }
@@ -42,7 +43,7 @@ grape-leaf: { plural: grape leaves, synonyms: [vine leaf] }
 
 # Fruit
 applesauce: { synonyms: [apple sauce, apple puree], nutrientRef: ciqual:13187, gramsPerCup: 244 }
-canned-pineapple: { synonyms: [pineapple ring, crushed pineapple, pineapple chunk, pineapple tidbit], parent: pineapple, nutrientRef: usda:09354, gramsPerCup: 181, gramsPerPiece: 47, gramsPerUnit: { can: 340, slice: 47 } }
+canned-pineapple: { synonyms: [pineapple ring, crushed pineapple, pineapple tidbit], parent: pineapple, nutrientRef: usda:09354, gramsPerCup: 181, gramsPerPiece: 47, gramsPerUnit: { can: 340, slice: 47 } }
 canned-peaches: { nutrientRef: ciqual:13731, gramsPerCup: 250, gramsPerUnit: { can: 425 } }
 cherry-pie-filling: { nutrientRef: usda:19312, gramsPerCup: 264, gramsPerUnit: { can: 595 } } # nearest food
 apple-pie-filling: { nutrientRef: usda:19312, gramsPerCup: 255, gramsPerUnit: { can: 595 } }

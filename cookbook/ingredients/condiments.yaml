@@ -19,7 +19,8 @@ chili-oil: { synonyms: [chilli oil, chile oil], substitutes: [chili-crisp], alle
 lard: { synonyms: [pork fat], substitutes: [shortening], strictestDiet: omnivore, nutrientRef: ciqual:16520, gramsPerCup: 205 }
 duck-fat: { synonyms: [goose fat], substitutes: [lard], strictestDiet: omnivore, nutrientRef: ciqual:16550, gramsPerCup: 205 }
 bacon-fat: { synonyms: [bacon grease, bacon drippings], strictestDiet: omnivore, nutrientRef: usda:04609, gramsPerCup: 206 }
-beef-tallow: { synonyms: [beef dripping, suet, tallow], strictestDiet: omnivore }
+beef-tallow: { synonyms: [beef dripping, tallow], strictestDiet: omnivore }
+suet: { synonyms: [beef suet], allergens: [gluten], strictestDiet: omnivore }
 
 # Vinegars
 vinegar: { isLiquid: true, nutrientRef: ciqual:11018, gramsPerCup: 238 }
@@ -111,6 +112,7 @@ pico-de-gallo: { substitutes: [salsa], nutrientRef: usda:06164, gramsPerCup: 240
 guacamole: { nutrientRef: ciqual:25620, gramsPerCup: 235 }
 hummus: { synonyms: [houmous, hommus], allergens: [sesame], nutrientRef: ciqual:25621, gramsPerCup: 246 }
 tzatziki: { synonyms: [tzatziki sauce], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:19864, gramsPerCup: 240 }
+mint-sauce: { allergens: [sulfites] }
 tahini: { synonyms: [tahini paste, sesame paste], allergens: [sesame], nutrientRef: ciqual:15203, gramsPerCup: 240 }
 mango-chutney: { synonyms: [chutney], nutrientRef: ciqual:31037, gramsPerCup: 300 } # nearest food
 pomegranate-molasses: { isLiquid: true, nutrientRef: ciqual:31067, gramsPerCup: 320 } # nearest food
@@ -153,6 +155,6 @@ sunflower-seed-butter: { synonyms: [sunflower butter], nutrientRef: usda:12040, 
 apple-butter: {}
 chocolate-hazelnut-spread: { synonyms: [Nutella, hazelnut spread, chocolate spread], allergens: [soy, milk, nuts], strictestDiet: vegetarian, nutrientRef: ciqual:31032, gramsPerCup: 296 }
 dulce-de-leche: { substitutes: [caramel-sauce], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:31040, gramsPerCup: 304 }
-caramel-sauce: { synonyms: [caramel, salted caramel sauce, toffee sauce], substitutes: [dulce-de-leche], allergens: [milk], strictestDiet: vegetarian, isLiquid: true, nutrientRef: usda:19364, gramsPerCup: 328 }
+caramel-sauce: { synonyms: [caramel, salted caramel sauce, toffee sauce, salted caramel], substitutes: [dulce-de-leche], allergens: [milk], strictestDiet: vegetarian, isLiquid: true, nutrientRef: usda:19364, gramsPerCup: 328 }
 chocolate-sauce: { synonyms: [chocolate syrup, hot fudge sauce], allergens: [soy, milk], strictestDiet: vegetarian, isLiquid: true, nutrientRef: ciqual:11300, gramsPerCup: 300 }
 yeast-extract: { synonyms: [Marmite, Vegemite], allergens: [gluten, celery] }

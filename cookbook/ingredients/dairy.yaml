@@ -35,7 +35,7 @@ hard-boiled-egg: { name: hard-boiled egg, plural: hard-boiled eggs, synonyms: [b
 quail-egg: { plural: quail eggs, synonyms: [quail's egg], allergens: [eggs], strictestDiet: vegetarian, rawProtein: egg, nutrientRef: ciqual:22050, gramsPerPiece: 10.1, refusePercent: 11 }
 duck-egg: { plural: duck eggs, allergens: [eggs], strictestDiet: vegetarian, rawProtein: egg, nutrientRef: ciqual:22060, gramsPerPiece: 80, refusePercent: 12 }
 
-# Cheese. Those whose protected recipe requires animal rennet are omnivore.
+# Cheese. Those usually made with animal rennet are omnivore.
 cheese: { allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12726, gramsPerCup: 113, gramsPerUnit: { slice: 21 } } # nearest food
 cheddar: { synonyms: [cheddar cheese, sharp cheddar, tasty cheese, white cheddar, white cheddar cheese], parent: cheese, substitutes: [monterey-jack, colby, gouda], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12726, gramsPerCup: 113, gramsPerUnit: { slice: 21 } }
 monterey-jack: { name: Monterey Jack, synonyms: [Monterey Jack cheese, Jack cheese], parent: cheese, substitutes: [cheddar, pepper-jack, colby], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01025, gramsPerCup: 113, gramsPerUnit: { slice: 21 } }

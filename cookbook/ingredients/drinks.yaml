@@ -16,7 +16,7 @@ grape-juice: { isLiquid: true, nutrientRef: ciqual:2016, gramsPerCup: 253 }
 pomegranate-juice: { isLiquid: true, nutrientRef: ciqual:2017, gramsPerCup: 249 }
 tomato-juice: { isLiquid: true, nutrientRef: ciqual:2053, gramsPerCup: 243 }
 coconut-water: { isLiquid: true, nutrientRef: ciqual:18011, gramsPerCup: 240 }
-coffee: { synonyms: [brewed coffee, strong coffee, black coffee], substitutes: [espresso], isLiquid: true, nutrientRef: ciqual:18004, gramsPerCup: 237 }
+coffee: { synonyms: [brewed coffee, strong coffee, black coffee, ground coffee], substitutes: [espresso], isLiquid: true, nutrientRef: ciqual:18004, gramsPerCup: 237 }
 espresso: { synonyms: [espresso coffee], substitutes: [coffee], isLiquid: true, nutrientRef: ciqual:18071, gramsPerCup: 237 }
 tea: { synonyms: [black tea, tea bag, Earl Grey tea], isLiquid: true, nutrientRef: ciqual:18020, gramsPerCup: 237 }
 green-tea: { isLiquid: true }

@@ -1,6 +1,6 @@
 # Rice
 rice: { nutrientRef: ciqual:9100, gramsPerCup: 185 }
-white-rice: { synonyms: [long-grain rice, long-grain white rice], parent: rice, nutrientRef: ciqual:9100, gramsPerCup: 185 }
+white-rice: { synonyms: [long-grain rice, long-grain white rice, instant rice, parboiled rice, easy-cook rice], parent: rice, nutrientRef: ciqual:9100, gramsPerCup: 185 }
 basmati-rice: { synonyms: [basmati], parent: white-rice, substitutes: [jasmine-rice], nutrientRef: ciqual:9119, gramsPerCup: 185 }
 jasmine-rice: { synonyms: [Thai rice], parent: white-rice, substitutes: [basmati-rice], nutrientRef: ciqual:9100, gramsPerCup: 185 }
 brown-rice: { synonyms: [wholegrain rice], parent: rice, nutrientRef: ciqual:9102, gramsPerCup: 185 }

@@ -29,7 +29,7 @@ padron-pepper: { name: Padrón pepper, plural: Padrón peppers, substitutes: [sh
 banana-pepper: { plural: banana peppers, nutrientRef: usda:11976, gramsPerCup: 124, gramsPerPiece: 56, refusePercent: 18 }
 bok-choy: { synonyms: [pak choi, pak choy, bok choi, buk choy], nutrientRef: ciqual:20340, gramsPerCup: 70, gramsPerUnit: { head: 840 }, refusePercent: 12 }
 baby-bok-choy: { synonyms: [baby pak choi], parent: bok-choy, nutrientRef: ciqual:20340, gramsPerCup: 70, gramsPerPiece: 95, gramsPerUnit: { head: 90 }, refusePercent: 5 }
-broccoli: { synonyms: [calabrese, broccoli crown], substitutes: [broccolini], nutrientRef: ciqual:20057, gramsPerCup: 91, gramsPerUnit: { head: 400, bunch: 608 }, refusePercent: 25 }
+broccoli: { synonyms: [calabrese, broccoli crown], nutrientRef: ciqual:20057, gramsPerCup: 91, gramsPerUnit: { head: 400, bunch: 608 }, refusePercent: 25 }
 broccoli-floret: { plural: broccoli florets, parent: broccoli, nutrientRef: ciqual:20057, gramsPerCup: 91, gramsPerPiece: 11 }
 broccolini: { synonyms: [tenderstem broccoli, tenderstem, baby broccoli, sprouting broccoli, purple sprouting broccoli], nutrientRef: ciqual:20057, gramsPerCup: 90, gramsPerUnit: { bunch: 200, stalk: 20 }, refusePercent: 5 } # nearest food
 broccoli-rabe: { synonyms: [rapini, broccoli raab], nutrientRef: usda:11096, gramsPerCup: 40, gramsPerUnit: { bunch: 400 } }
@@ -46,7 +46,7 @@ cauliflower: { plural: cauliflowers, nutrientRef: ciqual:20016, gramsPerCup: 107
 cauliflower-floret: { plural: cauliflower florets, parent: cauliflower, nutrientRef: ciqual:20016, gramsPerCup: 107, gramsPerPiece: 13 }
 cauliflower-rice: { synonyms: [riced cauliflower], substitutes: [cauliflower], nutrientRef: ciqual:20016, gramsPerCup: 107 }
 romanesco: { synonyms: [romanesco broccoli], substitutes: [cauliflower], nutrientRef: ciqual:20280, gramsPerCup: 100, gramsPerUnit: { head: 500 }, refusePercent: 40 }
-celery: { synonyms: [celery rib, rib celery, ribs celery, celery stick, celery heart], nutrientRef: ciqual:20023, gramsPerCup: 101, gramsPerPiece: 45, gramsPerUnit: { stalk: 40 }, refusePercent: 11 }
+celery: { synonyms: [celery rib, rib celery, ribs celery, celery stick, celery heart], nutrientRef: ciqual:20023, gramsPerCup: 101, gramsPerUnit: { stalk: 40 }, refusePercent: 11 }
 celery-root: { plural: celery roots, synonyms: [celeriac], nutrientRef: ciqual:20055, gramsPerCup: 156, gramsPerPiece: 581, refusePercent: 14 }
 chayote: { plural: chayotes, synonyms: [choko, mirliton], nutrientRef: ciqual:13128, gramsPerCup: 132, gramsPerPiece: 205, refusePercent: 1 }
 collard-greens: { synonyms: [collards, spring greens], substitutes: [kale], nutrientRef: usda:11161, gramsPerCup: 36, gramsPerUnit: { bunch: 250 }, refusePercent: 43 }
@@ -63,9 +63,10 @@ endive: { plural: endives, synonyms: [Belgian endive, chicory, witlof], nutrient
 escarole: { nutrientRef: ciqual:20090, gramsPerCup: 50, gramsPerUnit: { head: 513 }, refusePercent: 14 }
 frisee: { name: frisée, synonyms: [curly endive], nutrientRef: ciqual:20012, gramsPerCup: 50, refusePercent: 14 }
 fennel: { synonyms: [fennel bulb, Florence fennel], nutrientRef: ciqual:20028, gramsPerCup: 87, gramsPerPiece: 325, gramsPerUnit: { head: 234 }, refusePercent: 28 }
-garlic: { synonyms: [garlic clove, clove garlic, cloves garlic, garlic bulb], substitutes: [garlic-paste], nutrientRef: ciqual:11000, gramsPerCup: 136, gramsPerPiece: 3.4, gramsPerUnit: { clove: 3, head: 40 }, refusePercent: 13 }
-ginger: { synonyms: [fresh ginger, ginger root, root ginger, gingerroot], substitutes: [ginger-paste], nutrientRef: ciqual:11074, gramsPerCup: 96, gramsPerPiece: 16.1, gramsPerUnit: { slice: 2 }, refusePercent: 7 }
+garlic: { synonyms: [garlic clove, clove garlic, cloves garlic, garlic bulb], substitutes: [garlic-paste], nutrientRef: ciqual:11000, gramsPerCup: 136, gramsPerUnit: { clove: 3, head: 40 }, refusePercent: 13 }
+ginger: { synonyms: [fresh ginger, ginger root, root ginger, gingerroot], substitutes: [ginger-paste], nutrientRef: ciqual:11074, gramsPerCup: 96, gramsPerUnit: { slice: 2 }, refusePercent: 7 }
 galangal: { substitutes: [ginger], nutrientRef: ciqual:11074, gramsPerCup: 96, refusePercent: 7 } # nearest food
+horseradish-root: { synonyms: [fresh horseradish] }
 fresh-turmeric: { synonyms: [turmeric root] }
 green-bean: { plural: green beans, synonyms: [French bean, string bean, haricots verts, fine bean, snap bean], nutrientRef: ciqual:20061, gramsPerCup: 100, gramsPerPiece: 5.3, refusePercent: 5 }
 runner-bean: { plural: runner beans, synonyms: [flat bean, romano bean], substitutes: [green-bean], nutrientRef: ciqual:20269, gramsPerCup: 100, refusePercent: 12 }
@@ -121,6 +122,7 @@ yukon-gold-potato: { name: Yukon Gold potato, plural: Yukon Gold potatoes, synon
 red-potato: { plural: red potatoes, synonyms: [Desiree potato, red-skinned potato, waxy potato], parent: potato, substitutes: [yukon-gold-potato], nutrientRef: usda:11355, gramsPerCup: 150, gramsPerPiece: 170 }
 baby-potato: { plural: baby potatoes, synonyms: [new potato, salad potato, chat potato, baby new potato, Jersey Royal, Charlotte potato, baby red potato], parent: potato, substitutes: [fingerling-potato], nutrientRef: ciqual:4023, gramsPerCup: 150, gramsPerPiece: 40 }
 fingerling-potato: { plural: fingerling potatoes, synonyms: [fingerling, kipfler potato], parent: potato, substitutes: [baby-potato], nutrientRef: ciqual:4023, gramsPerCup: 150, gramsPerPiece: 45 }
+mashed-potatoes: { synonyms: [mash], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:4047, gramsPerCup: 210 }
 sweet-potato: { plural: sweet potatoes, synonyms: [kumara], nutrientRef: ciqual:4101, gramsPerCup: 133, gramsPerPiece: 225 }
 yam: { plural: yams, nutrientRef: ciqual:53502, gramsPerCup: 150, refusePercent: 14 }
 cassava: { synonyms: [yuca, manioc], nutrientRef: ciqual:54031, gramsPerCup: 206, gramsPerPiece: 486, refusePercent: 16 }
@@ -146,7 +148,7 @@ zucchini: { synonyms: [courgette, baby marrow], substitutes: [yellow-squash], nu
 zucchini-blossom: { plural: zucchini blossoms, synonyms: [courgette flower, squash blossom, zucchini flower] }
 tomatillo: { plural: tomatillos, nutrientRef: usda:11954, gramsPerCup: 132, gramsPerPiece: 34 }
 tomato: { plural: tomatoes, synonyms: [vine tomato, truss tomato, heirloom tomato, vine-ripened tomato, red tomato], nutrientRef: ciqual:20385, gramsPerCup: 180, gramsPerPiece: 127, gramsPerUnit: { slice: 20 }, refusePercent: 3 }
-roma-tomato: { name: Roma tomato, plural: Roma tomatoes, synonyms: [plum tomato, Italian plum tomato], parent: tomato, substitutes: [beefsteak-tomato], nutrientRef: ciqual:20385, gramsPerCup: 180, gramsPerPiece: 64, gramsPerUnit: { slice: 12 }, refusePercent: 3 }
+roma-tomato: { name: Roma tomato, plural: Roma tomatoes, synonyms: [plum tomato, Italian plum tomato, Roma plum tomato], parent: tomato, substitutes: [beefsteak-tomato], nutrientRef: ciqual:20385, gramsPerCup: 180, gramsPerPiece: 64, gramsPerUnit: { slice: 12 }, refusePercent: 3 }
 cherry-tomato: { plural: cherry tomatoes, parent: tomato, substitutes: [grape-tomato], nutrientRef: ciqual:20172, gramsPerCup: 149, gramsPerPiece: 17 }
 grape-tomato: { plural: grape tomatoes, synonyms: [baby plum tomato], parent: tomato, substitutes: [cherry-tomato], nutrientRef: ciqual:20172, gramsPerCup: 149, gramsPerPiece: 8 }
 beefsteak-tomato: { plural: beefsteak tomatoes, synonyms: [beef tomato], parent: tomato, nutrientRef: ciqual:20192, gramsPerCup: 180, gramsPerPiece: 258, gramsPerUnit: { slice: 27 }, refusePercent: 3 }
@@ -170,7 +172,7 @@ rosemary: { synonyms: [fresh rosemary], substitutes: [dried-rosemary, thyme], nu
 sage: { synonyms: [fresh sage], substitutes: [dried-sage], nutrientRef: ciqual:11069, gramsPerCup: 32, gramsPerUnit: { leaf: 0.5, sprig: 2 } }
 tarragon: { synonyms: [fresh tarragon, French tarragon], substitutes: [dried-tarragon], nutrientRef: ciqual:11080, gramsPerCup: 40, gramsPerUnit: { sprig: 1 } } # nearest food
 thyme: { synonyms: [fresh thyme, lemon thyme], substitutes: [dried-thyme], nutrientRef: ciqual:11080, gramsPerCup: 38, gramsPerUnit: { sprig: 0.5 } } # nearest food
-fresh-oregano: { synonyms: [oregano leaves, oregano sprig], substitutes: [dried-oregano], nutrientRef: ciqual:11080, gramsPerCup: 45, gramsPerUnit: { sprig: 1 } } # nearest food
+fresh-oregano: { synonyms: [oregano leaves, oregano sprig, chopped oregano], substitutes: [dried-oregano], nutrientRef: ciqual:11080, gramsPerCup: 45, gramsPerUnit: { sprig: 1 } } # nearest food
 fresh-marjoram: { substitutes: [dried-marjoram, fresh-oregano], nutrientRef: ciqual:11080, gramsPerCup: 45 } # nearest food
 fresh-herbs: { synonyms: [herbs, mixed fresh herbs, fresh mixed herbs, soft herbs], substitutes: [parsley, cilantro, basil, dill, chives], nutrientRef: ciqual:11080, gramsPerCup: 50 }
 curry-leaf: { plural: curry leaves, nutrientRef: ciqual:11080, gramsPerCup: 20, gramsPerPiece: 0.1, gramsPerUnit: { leaf: 0.1, sprig: 1.5 } } # nearest food

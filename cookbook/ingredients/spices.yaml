@@ -24,7 +24,7 @@ ground-cardamom: { synonyms: [cardamom], substitutes: [cardamom-pod], nutrientRe
 cardamom-pod: { plural: cardamom pods, synonyms: [green cardamom pod, cardamom seed, green cardamom], nutrientRef: ciqual:11081, gramsPerPiece: 0.2 } # nearest food
 cayenne-pepper: { synonyms: [cayenne, ground red pepper], substitutes: [red-pepper-flakes], nutrientRef: ciqual:11088, gramsPerCup: 85 }
 celery-seed: { plural: celery seeds, allergens: [celery], nutrientRef: usda:02007, gramsPerCup: 104 }
-chili-powder: { synonyms: [chilli powder, chile powder, red chilli powder], substitutes: [ancho-chili-powder], nutrientRef: usda:02009, gramsPerCup: 128 }
+chili-powder: { synonyms: [chilli powder, chile powder, red chilli powder, ground chili], substitutes: [ancho-chili-powder], nutrientRef: usda:02009, gramsPerCup: 128 }
 ancho-chili-powder: { synonyms: [ancho chile powder, ancho powder], substitutes: [chili-powder], nutrientRef: usda:02009, gramsPerCup: 128 } # nearest food
 chipotle-powder: { synonyms: [chipotle chili powder, chipotle chile powder, ground chipotle], substitutes: [smoked-paprika], nutrientRef: usda:02031, gramsPerCup: 128 } # nearest food
 kashmiri-chili-powder: { name: Kashmiri chili powder, synonyms: [Kashmiri chilli powder], substitutes: [paprika], nutrientRef: ciqual:11049, gramsPerCup: 110 } # nearest food
@@ -70,6 +70,7 @@ turmeric: { synonyms: [ground turmeric, turmeric powder, haldi], nutrientRef: ci
 bay-leaf: { plural: bay leaves, synonyms: [bay, fresh bay leaf], nutrientRef: ciqual:11053, gramsPerPiece: 0.2, gramsPerUnit: { leaf: 0.2 } }
 dried-basil: { substitutes: [italian-seasoning, dried-oregano], nutrientRef: ciqual:11032, gramsPerCup: 34 }
 dried-chives: { substitutes: [chives], nutrientRef: ciqual:11024, gramsPerCup: 3 } # nearest food
+dried-cilantro: { substitutes: [cilantro], nutrientRef: usda:02012, gramsPerCup: 29 }
 dried-dill: { synonyms: [dried dill weed], substitutes: [dill], nutrientRef: ciqual:11024, gramsPerCup: 50 } # nearest food
 dried-marjoram: { synonyms: [marjoram], substitutes: [dried-oregano], nutrientRef: ciqual:11034, gramsPerCup: 27 }
 dried-mint: { substitutes: [mint], nutrientRef: ciqual:11032, gramsPerCup: 26 } # nearest food
@@ -99,7 +100,7 @@ jerk-seasoning: { synonyms: [jerk spice, Jamaican jerk seasoning], nutrientRef: 
 lemon-pepper: { synonyms: [lemon pepper seasoning], nutrientRef: usda:02075, gramsPerCup: 135 } # nearest food
 ranch-seasoning: { synonyms: [ranch seasoning mix, ranch dressing mix], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:02075, gramsPerCup: 145 } # nearest food
 steak-seasoning: { synonyms: [Montreal steak seasoning], nutrientRef: usda:02075, gramsPerCup: 155 } # nearest food
-barbecue-rub: { synonyms: [BBQ rub, barbecue seasoning, BBQ seasoning], allergens: [mustard], nutrientRef: usda:02075, gramsPerCup: 145 } # nearest food
+barbecue-rub: { synonyms: [BBQ rub, barbecue seasoning, BBQ seasoning, dry rub], allergens: [mustard], nutrientRef: usda:02075, gramsPerCup: 145 } # nearest food
 chili-lime-seasoning: { synonyms: [Tajín], nutrientRef: usda:02075, gramsPerCup: 190 } # nearest food
 adobo-seasoning: {}
 everything-bagel-seasoning: { synonyms: [everything seasoning], allergens: [sesame], nutrientRef: ciqual:15010, gramsPerCup: 145 } # nearest food
