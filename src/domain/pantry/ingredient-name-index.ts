@@ -21,13 +21,14 @@ export type IngredientNameIndex = {
 export function buildNameIndex(ingredients: readonly Ingredient[]): IngredientNameIndex {
   const names = ingredients.flatMap(getIndexedNames);
   const namesByBaseKey = new Map<string, IndexedName[]>();
-  for (const name of names) {
-    const baseKey = getBaseKey(name.words);
-    const group = namesByBaseKey.get(baseKey);
-    if (group) group.push(name);
-    else namesByBaseKey.set(baseKey, [name]);
-  }
+  for (const name of names) addToGroup(namesByBaseKey, getBaseKey(name.words), name);
   return { names, namesByBaseKey };
+}
+
+export function addToGroup(groups: Map<string, IndexedName[]>, key: string, name: IndexedName) {
+  const group = groups.get(key);
+  if (group) group.push(name);
+  else groups.set(key, [name]);
 }
 
 /** Omits modifiers and spaces: "eggplant" and "large egg plant" have the same key. */

@@ -2,7 +2,7 @@ import SearchableMap from 'minisearch/SearchableMap';
 
 import type { Ingredient } from '../catalog/ingredient';
 import { isModifier } from './ingredient-modifiers';
-import type { IndexedName } from './ingredient-name-index';
+import { addToGroup, type IndexedName } from './ingredient-name-index';
 import { removeAmounts, tokenizeName } from './ingredient-name-words';
 
 /** A prefix tree from each word to the names that contain it. */
@@ -24,14 +24,15 @@ const FREQUENT_INGREDIENT_IDS: ReadonlySet<string> = new Set(
 );
 
 /** Suggestions are sorted by the sum of their penalties. */
-const PENALTIES = { perEdit: 3, notAtStart: 2, infrequent: 2, synonym: 2.5 };
+const PENALTIES = { perEdit: 3, notAtStart: 1.5, infrequent: 2, synonym: 2.5 };
 
 export function buildWordIndex(names: IndexedName[]): WordIndex {
-  const wordIndex: WordIndex = new SearchableMap();
+  // Grouping first inserts each word into the tree once, which is several times faster.
+  const namesByWord = new Map<string, IndexedName[]>();
   for (const name of names) {
-    for (const word of name.text.split(' ')) wordIndex.fetch(word, () => []).push(name);
+    for (const word of name.text.split(' ')) addToGroup(namesByWord, word, name);
   }
-  return wordIndex;
+  return SearchableMap.from(namesByWord);
 }
 
 /** Returns the ingredients that the normalized, possibly partial `query` could mean, best first. */
