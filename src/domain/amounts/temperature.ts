@@ -1,7 +1,7 @@
 export const TEMPERATURE_SCALES = ['F', 'C'] as const;
 export type TemperatureScale = (typeof TEMPERATURE_SCALES)[number];
 
-function convertToCelsius(tempF: number): number {
+export function convertToCelsius(tempF: number): number {
   return ((tempF - 32) * 5) / 9;
 }
 

@@ -1,0 +1,55 @@
+import type { TemperatureScale } from '../amounts/temperature';
+import type { Step } from '../catalog/recipe';
+import { createTurnCue, formatDonenessReminder } from '../timers/cues';
+import type { Timer, TimerRequest } from '../timers/timer';
+import { type CookPlan, formatBatchLabel, type PlannedStep } from './cook-plan';
+
+const TEXTS_BY_STEP_KIND: Record<Step['kind'], { label: string; endMessage: string }> = {
+  prep: { label: 'Wait', endMessage: 'Time for the next step.' },
+  preheat: { label: 'Preheat', endMessage: 'The fryer is hot.' },
+  cook: { label: 'Air fry', endMessage: 'Time is up. Check the basket.' },
+  shake: { label: 'Shake', endMessage: 'Time for the next step.' },
+  rest: { label: 'Rest', endMessage: 'Resting is done.' },
+};
+
+function formatEndMessage(plan: CookPlan, planned: PlannedStep, scale: TemperatureScale): string {
+  const { endMessage } = TEXTS_BY_STEP_KIND[planned.step.kind];
+  const isLastTimer = planned === plan.steps.filter((step) => step.timerSec !== null).at(-1);
+  const doneTempF = isLastTimer ? plan.recipe.doneTempF : planned.doneTempF;
+  return doneTempF ? `${endMessage} ${formatDonenessReminder(doneTempF, scale)}` : endMessage;
+}
+
+/** Returns null for an untimed step. */
+export function createStepTimerRequest(
+  plan: CookPlan,
+  planned: PlannedStep,
+  tempFirst: TemperatureScale,
+): TimerRequest | null {
+  if (planned.timerSec === null) return null;
+
+  const { label } = TEXTS_BY_STEP_KIND[planned.step.kind];
+  const batchLabel = formatBatchLabel(plan, planned);
+  return {
+    name: plan.recipe.title,
+    label: batchLabel ? `${label} · ${batchLabel}` : label,
+    durationSec: planned.timerSec,
+    cues: planned.turns.map(createTurnCue),
+    endMessage: formatEndMessage(plan, planned, tempFirst),
+    recipeId: plan.recipe.id,
+    stepIndex: planned.step.index,
+    batchIndex: planned.batchIndex,
+  };
+}
+
+export function findStepTimer(
+  timers: readonly Timer[],
+  recipeId: string,
+  planned: PlannedStep,
+): Timer | undefined {
+  return timers.find(
+    (timer) =>
+      timer.recipeId === recipeId &&
+      timer.stepIndex === planned.step.index &&
+      timer.batchIndex === planned.batchIndex,
+  );
+}

@@ -1,0 +1,10 @@
+import * as v from 'valibot';
+
+import { nonEmptyStringSchema, timestampSchema } from '../schema-fields';
+
+export const deckHistoryEntrySchema = v.object({
+  recipeId: nonEmptyStringSchema,
+  action: v.picklist(['liked', 'skipped']),
+  at: timestampSchema,
+});
+export type DeckHistoryEntry = v.InferOutput<typeof deckHistoryEntrySchema>;

@@ -1,0 +1,52 @@
+import * as v from 'valibot';
+
+import { positiveNumberSchema } from '../schema-fields';
+
+export const MIN_BASKET_SIZE = 1;
+export const MAX_BASKET_SIZE = 30;
+
+const LITERS_PER_QUART = 0.946353;
+/** The basket size that `servingsPerLoad` refers to. */
+const REFERENCE_BASKET_QT = 4;
+
+export const fryerProfileSchema = v.object({
+  /** Size of one drawer, in `basketUnit`. */
+  basketSize: v.pipe(v.number(), v.minValue(MIN_BASKET_SIZE), v.maxValue(MAX_BASKET_SIZE)),
+  basketUnit: v.picklist(['qt', 'L']),
+  drawerCount: v.picklist([1, 2]),
+  /** null when the dial reaches every temperature in the catalog. */
+  maxTempF: v.nullable(positiveNumberSchema),
+  usesPreheat: v.boolean(),
+  speed: v.picklist(['fast', 'normal', 'slow']),
+});
+export type FryerProfile = v.InferOutput<typeof fryerProfileSchema>;
+
+export const DEFAULT_FRYER_PROFILE: FryerProfile = {
+  basketSize: REFERENCE_BASKET_QT,
+  basketUnit: 'qt',
+  drawerCount: 1,
+  maxTempF: null,
+  usesPreheat: true,
+  speed: 'normal',
+};
+
+/** Servings that fit one drawer. Nominal sizes are approximate, so 3.7 qt counts as 4 qt. */
+export function getDrawerCapacity(servingsPerLoad: number, fryer: FryerProfile): number {
+  const quarts = fryer.basketUnit === 'L' ? fryer.basketSize / LITERS_PER_QUART : fryer.basketSize;
+  return (servingsPerLoad * Math.round(quarts)) / REFERENCE_BASKET_QT;
+}
+
+/** Two drawers cook at the same time, so one batch fills both. */
+export function getBatchCount(
+  servings: number,
+  servingsPerLoad: number,
+  fryer: FryerProfile,
+): number {
+  return Math.ceil(servings / (getDrawerCapacity(servingsPerLoad, fryer) * fryer.drawerCount));
+}
+
+/** Such as "4 qt" or "2 × 4.75 L". */
+export function formatFryerSize({ basketSize, basketUnit, drawerCount }: FryerProfile): string {
+  const drawerSize = `${basketSize} ${basketUnit}`;
+  return drawerCount === 1 ? drawerSize : `${drawerCount} × ${drawerSize}`;
+}

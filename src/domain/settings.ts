@@ -1,0 +1,28 @@
+import * as v from 'valibot';
+
+import { servingsSchema } from './amounts/scale-amount';
+import { TEMPERATURE_SCALES } from './amounts/temperature';
+import { UNIT_SYSTEMS } from './amounts/units';
+import { ALLERGENS, DIET_TAGS } from './catalog/enums';
+import { DEFAULT_FRYER_PROFILE, fryerProfileSchema } from './fryer/fryer-profile';
+
+export const settingsSchema = v.object({
+  units: v.picklist(UNIT_SYSTEMS),
+  tempFirst: v.picklist(TEMPERATURE_SCALES),
+  dietPrefs: v.array(v.picklist(DIET_TAGS)),
+  avoidedAllergens: v.array(v.picklist(ALLERGENS)),
+  householdSize: servingsSchema,
+  readsStepsAloud: v.boolean(),
+  fryer: fryerProfileSchema,
+});
+export type Settings = v.InferOutput<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  units: 'us',
+  tempFirst: 'F',
+  dietPrefs: [],
+  avoidedAllergens: [],
+  householdSize: 2,
+  readsStepsAloud: false,
+  fryer: DEFAULT_FRYER_PROFILE,
+};
