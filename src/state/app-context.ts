@@ -1,0 +1,61 @@
+import { createStore } from 'zustand/vanilla';
+
+import { type Catalog, createCatalog } from '../domain/catalog/catalog';
+import { EMPTY_FILTERS } from '../domain/discovery/filters';
+import type { ChartFood } from '../domain/fryer/chart-food';
+import type { AlertPermission } from '../ports/alerts';
+import type { Ports } from '../ports/ports';
+import { createPersistence } from './persistence/create-persistence';
+import { STORE_DEFINITIONS } from './persistence/store-definitions';
+
+type CatalogState = {
+  status: 'loading' | 'needs-connection' | 'ready';
+  catalog: Catalog;
+  /** The ETags of the downloaded files that `catalog` came from. */
+  etags: { recipes: string | null; ingredients: string | null };
+  chart: ChartFood[];
+  /** Incremented when downloaded pictures become available. */
+  pictureRevision: number;
+};
+
+type AlertsState = {
+  /** null until it is known, and while the system prompt is open. */
+  permission: AlertPermission | null;
+  isTimerSheetOpen: boolean;
+};
+
+export type Toast = { message: string; action?: { label: string; onPress(): void } };
+
+/** Creates the stores. They hold data only; actions are functions that take the context. */
+export function createAppContext(ports: Ports) {
+  const { problems, createPersistentStore, retryFailedSaves } = createPersistence(ports);
+  const stores = {
+    settings: createPersistentStore(STORE_DEFINITIONS.settings),
+    favorites: createPersistentStore(STORE_DEFINITIONS.favorites),
+    deckHistory: createPersistentStore(STORE_DEFINITIONS.deckHistory),
+    recipePreferences: createPersistentStore(STORE_DEFINITIONS.recipePreferences),
+    retainedRecipes: createPersistentStore(STORE_DEFINITIONS.retainedRecipes),
+    pantry: createPersistentStore(STORE_DEFINITIONS.pantry),
+    shoppingList: createPersistentStore(STORE_DEFINITIONS.shoppingList),
+    plan: createPersistentStore(STORE_DEFINITIONS.plan),
+    timers: createPersistentStore(STORE_DEFINITIONS.timers),
+    cookSessions: createPersistentStore(STORE_DEFINITIONS.cookSessions),
+    together: createPersistentStore(STORE_DEFINITIONS.together),
+    entitlement: createPersistentStore(STORE_DEFINITIONS.entitlement),
+
+    storageProblems: problems,
+    catalog: createStore<CatalogState>(() => ({
+      status: 'loading',
+      catalog: createCatalog({ recipes: [], ingredients: [] }),
+      etags: { recipes: null, ingredients: null },
+      chart: [],
+      pictureRevision: 0,
+    })),
+    filters: createStore(() => EMPTY_FILTERS),
+    alerts: createStore<AlertsState>(() => ({ permission: null, isTimerSheetOpen: false })),
+    toast: createStore<{ current: Toast | null }>(() => ({ current: null })),
+  };
+  return { ports, stores, retryFailedSaves };
+}
+
+export type AppContext = ReturnType<typeof createAppContext>;

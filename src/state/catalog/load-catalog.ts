@@ -1,0 +1,65 @@
+import type { Recipe } from '../../domain/catalog/recipe';
+import type { AppContext } from '../app-context';
+import { showToast } from '../toast';
+import { readCacheEntry } from './catalog-cache';
+import { installCatalog, showCatalog } from './install-catalog';
+import { syncCatalog } from './sync-catalog';
+
+async function installBundledCatalog(app: AppContext, previousRecipes: Recipe[]): Promise<void> {
+  const { bundledCatalog } = app.ports;
+  const entry = {
+    ...(await bundledCatalog.loadRecords()),
+    bundledRevision: bundledCatalog.revision,
+    etags: { recipes: null, ingredients: null },
+  };
+  await installCatalog(app, entry, previousRecipes);
+}
+
+async function loadChart(app: AppContext): Promise<void> {
+  app.stores.catalog.setState({ chart: await app.ports.bundledCatalog.loadChart() });
+}
+
+/** In a browser the bundled files are separate downloads, so loading them can fail. */
+function reportLoadFailure(app: AppContext): void {
+  if (app.stores.catalog.getState().status === 'loading') {
+    app.stores.catalog.setState({ status: 'needs-connection' });
+  }
+  showToast(app, 'Couldn’t finish loading. Check your connection and reopen the app.');
+}
+
+/** Shows the cached or bundled catalog, then syncs in the background. */
+export async function loadCatalog(app: AppContext): Promise<void> {
+  const { bundledCatalog, catalogCache, catalogServer, network } = app.ports;
+  const entry = await readCacheEntry(catalogCache);
+
+  if (!entry && catalogServer && !(await network.isOnline())) {
+    app.stores.catalog.setState({ status: 'needs-connection' });
+    return;
+  }
+
+  const isCurrent =
+    entry?.bundledRevision === null || entry?.bundledRevision === bundledCatalog.revision;
+  try {
+    if (entry && isCurrent) showCatalog(app, entry);
+    else await installBundledCatalog(app, entry?.recipes ?? []);
+    await loadChart(app);
+    await syncCatalog(app);
+  } catch {
+    reportLoadFailure(app);
+  }
+}
+
+export async function retryFirstLoad(app: AppContext): Promise<void> {
+  if (await app.ports.network.isOnline()) await loadCatalog(app);
+  else showToast(app, 'Still offline. Check your connection.');
+}
+
+/** The cache entry that this writes is what remembers the choice. */
+export async function acceptBundledCatalog(app: AppContext): Promise<void> {
+  try {
+    await installBundledCatalog(app, []);
+    await loadChart(app);
+  } catch {
+    reportLoadFailure(app);
+  }
+}

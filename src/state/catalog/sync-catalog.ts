@@ -1,0 +1,117 @@
+import { indexById } from '../../domain/catalog/catalog';
+import {
+  parseIngredients,
+  parseRecipes,
+  parseRecordArray,
+  removeDuplicateIds,
+} from '../../domain/catalog/parse-records';
+import { formatItemCount } from '../../domain/text/format-text';
+import type { CatalogServerPort, DownloadFailure, DownloadResult } from '../../ports/catalog';
+import type { AppContext } from '../app-context';
+import { showToast } from '../toast';
+import { yieldToEventLoop } from '../yield-to-event-loop';
+import { installCatalog } from './install-catalog';
+
+type SyncFailure = DownloadFailure | 'unreadable';
+type FileContent<Item> = { items: Item[]; etag: string | null };
+type ParsedFile<Item> = (FileContent<Item> & { skippedCount: number }) | { failure: SyncFailure };
+
+const RECORDS_PER_SLICE = 25;
+
+const MESSAGES_BY_FAILURE: Record<SyncFailure, string> = {
+  unreachable: 'there is no connection',
+  timeout: 'the server took too long',
+  'server-error': 'the server had a problem',
+  'too-large': 'the download is too large',
+  unreadable: 'the download is damaged',
+};
+
+async function parseDownload<Item extends { id: string }>(
+  download: DownloadResult,
+  current: FileContent<Item>,
+  parseRecords: (records: unknown[]) => Item[],
+): Promise<ParsedFile<Item>> {
+  if (download.status === 'failed') return { failure: download.reason };
+  if (download.status === 'not-modified') return { ...current, skippedCount: 0 };
+
+  const records = parseRecordArray(download.body);
+  const validItems: Item[] = [];
+  for (let offset = 0; offset < records.length; offset += RECORDS_PER_SLICE) {
+    await yieldToEventLoop();
+    validItems.push(...parseRecords(records.slice(offset, offset + RECORDS_PER_SLICE)));
+  }
+  const items = removeDuplicateIds(validItems);
+  if (items.length === 0) return { failure: 'unreadable' };
+  return { items, etag: download.etag, skippedCount: records.length - items.length };
+}
+
+/** Replaces both files or neither, because recipes refer to the dictionary. */
+async function updateRecords(
+  app: AppContext,
+  server: CatalogServerPort,
+): Promise<SyncFailure | null> {
+  const { catalog, etags } = app.stores.catalog.getState();
+  const [recipeDownload, ingredientDownload] = await Promise.all([
+    server.downloadFile('catalog.json', etags.recipes),
+    server.downloadFile('ingredients.json', etags.ingredients),
+  ]);
+  if (recipeDownload.status === 'not-modified' && ingredientDownload.status === 'not-modified') {
+    return null;
+  }
+
+  const ingredientFile = await parseDownload(
+    ingredientDownload,
+    { items: catalog.ingredients, etag: etags.ingredients },
+    parseIngredients,
+  );
+  if ('failure' in ingredientFile) return ingredientFile.failure;
+
+  // Entries are never dropped, because the pantry and the shopping list store their ids.
+  const ingredientsById = indexById([...catalog.ingredients, ...ingredientFile.items]);
+  const nutrientTable = await app.ports.bundledCatalog.loadNutrientTable();
+  const recipeFile = await parseDownload(
+    recipeDownload,
+    { items: catalog.recipes, etag: etags.recipes },
+    (records) => parseRecipes(records, { ingredientsById, nutrientTable }),
+  );
+  if ('failure' in recipeFile) return recipeFile.failure;
+
+  if (recipeFile.skippedCount > 0) {
+    const skippedText = formatItemCount(recipeFile.skippedCount, 'recipe');
+    showToast(app, `Recipes updated. ${skippedText} couldn’t be read.`);
+  }
+  const entry = {
+    recipes: recipeFile.items,
+    ingredients: [...ingredientsById.values()],
+    etags: { recipes: recipeFile.etag, ingredients: ingredientFile.etag },
+    bundledRevision: null,
+  };
+  await installCatalog(app, entry, catalog.recipes);
+  return null;
+}
+
+async function downloadPictures(app: AppContext): Promise<void> {
+  const { recipes } = app.stores.catalog.getState().catalog;
+  const urls = new Set([
+    ...recipes.map((recipe) => recipe.thumbnailUrl),
+    ...recipes.map((recipe) => recipe.photoUrl),
+  ]);
+  await app.ports.pictures.downloadMissing([...urls]);
+  app.stores.catalog.setState((state) => ({ pictureRevision: state.pictureRevision + 1 }));
+}
+
+/** Any failure keeps the current catalog and shows one toast. */
+export async function syncCatalog(app: AppContext): Promise<void> {
+  const { catalogServer } = app.ports;
+  if (!catalogServer) return;
+
+  const failure = await updateRecords(app, catalogServer);
+  if (failure) {
+    showToast(
+      app,
+      `Couldn’t update recipes: ${MESSAGES_BY_FAILURE[failure]}. Using saved recipes.`,
+    );
+    return;
+  }
+  await downloadPictures(app);
+}

@@ -1,0 +1,44 @@
+import type { Timer, TimerRequest } from '../../domain/timers/timer';
+import { advanceTimer, createTimer, type TimerTransition } from '../../domain/timers/transitions';
+import type { AppContext } from '../app-context';
+import { showUndoToast } from '../toast';
+import { requestAlertPermission } from './alert-sync';
+
+function addTimer(app: AppContext, timer: Timer): void {
+  app.stores.timers.setState(({ items }) => ({ items: [...items, timer] }));
+}
+
+/** Returns the id of the new timer. */
+export function startTimer(app: AppContext, request: TimerRequest): string {
+  const { createId, getNowMs } = app.ports.system;
+  const timer = createTimer(request, createId(), getNowMs());
+  void requestAlertPermission(app);
+  addTimer(app, timer);
+  return timer.id;
+}
+
+export function updateTimer(app: AppContext, timerId: string, transition: TimerTransition): void {
+  const nowMs = app.ports.system.getNowMs();
+  app.stores.timers.setState(({ items }) => ({
+    items: items.map((timer) =>
+      timer.id === timerId ? transition(advanceTimer(timer, nowMs), nowMs) : timer,
+    ),
+  }));
+}
+
+export function removeTimer(app: AppContext, timerId: string): void {
+  app.stores.timers.setState(({ items }) => ({
+    items: items.filter((timer) => timer.id !== timerId),
+  }));
+  if (app.stores.timers.getState().items.length === 0) setTimerSheetOpen(app, false);
+}
+
+/** Removes `timer` and offers to undo that if it had not finished. */
+export function cancelTimer(app: AppContext, timer: Timer): void {
+  removeTimer(app, timer.id);
+  if (timer.state !== 'done') showUndoToast(app, 'Timer canceled', () => addTimer(app, timer));
+}
+
+export function setTimerSheetOpen(app: AppContext, isTimerSheetOpen: boolean): void {
+  app.stores.alerts.setState({ isTimerSheetOpen });
+}
