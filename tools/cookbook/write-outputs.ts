@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import path from 'node:path';
 import * as v from 'valibot';
 
@@ -55,17 +56,21 @@ export function writeOutputs(
   { recipes, picturesByUrl }: Catalog,
   outputDirectory: string,
 ): void {
+  const ingredientsJson = serializeJson([...data.ingredientsById.values()]);
+  const recipesJson = serializeJson(recipes);
+  const revision = createHash('sha256').update(ingredientsJson).update(recipesJson).digest('hex');
   syncDirectory(
     path.join(outputDirectory, 'catalog'),
     new Map([
       ...picturesByUrl,
-      ['ingredients.json', serializeJson([...data.ingredientsById.values()])],
-      ['catalog.json', serializeJson(recipes)],
+      ['ingredients.json', ingredientsJson],
+      ['catalog.json', recipesJson],
     ]),
   );
   syncDirectory(
     path.join(outputDirectory, 'bundled'),
     new Map([
+      ['revision.json', serializeJson(revision)],
       ['nutrients.json', serializeJson(data.nutrientTable)],
       ['chart.json', serializeJson(chartFoods)],
       ['pictures.ts', generatePicturesModule([...picturesByUrl.keys()].sort())],

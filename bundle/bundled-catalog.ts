@@ -1,0 +1,25 @@
+import revision from '../build/bundled/revision.json';
+import type { Ingredient } from '../src/domain/catalog/ingredient';
+import type { NutrientTable } from '../src/domain/catalog/nutrition';
+import type { Recipe } from '../src/domain/catalog/recipe';
+import type { ChartFood } from '../src/domain/fryer/chart-food';
+import type { BundledCatalogPort } from '../src/ports/catalog';
+
+/** The cookbook compiler has validated these files, so they are not validated again. */
+async function readJsonModule<Value>(module: Promise<{ default: unknown }>): Promise<Value> {
+  return (await module).default as Value;
+}
+
+// Dynamic imports keep the files out of start-up when a cached catalog exists.
+export const bundledCatalog: BundledCatalogPort = {
+  revision: String(revision),
+  async loadRecords() {
+    const [recipes, ingredients] = await Promise.all([
+      readJsonModule<Recipe[]>(import('../build/catalog/catalog.json')),
+      readJsonModule<Ingredient[]>(import('../build/catalog/ingredients.json')),
+    ]);
+    return { recipes, ingredients };
+  },
+  loadNutrientTable: () => readJsonModule<NutrientTable>(import('../build/bundled/nutrients.json')),
+  loadChart: () => readJsonModule<ChartFood[]>(import('../build/bundled/chart.json')),
+};

@@ -1,0 +1,46 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { type ComponentType, useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { ToastHost } from './containers/toast-host';
+import { RootNavigator } from './navigation/root-navigator';
+import type { Ports } from './ports/ports';
+import { ConnectScreen } from './screens/connect/connect-screen';
+import { createAppContext } from './state/app-context';
+import { startApp } from './state/start-app';
+import { AppReactContext } from './state/use-app';
+import { ColorsContext, DARK_COLORS, LIGHT_COLORS } from './ui/theme';
+import { FONT_SOURCES } from './ui/typography';
+
+export function createApp(ports: Ports): ComponentType {
+  const app = createAppContext(ports);
+
+  return function App() {
+    useEffect(() => startApp(app), []);
+    const colors = useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+    const catalogStatus = useStore(app.stores.catalog, (state) => state.status);
+    const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+    const status = areFontsLoaded || fontError ? catalogStatus : 'loading';
+
+    return (
+      <AppReactContext value={app}>
+        <ColorsContext value={colors}>
+          <GestureHandlerRootView
+            style={{ flex: 1, overflow: 'hidden', backgroundColor: colors.background }}
+          >
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <StatusBar style="auto" />
+              {status === 'needs-connection' && <ConnectScreen />}
+              {status === 'ready' && <RootNavigator />}
+              <ToastHost />
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </ColorsContext>
+      </AppReactContext>
+    );
+  };
+}

@@ -1,0 +1,9 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+
+import { useAppNavigation } from '../navigation/routes';
+import { IconButton } from '../ui/button';
+
+export function BackButton({ variant }: { variant?: 'secondary' }) {
+  const navigation = useAppNavigation();
+  return <IconButton icon={ArrowLeft} label="Back" variant={variant} onPress={navigation.goBack} />;
+}

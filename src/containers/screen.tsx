@@ -1,0 +1,105 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, useContext } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LAYOUT_STYLES, Row } from '../ui/layout';
+import { Heading } from '../ui/text';
+import { MAX_CONTENT_WIDTH, SPACING, useColors } from '../ui/theme';
+import { BackButton } from './back-button';
+import { StorageBanner } from './storage-banner';
+import { TimerTray } from './timers/timer-tray';
+
+/** The horizontal padding of a screen's content. */
+export const SCREEN_PADDING = SPACING.xl;
+
+type ScreenProps = {
+  /** Omit it to draw a custom header inside `children`. */
+  title?: string;
+  hasBackButton?: boolean;
+  headerActions?: ReactNode;
+  /** Stays at the bottom, below the timer tray. */
+  footer?: ReactNode;
+  width?: keyof typeof MAX_CONTENT_WIDTH;
+  /** A timer that the screen displays itself, and that the tray therefore omits. */
+  displayedTimerId?: string;
+  children: ReactNode;
+};
+
+/** The frame of every screen: safe areas, keyboard avoidance, header, timer tray and footer. */
+export function Screen(props: ScreenProps) {
+  const { title, hasBackButton, headerActions, footer, width = 'readable', children } = props;
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const frameStyle = {
+    backgroundColor: colors.background,
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isInsideTabs ? 0 : insets.bottom,
+  };
+
+  return (
+    <View role="main" style={[LAYOUT_STYLES.fill, frameStyle]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.column, { maxWidth: MAX_CONTENT_WIDTH[width] }]}
+      >
+        {title !== undefined && (
+          <Row wraps style={[styles.header, hasBackButton && styles.headerWithBack]}>
+            <Row gap="xs" style={styles.title}>
+              {hasBackButton && <BackButton />}
+              <Heading level={1} style={LAYOUT_STYLES.shrink}>
+                {title}
+              </Heading>
+            </Row>
+            {headerActions}
+          </Row>
+        )}
+        <StorageBanner />
+        <View style={LAYOUT_STYLES.fill}>{children}</View>
+        <TimerTray omittedTimerId={props.displayedTimerId} />
+        {footer && <Row style={[styles.footer, { borderColor: colors.line }]}>{footer}</Row>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** The scrolling body of a screen that has no virtualized list. */
+export function ScreenScroll({ contentContainerStyle, ...props }: ScrollViewProps) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      {...props}
+      contentContainerStyle={[styles.scrollContent, contentContainerStyle]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', alignSelf: 'center' },
+  header: {
+    minHeight: 68,
+    rowGap: 0,
+    paddingLeft: SCREEN_PADDING,
+    paddingRight: SPACING.md,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+  headerWithBack: { paddingLeft: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+  footer: { borderTopWidth: 1, paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.md },
+  scrollContent: {
+    flexGrow: 1,
+    gap: SPACING.lg,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingBottom: SPACING.xl,
+  },
+});

@@ -1,0 +1,89 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import { useStore } from 'zustand';
+
+import type { Timer } from '../../domain/timers/timer';
+import { restartTimer } from '../../domain/timers/transitions';
+import { useAppNavigation } from '../../navigation/routes';
+import { cancelTimer, setTimerSheetOpen, updateTimer } from '../../state/timers/timer-actions';
+import { useTimers } from '../../state/timers/use-timers';
+import { useApp } from '../../state/use-app';
+import { IconButton } from '../../ui/button';
+import { FryerPanel } from '../../ui/fryer-panel';
+import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { Countdown, TimerStatus } from './countdown';
+import { TimerAlert } from './timer-alert';
+import { AddMinuteButton, TimerStateButton } from './timer-buttons';
+
+function TimerCard({ timer }: { timer: Timer }) {
+  const app = useApp();
+  const navigation = useAppNavigation();
+  const { recipeId } = timer;
+
+  function openSteps(id: string) {
+    setTimerSheetOpen(app, false);
+    navigation.navigate('Steps', { recipeId: id });
+  }
+
+  return (
+    <FryerPanel role="group" aria-label={`${timer.name}: ${timer.label}`}>
+      <Row wraps style={LAYOUT_STYLES.spaceBetween}>
+        <Column style={LAYOUT_STYLES.shrink}>
+          <Text variant="bodyStrong">{timer.name}</Text>
+          <TimerStatus timer={timer} />
+        </Column>
+        <Countdown timer={timer} variant="figure" />
+      </Row>
+      <TimerAlert timer={timer} />
+      <Row wraps>
+        <TimerStateButton timer={timer} variant="tonal" />
+        <AddMinuteButton timer={timer} variant="tonal" />
+        <IconButton
+          variant="tonal"
+          icon={RotateCcw}
+          label="Restart timer"
+          onPress={() => updateTimer(app, timer.id, restartTimer)}
+        />
+        {timer.state !== 'done' && (
+          <IconButton
+            variant="tonal"
+            icon={Trash}
+            label="Cancel timer"
+            onPress={() => cancelTimer(app, timer)}
+          />
+        )}
+        {recipeId !== null && (
+          <IconButton
+            variant="tonal"
+            icon={BookOpen}
+            label="Open recipe"
+            onPress={() => openSteps(recipeId)}
+          />
+        )}
+      </Row>
+    </FryerPanel>
+  );
+}
+
+export function TimerSheet() {
+  const app = useApp();
+  const timers = useTimers();
+  const isOpen = useStore(app.stores.alerts, (state) => state.isTimerSheetOpen);
+  if (!isOpen || timers.length === 0) return null;
+
+  return (
+    <Sheet title="Timers" onClose={() => setTimerSheetOpen(app, false)}>
+      {timers.map((timer) => (
+        <TimerCard key={timer.id} timer={timer} />
+      ))}
+      {app.ports.alerts.requiresOpenApp && (
+        <Text variant="caption" color="muted">
+          Keep this tab open. A closed tab can’t ring.
+        </Text>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, Suspense } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { ActivityIndicator } from 'react-native';
+
+import { Screen, ScreenScroll } from '../containers/screen';
+import { Button } from '../ui/button';
+import { EmptyState } from '../ui/empty-state';
+import { LAYOUT_STYLES } from '../ui/layout';
+import { useColors } from '../ui/theme';
+import { useAppNavigation } from './routes';
+
+function ErrorFallback({ resetErrorBoundary }: FallbackProps) {
+  const navigation = useAppNavigation();
+  return (
+    <Screen title="Sorry">
+      <ScreenScroll>
+        <EmptyState
+          icon={TriangleAlert}
+          title="This screen couldn’t open"
+          message="Your saved data and timers are not affected."
+        >
+          <Button variant="primary" label="Try again" onPress={resetErrorBoundary} />
+          {navigation.canGoBack() && <Button label="Go back" onPress={navigation.goBack} />}
+        </EmptyState>
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+function LoadingFallback() {
+  return (
+    <ActivityIndicator aria-label="Loading" color={useColors().accent} style={LAYOUT_STYLES.fill} />
+  );
+}
+
+/** Confines a screen's loading state and its render errors to that screen. */
+export function renderScreenLayout({ children }: { children: ReactNode }) {
+  return (
+    <ErrorBoundary FallbackComponent={ErrorFallback}>
+      <Suspense fallback={<LoadingFallback />}>{children}</Suspense>
+    </ErrorBoundary>
+  );
+}

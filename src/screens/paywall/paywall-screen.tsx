@@ -1,0 +1,5 @@
+import { Screen } from '../../containers/screen';
+
+export function PaywallScreen() {
+  return <Screen title="Paywall">{null}</Screen>;
+}

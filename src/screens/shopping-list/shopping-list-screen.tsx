@@ -1,0 +1,5 @@
+import { Screen } from '../../containers/screen';
+
+export function ShoppingListScreen() {
+  return <Screen title="ShoppingList">{null}</Screen>;
+}

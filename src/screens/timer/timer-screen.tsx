@@ -1,0 +1,5 @@
+import { Screen } from '../../containers/screen';
+
+export function TimerScreen() {
+  return <Screen title="Timer">{null}</Screen>;
+}

@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, Text } from 'react-native';
+
+/** Has the screen reader speak `message` whenever it changes. Keep it mounted between messages. */
+export function Announcement({ message }: { message: string }) {
+  useEffect(() => {
+    if (message !== '') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  // announceForAccessibility does nothing in a browser, which needs a live region.
+  if (Platform.OS !== 'web') return null;
+  return (
+    <Text aria-live="assertive" style={styles.visuallyHidden}>
+      {message}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  visuallyHidden: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
+});

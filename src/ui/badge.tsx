@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './text';
+import { RADIUS, SPACING, useColors } from './theme';
+
+type BadgeProps = { label: string; tone: 'good' | 'warning' };
+
+export function Badge({ label, tone }: BadgeProps) {
+  const colors = useColors();
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[`${tone}Fill`] }]}>
+      <Text variant="label" color={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function ProBadge() {
+  return <Badge label="Pro" tone="warning" />;
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexShrink: 1,
+    borderRadius: RADIUS.md,
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.xs,
+  },
+});

@@ -1,0 +1,37 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet } from 'react-native';
+
+import { Button } from './button';
+import { type IconComponent, IconText } from './icon';
+import { Row } from './layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
+
+type BannerProps = {
+  message: string;
+  icon?: IconComponent;
+  action?: { label: string; onPress(): void };
+};
+
+export function Banner({ message, icon = TriangleAlert, action }: BannerProps) {
+  return (
+    <Row wraps role="alert" style={[styles.banner, { backgroundColor: useColors().warningFill }]}>
+      <Row style={styles.message}>
+        <IconText icon={icon} color="warning">
+          {message}
+        </IconText>
+      </Row>
+      {action && <Button variant="plain" {...action} style={styles.action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: MIN_TOUCH_SIZE,
+    rowGap: 0,
+    borderRadius: RADIUS.md,
+    paddingHorizontal: SPACING.md,
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingVertical: SPACING.sm },
+  action: { paddingHorizontal: SPACING.xs },
+});

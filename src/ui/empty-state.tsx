@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconComponent } from './icon';
+import { Column, LAYOUT_STYLES } from './layout';
+import { Heading, Text } from './text';
+import { RADIUS, SPACING, useColors } from './theme';
+
+type EmptyStateProps = {
+  icon: IconComponent;
+  title: string;
+  /** Says what to do next. */
+  message: string;
+  /** The buttons that do it. */
+  children?: ReactNode;
+};
+
+export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+  return (
+    <Column gap="md" style={styles.container}>
+      <View style={[styles.iconCircle, { backgroundColor: useColors().fill }]}>
+        <Icon icon={icon} color="accent" size={30} />
+      </View>
+      <Heading style={LAYOUT_STYLES.centerText}>{title}</Heading>
+      <Text color="muted" style={[LAYOUT_STYLES.centerText, styles.message]}>
+        {message}
+      </Text>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: SPACING.xxl,
+  },
+  iconCircle: { padding: SPACING.xl, borderRadius: RADIUS.pill },
+  message: { maxWidth: 340 },
+});

@@ -1,0 +1,22 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { type ColorName, useColors } from './theme';
+import { TEXT_STYLES, type TextVariant } from './typography';
+
+export type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorName };
+
+export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps) {
+  const colors = useColors();
+  return <NativeText {...props} style={[TEXT_STYLES[variant], { color: colors[color] }, style]} />;
+}
+
+export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3 }) {
+  return (
+    <Text
+      role="heading"
+      aria-level={level}
+      variant={level === 1 ? 'title' : 'heading'}
+      {...props}
+    />
+  );
+}
