@@ -1,0 +1,10 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// Without watchFolders, Metro bundles these directories but never notices edits in them.
+config.watchFolders = ['src', 'assets', 'bundle', 'build'].map((directory) =>
+  path.resolve(__dirname, '..', directory),
+);
+
+module.exports = config;
