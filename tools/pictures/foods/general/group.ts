@@ -1,0 +1,77 @@
+import { parseRamp } from '../../engine/color';
+import { arrangePile, arrangeToss } from '../../layouts/heaps';
+import { createFoodSide } from '../food-side';
+import type { FoodGroup } from '../types';
+import { batter } from './coatings/batter';
+import { crumb } from './coatings/crumb';
+import { glaze } from './coatings/glaze';
+import { roasted } from './coatings/roasted';
+import { roastedSkin } from './coatings/roasted-skin';
+import { rub } from './coatings/rub';
+import { seared } from './coatings/seared';
+import { baked, crisp, fresh } from './coatings/smooth';
+import { GRAIN_GARNISHES } from './garnishes/grains';
+import { HERB_GARNISHES } from './garnishes/herbs';
+import { RING_GARNISHES } from './garnishes/rings';
+import { PALETTES } from './palettes';
+import { ball } from './shapes/ball';
+import { baton } from './shapes/baton';
+import { cube } from './shapes/cube';
+import { cylinder, tot } from './shapes/cylinder';
+import { lump } from './shapes/lump';
+import { puck } from './shapes/puck';
+import { ring } from './shapes/ring';
+import { slice } from './shapes/slice';
+import { tender } from './shapes/tender';
+import { wedge } from './shapes/wedge';
+import { GRAIN_BEDS } from './sides/grain-bed';
+import { greens } from './sides/greens';
+import { createMound } from './sides/mound';
+import { noodles, slaw } from './sides/strands';
+import { tortilla } from './sides/tortilla';
+import { herbFlecks, powderedSugar, sugar } from './toppings/dusted';
+import { grillMarks } from './toppings/grill-marks';
+import { meltedCheese } from './toppings/melted-cheese';
+import { icing, sauce } from './toppings/poured';
+
+export const generalGroup: FoodGroup = {
+  shapes: { ball, baton, cube, cylinder, lump, puck, ring, slice, tender, tot, wedge },
+  coatings: {
+    baked,
+    batter,
+    crisp,
+    crumb,
+    fresh,
+    glaze,
+    roasted,
+    'roasted-skin': roastedSkin,
+    rub,
+    seared,
+  },
+  toppings: {
+    'grill-marks': grillMarks,
+    herbs: herbFlecks,
+    icing,
+    'melted-cheese': meltedCheese,
+    'powdered-sugar': powderedSugar,
+    sauce,
+    sugar,
+  },
+  sides: {
+    ...GRAIN_BEDS,
+    fries: createFoodSide({ shape: baton, count: 30 }, arrangeToss),
+    greens,
+    mash: createMound({
+      color: parseRamp('fbf0cc f2e0a8 e4c884'),
+      thickness: 34,
+      grainHeight: 0.6,
+      gloss: 0.55,
+    }),
+    noodles,
+    potatoes: createFoodSide({ shape: cube, count: 18, toppings: [herbFlecks] }, arrangePile),
+    slaw,
+    tortilla,
+  },
+  garnishes: { ...GRAIN_GARNISHES, ...HERB_GARNISHES, ...RING_GARNISHES },
+  palettes: PALETTES,
+};

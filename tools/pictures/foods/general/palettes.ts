@@ -1,0 +1,62 @@
+import { parseRamp } from '../../engine/color';
+
+/** Each ramp runs from pale to dark, with the food's typical color a third of the way along. */
+export const PALETTES = {
+  // Crusts
+  golden: parseRamp('f6df98 eec262 de9e3a c27422 924a16 5c2a0e'),
+  'pale-golden': parseRamp('f8ecc4 f2d996 e8bf6a d49a42 a86a28 6c3c16'),
+  'deep-golden': parseRamp('ecc070 d99a40 bc7226 964e18 68300e 3e1c0a'),
+  dough: parseRamp('e8cc98 d9ae70 c48e4e a46830 70401c'),
+  char: parseRamp('d9b44a b47a22 713c12 2c190c'),
+  // Meat and fish
+  'roast-chicken': parseRamp('f0cc84 e0a44c c67c2c 9e5219 6a2e0e 3a180a'),
+  'white-meat': parseRamp('f0e0c4 e6d0ac d8b88c c09864'),
+  pork: parseRamp('ecc896 d9a462 bc7a38 94501e 622e10 361808'),
+  beef: parseRamp('b87a48 935430 6e3820 4e2415 32160d 1c0d08'),
+  'medium-rare': parseRamp('b4504a be6c5e b4866c 8c6648'),
+  sausage: parseRamp('d8965c b86a36 964822 6e2e16 461c0e 28100a'),
+  salmon: parseRamp('fac8a4 f49c6e e47e46 c05e24 863c10 481e0a'),
+  'white-fish': parseRamp('fbf4e4 f6e8cc eed6a4 dcb068 b47a34 70401a'),
+  shrimp: parseRamp('fde6d0 fac09a f4925c e2622e aa3c18 5e200c'),
+  // Marinades and glazes
+  honey: parseRamp('f2c460 e2a034 c87a1c 9e5212 6a2e0c 3a180a'),
+  sticky: parseRamp('dc9a3c c46a1c a24012 74240c 44150a 21100a'),
+  buffalo: parseRamp('f4a040 e87820 d25214 ac360e 74200a 3e1208'),
+  teriyaki: parseRamp('cc8a3c a85e20 823c14 5a240e 38150a 1e0d08'),
+  barbecue: parseRamp('c46a30 a0421c 7c2812 56180c 34100a 1c0a08'),
+  tandoori: parseRamp('f09a48 e06a28 c4421a 962a12 54180c 24100a'),
+  paprika: parseRamp('eab060 d88434 bc5a20 923a14 5e220e 30140a'),
+  curry: parseRamp('f8d868 eeb638 d8901e b06616 783c10 40200a'),
+  // Vegetables and fruit
+  green: parseRamp('bcc062 8a9e34 5a7a22 385616 263412'),
+  'pale-green': parseRamp('f0e8b0 d8d47c b0b84c 7a9030 46601c'),
+  leaf: parseRamp('b4cc68 74a038 4a7e26 2e5a1a 1e3c14'),
+  red: parseRamp('f27c48 dc4424 bc2816 8a1a10 4e120c'),
+  orange: parseRamp('fab860 f29234 e0701e b44e14 6e2c0e'),
+  yellow: parseRamp('fce888 f6cc40 e8ac24 c07e18 7a4812'),
+  purple: parseRamp('e0bcc8 b06c90 843c64 582444 30142a'),
+  cream: parseRamp('faf2dc f0e2b8 e2c88c c8a05c 94682e'),
+  brown: parseRamp('c8a070 a07448 7a5030 54341e 301c10'),
+  // Sauces
+  ranch: parseRamp('f0ebde e8e2d2 dcd2bc'),
+  mayonnaise: parseRamp('f4eac8 ecdeb0 dcc890'),
+  'spicy-mayonnaise': parseRamp('f2bc88 e8a068 d8844c'),
+  ketchup: parseRamp('b42c14 981c0c 741008'),
+  marinara: parseRamp('cc5422 ac3612 84240c 58180a'),
+  'sweet-chili': parseRamp('e8742a d04c14 a02a0c'),
+  mustard: parseRamp('ecc454 dca830 bc8420'),
+  soy: parseRamp('62300f 3c1a0a 200e08'),
+  gravy: parseRamp('b88450 986234 70421e'),
+  tahini: parseRamp('ecdab4 dec494 c4a470'),
+  pesto: parseRamp('a4b04c 74902c 4e6c1e 324816 22300e'),
+  guacamole: parseRamp('c4cc6c a0b44c 74903a'),
+  cheddar: parseRamp('fad060 f4b434 e8961e c06c16 7c3c10'),
+  mozzarella: parseRamp('fbf2d4 f6e2a8 ecc46c cc8830 8a4816'),
+  // Sweets
+  white: parseRamp('faf6ee f2eadc e2d6c2'),
+  pink: parseRamp('f2b0be e690a4 cc6a84'),
+  chocolate: parseRamp('74462a 4e2a18 341b11 22110b'),
+  caramel: parseRamp('e4a850 c88030 9c561c 683410'),
+  cinnamon: parseRamp('f4dcb0 d0a064 a46a34 70401c'),
+  berry: parseRamp('c43c58 92203e 5e142e 340c1e'),
+};

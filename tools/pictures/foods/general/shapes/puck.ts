@@ -1,0 +1,25 @@
+import { getLength } from '../../../engine/math';
+import { createSolid } from '../../solid';
+import type { Shape } from '../../types';
+import { crumb } from '../coatings/crumb';
+import { PALETTES } from '../palettes';
+
+const RADIUS = 84;
+
+/** A patty, fish cake or fritter, browned most on its flat top. */
+export const puck: Shape = {
+  coating: crumb,
+  color: PALETTES.golden,
+  createPiece: (context) =>
+    createSolid(context, {
+      halfLength: RADIUS,
+      halfWidth: RADIUS,
+      thickness: 24,
+      bevel: 22,
+      wobble: 5,
+      getDistance: (x, y) => getLength(x, y) - RADIUS,
+      addRelief(point) {
+        point.browning = 0.8 * Math.min(point.centrality, 0.28) - 0.1;
+      },
+    }),
+};

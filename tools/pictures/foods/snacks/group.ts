@@ -1,0 +1,6 @@
+import type { FoodGroup } from '../types';
+import { sandwich } from './sandwich';
+
+export const snacksGroup: FoodGroup = {
+  shapes: { sandwich },
+};

@@ -1,0 +1,15 @@
+import { bowl, plate, ramekin, ramekins } from './ceramics';
+import { bakingTin, basket, board, parchment, rack } from './trays';
+import type { Vessel } from './vessel';
+
+export const VESSELS: Readonly<Record<string, Vessel>> = {
+  plate,
+  bowl,
+  ramekin,
+  ramekins,
+  parchment,
+  basket,
+  rack,
+  board,
+  'baking-tin': bakingTin,
+};

@@ -1,0 +1,52 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { encodePicture, hasCacheKey } from './files/picture-file';
+import { hasPhoto, isSelectedBy, listRecipePaths, loadRecipePicture } from './files/recipe-files';
+import { renderPicture } from './render-picture';
+
+type UpdateOptions = {
+  cookbookDirectory: string;
+  /** An empty list selects every recipe. */
+  selectors: readonly string[];
+  isForced: boolean;
+  samplesPerPixel?: number;
+  onRendered: (picturePath: string) => void;
+};
+
+/** `picturePaths` lists the selected pictures, whether rendered now or already current. */
+type UpdateResult = { picturePaths: string[]; errors: string[] };
+
+/** Renders the selected recipes' outdated pictures. An invalid recipe does not stop the others. */
+export async function updatePictures(options: UpdateOptions): Promise<UpdateResult> {
+  const { cookbookDirectory, selectors, isForced, samplesPerPixel, onRendered } = options;
+  const outputDirectory = path.join(cookbookDirectory, 'pictures');
+  const recipePaths = listRecipePaths(path.join(cookbookDirectory, 'recipes'));
+  const selectedPaths = recipePaths.filter(
+    (recipePath) =>
+      selectors.length === 0 || selectors.some((selector) => isSelectedBy(recipePath, selector)),
+  );
+  const errors = selectors
+    .filter((selector) => !recipePaths.some((recipePath) => isSelectedBy(recipePath, selector)))
+    .map((selector) => `No recipe matches "${selector}"`);
+  const picturePaths: string[] = [];
+
+  fs.mkdirSync(outputDirectory, { recursive: true });
+  for (const recipePath of selectedPaths) {
+    if (hasPhoto(recipePath)) continue;
+    const result = loadRecipePicture(recipePath);
+    if (result.status === 'invalid') {
+      errors.push(...result.errors);
+      continue;
+    }
+    const { slug, description, cacheKey } = result.picture;
+    const picturePath = path.join(outputDirectory, `${slug}.webp`);
+    picturePaths.push(picturePath);
+    if (!isForced && (await hasCacheKey(picturePath, cacheKey))) continue;
+    fs.writeFileSync(
+      picturePath,
+      await encodePicture(renderPicture(description, slug, samplesPerPixel), cacheKey),
+    );
+    onRendered(picturePath);
+  }
+  return { picturePaths, errors };
+}
