@@ -2,6 +2,9 @@ import { registerRootComponent } from 'expo';
 
 import { catalogOptions } from './bundle/catalog-options';
 import { createApp } from './src/app';
+import { createBilling } from './src/device/billing';
 import { createDevicePorts } from './src/device/create-device-ports';
 
-registerRootComponent(createApp(createDevicePorts(catalogOptions)));
+const ports = { ...createDevicePorts(catalogOptions), billing: createBilling() };
+
+registerRootComponent(createApp(ports));

@@ -4,6 +4,7 @@ import { createDevicePorts } from '../src/device/create-device-ports';
 import type { AlertPermission, AlertsPort } from '../src/ports/alerts';
 import type { CatalogServerPort } from '../src/ports/catalog';
 import type { Ports } from '../src/ports/ports';
+import { createFakeBilling } from './billing/fake-billing';
 import type { ScenarioStore } from './scenario/scenario-store';
 
 /** `npm run dev` sets the variable. The browser tests serve app and catalog from one origin. */
@@ -48,6 +49,7 @@ export function createDevPorts(scenario: ScenarioStore): Ports {
     catalogServer: createScenarioCatalogServer(scenario),
     // The dev app has no service worker that could read downloaded pictures.
     pictures: { ...devicePorts.pictures, downloadMissing: async () => {} },
+    billing: createFakeBilling(scenario),
     alerts: createScenarioAlerts(scenario, devicePorts.alerts),
   };
 }

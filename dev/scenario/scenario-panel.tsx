@@ -13,6 +13,7 @@ import { Sheet } from '../../src/ui/sheet';
 import { SwitchRow } from '../../src/ui/switch-row';
 import { LIGHT_COLORS, RADIUS } from '../../src/ui/theme';
 import { Touchable } from '../../src/ui/touchable';
+import { BillingControls } from './billing-controls';
 import type { ScenarioStore } from './scenario-store';
 
 const ALERT_OPTIONS = [
@@ -53,6 +54,7 @@ function ScenarioSheet({ store, onClose }: { store: ScenarioStore; onClose(): vo
         value={scenario.alertPermission}
         onChange={(alertPermission) => store.setState({ alertPermission })}
       />
+      <BillingControls store={store} />
     </Sheet>
   );
 }

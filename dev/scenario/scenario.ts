@@ -1,7 +1,9 @@
+import { type BillingScenario, DEFAULT_BILLING_SCENARIO } from '../billing/billing-scenario';
+
 export const SCENARIO_STORAGE_KEY = 'dev-scenario';
 
 /** The simulated state of the world outside the app. It survives a simulated fresh install. */
-export type Scenario = {
+export type Scenario = BillingScenario & {
   isOffline: boolean;
   isCatalogFailing: boolean;
   /** `browser` defers to the browser's real notification permission. */
@@ -9,6 +11,7 @@ export type Scenario = {
 };
 
 export const DEFAULT_SCENARIO: Scenario = {
+  ...DEFAULT_BILLING_SCENARIO,
   isOffline: false,
   isCatalogFailing: false,
   alertPermission: 'browser',

@@ -1,4 +1,5 @@
 import type { AlarmPort, AlertsPort } from './alerts';
+import type { BillingPort } from './billing';
 import type {
   BundledCatalogPort,
   CatalogCachePort,
@@ -20,6 +21,8 @@ export type Ports = {
   catalogServer: CatalogServerPort | null;
   catalogCache: CatalogCachePort;
   pictures: PicturesPort;
+  /** null where the platform has no store, as in a browser. */
+  billing: BillingPort | null;
   alerts: AlertsPort;
   alarm: AlarmPort;
   share: SharePort;

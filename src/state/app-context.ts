@@ -2,8 +2,10 @@ import { createStore } from 'zustand/vanilla';
 
 import { type Catalog, createCatalog } from '../domain/catalog/catalog';
 import { EMPTY_FILTERS } from '../domain/discovery/filters';
+import type { Purchase } from '../domain/entitlement/purchase';
 import type { ChartFood } from '../domain/fryer/chart-food';
 import type { AlertPermission } from '../ports/alerts';
+import type { OffersResult } from '../ports/billing';
 import type { Ports } from '../ports/ports';
 import { createPersistence } from './persistence/create-persistence';
 import { STORE_DEFINITIONS } from './persistence/store-definitions';
@@ -22,6 +24,15 @@ type AlertsState = {
   /** null until it is known, and while the system prompt is open. */
   permission: AlertPermission | null;
   isTimerSheetOpen: boolean;
+};
+
+type BillingState = {
+  offers: OffersResult | { status: 'loading' };
+  purchases: Purchase[];
+  /** Incremented by each purchase event, which makes a query already in flight stale. */
+  purchaseRevision: number;
+  /** True during a purchase or a restore. */
+  isBusy: boolean;
 };
 
 export type Toast = { message: string; action?: { label: string; onPress(): void } };
@@ -53,6 +64,12 @@ export function createAppContext(ports: Ports) {
     })),
     filters: createStore(() => EMPTY_FILTERS),
     alerts: createStore<AlertsState>(() => ({ permission: null, isTimerSheetOpen: false })),
+    billing: createStore<BillingState>(() => ({
+      offers: { status: 'loading' },
+      purchases: [],
+      purchaseRevision: 0,
+      isBusy: false,
+    })),
     toast: createStore<{ current: Toast | null }>(() => ({ current: null })),
   };
   return { ports, stores, retryFailedSaves };

@@ -1,6 +1,8 @@
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { mersenne } from 'pure-rand/generator/mersenne';
 
+import { createBillingScenarioStore } from '../../dev/billing/billing-scenario';
+import { createFakeBilling } from '../../dev/billing/fake-billing';
 import { readBuiltJson } from './built-catalog';
 
 function createEmitter() {
@@ -63,6 +65,12 @@ function createFakeAlerts() {
   return alerts;
 }
 
+/** Tests control the fake store and its account through `billing.scenario`. */
+function createControllableBilling() {
+  const scenario = createBillingScenarioStore();
+  return { ...createFakeBilling(scenario), scenario };
+}
+
 /** In-memory ports over the built catalog. The clock is Date.now, so Jest's fake timers drive it. */
 export function createFakePorts(overrides = {}) {
   const foreground = createEmitter();
@@ -90,6 +98,7 @@ export function createFakePorts(overrides = {}) {
     catalogServer: null,
     catalogCache: createFakeCatalogCache(),
     pictures: { getSource: () => null, downloadMissing: jest.fn(async () => {}) },
+    billing: createControllableBilling(),
     alerts: createFakeAlerts(),
     alarm: { play: jest.fn(), stop: jest.fn() },
     share: { shareText: jest.fn(async () => 'shared') },

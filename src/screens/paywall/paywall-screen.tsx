@@ -1,5 +1,35 @@
-import { Screen } from '../../containers/screen';
+import { useIsFocused } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
+
+import { PaywallContent } from '../../containers/paywall/paywall-content';
+import { Screen, ScreenScroll } from '../../containers/screen';
+import { useAppNavigation, useRouteParams } from '../../navigation/routes';
+import { useTier } from '../../state/entitlement/tier';
+import { Button } from '../../ui/button';
 
 export function PaywallScreen() {
-  return <Screen title="Paywall">{null}</Screen>;
+  const navigation = useAppNavigation();
+  const feature = useRouteParams<'Paywall'>()?.feature;
+  const isFocused = useIsFocused();
+  const tier = useTier();
+  const [initialTier] = useState(tier);
+  const hasBecomePro = initialTier === 'free' && tier === 'pro';
+
+  // A pending purchase can settle while the privacy policy covers this screen.
+  useEffect(() => {
+    if (hasBecomePro && isFocused) navigation.goBack();
+  }, [hasBecomePro, isFocused, navigation]);
+
+  const closeLabel = initialTier === 'free' ? 'Not now' : 'Done';
+  return (
+    <Screen
+      title="Pro"
+      headerActions={<Button icon={X} label={closeLabel} onPress={navigation.goBack} />}
+    >
+      <ScreenScroll>
+        <PaywallContent feature={feature} />
+      </ScreenScroll>
+    </Screen>
+  );
 }
