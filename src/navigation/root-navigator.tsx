@@ -1,9 +1,15 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 
 import { TimerAnnouncer } from '../containers/timers/timer-announcer';
 import { TimerSheet } from '../containers/timers/timer-sheet';
+import { findInterruptedSession } from '../state/cooking/cook-session';
+import { useApp } from '../state/use-app';
 import { useColors } from '../ui/theme';
 import { LAZY_SCREENS, preloadScreens } from './lazy-screens';
 import { LINKING } from './linking';
@@ -17,7 +23,16 @@ const PRELOAD_DELAY_MS = 300;
 const Stack = createNativeStackNavigator<RootStackParams>();
 
 export function RootNavigator() {
+  const app = useApp();
   const { background } = useColors();
+  const navigationRef = useNavigationContainerRef<RootStackParams>();
+
+  function resumeCookMode() {
+    const session = findInterruptedSession(app);
+    const wasOpenedByLink = navigationRef.getCurrentRoute()?.name !== 'Discover';
+    if (session && !wasOpenedByLink)
+      navigationRef.navigate('CookMode', { recipeId: session.recipeId });
+  }
 
   useEffect(() => {
     const timeout = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
@@ -26,6 +41,8 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer
+      ref={navigationRef}
+      onReady={resumeCookMode}
       linking={LINKING}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       documentTitle={{ enabled: false }}

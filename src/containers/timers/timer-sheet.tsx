@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import type { Timer } from '../../domain/timers/timer';
 import { restartTimer } from '../../domain/timers/transitions';
 import { useAppNavigation } from '../../navigation/routes';
+import { findActiveSession } from '../../state/cooking/cook-session';
 import { cancelTimer, setTimerSheetOpen, updateTimer } from '../../state/timers/timer-actions';
 import { useTimers } from '../../state/timers/use-timers';
 import { useApp } from '../../state/use-app';
@@ -25,7 +26,7 @@ function TimerCard({ timer }: { timer: Timer }) {
 
   function openSteps(id: string) {
     setTimerSheetOpen(app, false);
-    navigation.navigate('Steps', { recipeId: id });
+    navigation.navigate(findActiveSession(app, id) ? 'CookMode' : 'Steps', { recipeId: id });
   }
 
   return (

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { nonEmptyStringSchema, timestampSchema } from '../schema-fields';
+import type { Timer } from '../timers/timer';
 import type { CookPlan, PlannedStep } from './cook-plan';
 
 /** A session without a timer for this long is abandoned, so the next cook starts at step 1. */
@@ -15,6 +16,8 @@ export const cookSessionSchema = v.object({
   stepKey: nonEmptyStringSchema,
   /** Steps whose timer has started, so that returning to one does not start it again. */
   startedStepKeys: v.array(nonEmptyStringSchema),
+  /** True while Cook Mode is on screen, so that a restart returns to it. */
+  isOpen: v.boolean(),
   updatedAt: timestampSchema,
 });
 export type CookSession = v.InferOutput<typeof cookSessionSchema>;
@@ -31,6 +34,22 @@ export function getSessionPosition({ stepKey }: CookSession, plan: CookPlan): nu
   return Math.max(0, position);
 }
 
-export function isSessionExpired(session: CookSession, nowMs: number): boolean {
-  return nowMs - Date.parse(session.updatedAt) > SESSION_TIMEOUT_MS;
+function isRecent(timestamp: string, nowMs: number): boolean {
+  return nowMs - Date.parse(timestamp) <= SESSION_TIMEOUT_MS;
+}
+
+/** False for a timer that an earlier cook left undismissed. */
+export function isTimerCurrent(timer: Timer, nowMs: number): boolean {
+  return timer.state !== 'done' || isRecent(timer.endsAt, nowMs);
+}
+
+export function isSessionActive(
+  session: CookSession,
+  timers: readonly Timer[],
+  nowMs: number,
+): boolean {
+  return (
+    isRecent(session.updatedAt, nowMs) ||
+    timers.some((timer) => timer.recipeId === session.recipeId && isTimerCurrent(timer, nowMs))
+  );
 }

@@ -1,5 +1,108 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { RecipeGate } from '../../containers/cooking/recipe-gate';
 import { Screen } from '../../containers/screen';
+import type { Recipe } from '../../domain/catalog/recipe';
+import { type CookPlan, formatBatchLabel } from '../../domain/cooking/cook-plan';
+import { getSessionPosition } from '../../domain/cooking/cook-session';
+import { formatStepAdjustment } from '../../domain/cooking/format-cook-plan';
+import { findStepTimer } from '../../domain/cooking/step-timer';
+import { pauseTimer, resumeTimer } from '../../domain/timers/transitions';
+import {
+  closeCookSession,
+  findSession,
+  moveCookSession,
+  openCookSession,
+  updateTimersByVoice,
+} from '../../state/cooking/cook-mode-actions';
+import { useCookPlan, useStepFormatter } from '../../state/cooking/cook-plan';
+import { useSettings } from '../../state/settings';
+import { useTimers } from '../../state/timers/use-timers';
+import { useApp } from '../../state/use-app';
+import { Announcement } from '../../ui/announcement';
+import { ColorsContext, DARK_COLORS } from '../../ui/theme';
+import { CookModeControls } from './cook-mode-controls';
+import { CookModeHeader } from './cook-mode-header';
+import { CuePrompt } from './cue-prompt';
+import { DonenessPage, formatDonenessCheck } from './doneness-page';
+import { StepPage } from './step-page';
+import { SwipePage } from './swipe-page';
+import { useHandsFree } from './use-hands-free';
+
+function formatTitle(plan: CookPlan, position: number): string {
+  const planned = plan.steps[position];
+  if (!planned) return 'Is it done?';
+  const stepLabel = `Step ${position + 1} of ${plan.steps.length}`;
+  const batchLabel = formatBatchLabel(plan, planned);
+  return batchLabel ? `${stepLabel} · ${batchLabel}` : stepLabel;
+}
+
+/** Holds the session and the wake lock while the screen is mounted. Returns the step position. */
+function useCookSession(plan: CookPlan): number {
+  const app = useApp();
+  const recipeId = plan.recipe.id;
+  const openSession = useEffectEvent(() => openCookSession(app, plan));
+
+  useLayoutEffect(() => {
+    openSession();
+    return () => closeCookSession(app, recipeId);
+  }, [app, recipeId]);
+  useEffect(() => app.ports.wakeLock.acquire(), [app]);
+
+  const session = useStore(app.stores.cookSessions, () => findSession(app, recipeId));
+  return session ? getSessionPosition(session, plan) : 0;
+}
+
+function CookMode({ recipe }: { recipe: Recipe }) {
+  const app = useApp();
+  const { tempFirst, readsStepsAloud } = useSettings();
+  const plan = useCookPlan(recipe);
+  const position = useCookSession(plan);
+  const timers = useTimers();
+  const formatStep = useStepFormatter(recipe);
+
+  const planned = plan.steps[position];
+  const timer = planned && findStepTimer(timers, recipe.id, planned);
+  const title = formatTitle(plan, position);
+  const text = planned ? formatStep(planned) : formatDonenessCheck(recipe, tempFirst);
+  const adjustment = planned && formatStepAdjustment(planned, tempFirst);
+  const voice = useHandsFree(adjustment ? `${text} ${adjustment}` : text, {
+    next: () => moveCookSession(app, plan, 1),
+    back: () => moveCookSession(app, plan, -1),
+    pause: () => updateTimersByVoice(app, recipe.id, pauseTimer),
+    resume: () => updateTimersByVoice(app, recipe.id, resumeTimer),
+  });
+
+  return (
+    <ColorsContext value={DARK_COLORS}>
+      <StatusBar style="light" />
+      <Screen
+        width="wide"
+        displayedTimerId={timer?.id}
+        footer={<CookModeControls plan={plan} position={position} timer={timer} />}
+      >
+        <CookModeHeader
+          title={title}
+          position={position}
+          stepCount={plan.steps.length}
+          voice={voice}
+        />
+        <SwipePage key={position} onSwipe={(offset) => moveCookSession(app, plan, offset)}>
+          {planned ? (
+            <StepPage plan={plan} planned={planned} text={text} timer={timer} />
+          ) : (
+            <DonenessPage recipe={recipe} text={text} />
+          )}
+        </SwipePage>
+        {timer && <CuePrompt timer={timer} />}
+        <Announcement message={readsStepsAloud ? '' : text} />
+      </Screen>
+    </ColorsContext>
+  );
+}
 
 export function CookModeScreen() {
-  return <Screen title="CookMode">{null}</Screen>;
+  return <RecipeGate feature="cook-mode" Content={CookMode} />;
 }

@@ -1,5 +1,97 @@
+import Play from 'lucide-react-native/icons/play';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+
+import { RecipeGate } from '../../containers/cooking/recipe-gate';
+import { RecipeHero } from '../../containers/cooking/recipe-hero';
+import { StepList } from '../../containers/cooking/step-list';
 import { Screen } from '../../containers/screen';
+import { localizeText } from '../../domain/amounts/localize-text';
+import { formatNutrient } from '../../domain/catalog/labels';
+import type { Recipe } from '../../domain/catalog/recipe';
+import { formatRestrictionWarning } from '../../domain/catalog/restrictions';
+import { getFirstBatchSteps } from '../../domain/cooking/cook-plan';
+import { formatMinutes } from '../../domain/text/format-duration';
+import { capitalizeText, formatTitleCase } from '../../domain/text/format-text';
+import { useAppNavigation } from '../../navigation/routes';
+import { useCookPlan } from '../../state/cooking/cook-plan';
+import { useSettings } from '../../state/settings';
+import { addRecipeToList } from '../../state/shopping/add-to-list';
+import { useApp } from '../../state/use-app';
+import { Banner } from '../../ui/banner';
+import { Button, IconButton } from '../../ui/button';
+import { Column, LAYOUT_STYLES } from '../../ui/layout';
+import { Heading, Text } from '../../ui/text';
+import { IngredientList } from './ingredient-list';
+import { NotesSection } from './notes-section';
+import { NutritionSection } from './nutrition-section';
+import { RecipeFryerPanel } from './recipe-fryer-panel';
+
+function formatSubtitle({ totalMin, difficulty, cuisine, nutrition }: Recipe): string {
+  return [
+    formatMinutes(totalMin),
+    capitalizeText(difficulty),
+    formatTitleCase(cuisine),
+    nutrition.kcal !== null && formatNutrient(nutrition.kcal, 'kcal'),
+    nutrition.proteinG !== null && formatNutrient(nutrition.proteinG, 'g protein'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function RecipeDetail({ recipe }: { recipe: Recipe }) {
+  const app = useApp();
+  const navigation = useAppNavigation();
+  const settings = useSettings();
+  const plan = useCookPlan(recipe);
+  const warning = formatRestrictionWarning(recipe, settings);
+
+  const footer = (
+    <>
+      <IconButton
+        variant="secondary"
+        size="large"
+        icon={ShoppingBasket}
+        label="Add to shopping list"
+        onPress={() => addRecipeToList(app, recipe, plan.servings)}
+      />
+      <Button
+        variant="primary"
+        size="large"
+        icon={Play}
+        label="Start cooking"
+        style={LAYOUT_STYLES.fill}
+        onPress={() => navigation.navigate('Steps', { recipeId: recipe.id })}
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <RecipeHero recipe={recipe} subtitle={formatSubtitle(recipe)}>
+        {warning !== null && <Banner message={`${warning} Always check labels.`} />}
+        <RecipeFryerPanel plan={plan} />
+        {recipe.description !== null && (
+          <Text color="muted">{localizeText(recipe.description, settings)}</Text>
+        )}
+        <Column gap="xxl">
+          <IngredientList plan={plan} />
+          <Column gap="md">
+            <Heading>Steps</Heading>
+            {plan.batchCount > 1 && (
+              <Text variant="caption" color="muted">
+                These steps show one batch. Start cooking walks you through all {plan.batchCount}.
+              </Text>
+            )}
+            <StepList plan={plan} steps={getFirstBatchSteps(plan)} label="Steps" />
+          </Column>
+          <NutritionSection recipe={recipe} />
+          <NotesSection recipe={recipe} />
+        </Column>
+      </RecipeHero>
+    </Screen>
+  );
+}
 
 export function RecipeScreen() {
-  return <Screen title="Recipe">{null}</Screen>;
+  return <RecipeGate Content={RecipeDetail} />;
 }

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { CookPlan, PlannedStep } from '../../domain/cooking/cook-plan';
+import { getStepKey } from '../../domain/cooking/cook-session';
+import { formatStepAdjustment } from '../../domain/cooking/format-cook-plan';
+import { useStepFormatter } from '../../state/cooking/cook-plan';
+import { useSettings } from '../../state/settings';
+import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { RADIUS, SPACING, useColors } from '../../ui/theme';
+import { StepTimerControl } from './step-timer-control';
+
+type StepListProps = { plan: CookPlan; steps: PlannedStep[]; label: string; firstNumber?: number };
+
+export function StepList({ plan, steps, label, firstNumber = 1 }: StepListProps) {
+  const colors = useColors();
+  const { tempFirst } = useSettings();
+  const formatStep = useStepFormatter(plan.recipe);
+
+  return (
+    <Column gap="xl" role="list" aria-label={label}>
+      {steps.map((planned, index) => {
+        const adjustment = formatStepAdjustment(planned, tempFirst);
+        return (
+          <Row key={getStepKey(planned)} role="listitem" gap="md" style={styles.step}>
+            <View style={[styles.number, { backgroundColor: colors.fill }]}>
+              <Text variant="captionStrong">{firstNumber + index}</Text>
+            </View>
+            <Column gap="sm" style={LAYOUT_STYLES.fill}>
+              <Text>{formatStep(planned)}</Text>
+              {adjustment !== null && (
+                <Text variant="captionStrong" color="accent">
+                  {adjustment}
+                </Text>
+              )}
+              <StepTimerControl plan={plan} planned={planned} />
+            </Column>
+          </Row>
+        );
+      })}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { alignItems: 'flex-start' },
+  number: { minWidth: 27, alignItems: 'center', padding: SPACING.xs, borderRadius: RADIUS.pill },
+});

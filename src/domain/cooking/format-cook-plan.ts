@@ -1,0 +1,75 @@
+import { formatFryerTemperature, type TemperatureScale } from '../amounts/temperature';
+import type { Recipe, Step, Turn } from '../catalog/recipe';
+import { formatDuration } from '../text/format-duration';
+import { capitalizeText, formatList } from '../text/format-text';
+import { type CookPlan, getFirstBatchSteps, type PlannedStep } from './cook-plan';
+
+type StepSetting = Pick<Step, 'tempF' | 'timerSec'>;
+type Stage = { tempF: number; durationSec: number };
+
+/** Merges consecutive steps that share a temperature. */
+function listStages(settings: StepSetting[]): Stage[] {
+  const stages: Stage[] = [];
+  for (const { tempF, timerSec } of settings) {
+    if (tempF === null || timerSec === null) continue;
+    const lastStage = stages.at(-1);
+    if (lastStage?.tempF === tempF) lastStage.durationSec += timerSec;
+    else stages.push({ tempF, durationSec: timerSec });
+  }
+  return stages;
+}
+
+function formatStages(settings: StepSetting[], scale: TemperatureScale): string {
+  return listStages(settings)
+    .map(
+      ({ tempF, durationSec }) =>
+        `${formatFryerTemperature(tempF, scale)} for ${formatDuration(durationSec)}`,
+    )
+    .join(', then ');
+}
+
+function formatAdjustment(steps: PlannedStep[], scale: TemperatureScale): string | null {
+  const adjustedText = formatStages(steps, scale);
+  const originalText = formatStages(
+    steps.map(({ step }) => step),
+    scale,
+  );
+  return adjustedText === originalText ? null : `On your fryer: ${adjustedText} (estimate)`;
+}
+
+/** null when the user's fryer runs the step as written. */
+export function formatStepAdjustment(planned: PlannedStep, scale: TemperatureScale): string | null {
+  return formatAdjustment([planned], scale);
+}
+
+/** null when the user's fryer cooks the recipe as written. */
+export function formatPlanAdjustment(plan: CookPlan, scale: TemperatureScale): string | null {
+  const cookSteps = getFirstBatchSteps(plan).filter(({ step }) => step.kind === 'cook');
+  return formatAdjustment(cookSteps, scale);
+}
+
+/** null for a recipe that cooks at one temperature. */
+export function formatRecipeStages(recipe: Recipe, scale: TemperatureScale): string | null {
+  const cookSteps = recipe.steps.filter((step) => step.kind === 'cook');
+  return listStages(cookSteps).length > 1 ? formatStages(cookSteps, scale) : null;
+}
+
+/** Every shake and flip, with `atSec` counted from the start of the first cook step. */
+export function listRecipeTurns(recipe: Recipe): Turn[] {
+  const turns: Turn[] = [];
+  let startSec = 0;
+  for (const step of recipe.steps.filter(({ kind }) => kind === 'cook')) {
+    turns.push(...step.turns.map((turn) => ({ ...turn, atSec: startSec + turn.atSec })));
+    startSec += step.timerSec ?? 0;
+  }
+  if (turns.length > 0 || recipe.shakeAtMin === null) return turns;
+  return [{ atSec: recipe.shakeAtMin * 60, action: 'shake' }];
+}
+
+/** Such as "Shake at 11 min" or "Flip at 6 min and 12 min". */
+export function formatTurns(turns: readonly Turn[]): string {
+  if (turns.length === 0) return 'No shaking';
+  const actions = [...new Set(turns.map((turn) => turn.action))].join(' or ');
+  const times = formatList(turns.map((turn) => formatDuration(turn.atSec)));
+  return `${capitalizeText(actions)} at ${times}`;
+}

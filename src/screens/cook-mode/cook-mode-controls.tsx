@@ -1,0 +1,53 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { StyleSheet } from 'react-native';
+
+import { AddMinuteButton, TimerStateButton } from '../../containers/timers/timer-buttons';
+import type { CookPlan } from '../../domain/cooking/cook-plan';
+import type { Timer } from '../../domain/timers/timer';
+import { useAppNavigation } from '../../navigation/routes';
+import { finishCookSession, moveCookSession } from '../../state/cooking/cook-mode-actions';
+import { useApp } from '../../state/use-app';
+import { Button, IconButton } from '../../ui/button';
+import { RADIUS } from '../../ui/theme';
+
+type CookModeControlsProps = { plan: CookPlan; position: number; timer?: Timer };
+
+export function CookModeControls({ plan, position, timer }: CookModeControlsProps) {
+  const app = useApp();
+  const navigation = useAppNavigation();
+  const buttonProps = { variant: 'tonal', size: 'large', style: styles.button } as const;
+
+  function finishCooking() {
+    finishCookSession(app, plan.recipe.id);
+    navigation.goBack();
+  }
+
+  return (
+    <>
+      <IconButton
+        {...buttonProps}
+        icon={ArrowLeft}
+        label="Previous step"
+        disabled={position === 0}
+        onPress={() => moveCookSession(app, plan, -1)}
+      />
+      {timer && <TimerStateButton {...buttonProps} timer={timer} />}
+      {timer && <AddMinuteButton {...buttonProps} timer={timer} />}
+      {position < plan.steps.length ? (
+        <IconButton
+          {...buttonProps}
+          icon={ArrowRight}
+          label="Next step"
+          onPress={() => moveCookSession(app, plan, 1)}
+        />
+      ) : (
+        <Button {...buttonProps} variant="primary" label="Finish" onPress={finishCooking} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1, minHeight: 64, paddingHorizontal: 0, borderRadius: RADIUS.lg },
+});

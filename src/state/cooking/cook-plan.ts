@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+
+import { formatStepText } from '../../domain/amounts/format-step-text';
+import type { Recipe } from '../../domain/catalog/recipe';
+import { buildCookPlan, type CookPlan, type PlannedStep } from '../../domain/cooking/cook-plan';
+import { createStepTimerRequest } from '../../domain/cooking/step-timer';
+import type { AppContext } from '../app-context';
+import { useCatalog } from '../catalog/selectors';
+import { useSettings } from '../settings';
+import { startTimer } from '../timers/timer-actions';
+import { useApp } from '../use-app';
+import { getRecipeServings, useRecipePreferences } from './recipe-preferences';
+
+export function useCookPlan(recipe: Recipe): CookPlan {
+  const { fryer } = useSettings();
+  const { feedbackPercent } = useRecipePreferences(recipe.id);
+  const servings = getRecipeServings(useApp(), recipe);
+  return useMemo(
+    () => buildCookPlan(recipe, { servings, fryer, feedbackPercent }),
+    [recipe, servings, fryer, feedbackPercent],
+  );
+}
+
+/** Returns a function that formats a step of `recipe` in the user's units. */
+export function useStepFormatter(recipe: Recipe): (planned: PlannedStep) => string {
+  const displayUnits = useSettings();
+  const { ingredientsById } = useCatalog();
+  return ({ step, servings }) =>
+    formatStepText(step, { recipe, servings, displayUnits, ingredientsById });
+}
+
+export function startStepTimer(app: AppContext, plan: CookPlan, planned: PlannedStep): void {
+  const request = createStepTimerRequest(plan, planned, app.stores.settings.getState().tempFirst);
+  if (request) startTimer(app, request);
+}
