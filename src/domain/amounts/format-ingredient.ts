@@ -11,6 +11,13 @@ export type IngredientLabel = {
   text: string;
 };
 
+/** Parts of one item: "8 slices baguette", but "1 can chickpeas". */
+const PART_UNITS = ['slice', 'sheet', 'head', 'leaf'];
+
+function hasSingularName({ qty, unit }: Amount): boolean {
+  return unit === '' ? qty > 0 && !isPluralCount(qty) : PART_UNITS.includes(unit);
+}
+
 /** `line.name` is used unchanged when the dictionary has no `ingredient` for the line. */
 export function formatIngredient(
   line: Amount & { name: string },
@@ -18,8 +25,7 @@ export function formatIngredient(
   ingredient?: Ingredient,
 ): IngredientLabel {
   const amountText = formatAmount(line, unitSystem, ingredient);
-  const isSingular = line.unit === '' && line.qty > 0 && !isPluralCount(line.qty);
-  const name = (isSingular ? ingredient?.name : ingredient?.plural) ?? line.name;
+  const name = (hasSingularName(line) ? ingredient?.name : ingredient?.plural) ?? line.name;
   const separator = amountText === PINCH_LABEL ? ' of ' : ' ';
   return { amountText, name, text: `${amountText}${separator}${name}`.trim() };
 }

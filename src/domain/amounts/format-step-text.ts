@@ -30,8 +30,9 @@ export function formatStepText(step: Step, options: StepTextOptions): string {
   let text = '';
   let offset = 0;
   for (const span of step.amounts) {
-    text += step.text.slice(offset, span.start) + formatSpan(span, options);
+    text += localizeText(step.text.slice(offset, span.start), options.displayUnits);
+    text += formatSpan(span, options);
     offset = span.end;
   }
-  return localizeText(text + step.text.slice(offset), options.displayUnits);
+  return text + localizeText(step.text.slice(offset), options.displayUnits);
 }

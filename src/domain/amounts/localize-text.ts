@@ -1,3 +1,4 @@
+import { formatAmount } from './format-amount';
 import { MIXED_NUMBER_PATTERN, parseMixedNumber } from './fractions';
 import {
   convertToCelsius,
@@ -11,12 +12,13 @@ export type DisplayUnits = { units: UnitSystem; tempFirst: TemperatureScale };
 
 const MM_PER_INCH = 25.4;
 /** Food cannot exceed the boiling point of water, so a higher value is a fryer setting. */
-const MAX_INTERNAL_TEMP_F = 212;
+export const MAX_INTERNAL_TEMP_F = 212;
 const FAHRENHEIT_REGEX = /(\d+)\s?°F(?:\s?\(\d+\s?°C\))?/g;
 const INCHES_REGEX = new RegExp(
   `(?:(${MIXED_NUMBER_PATTERN})([- ]+(?:to|by|x)[- ]|[x×–]))?(${MIXED_NUMBER_PATTERN})[- ]inch(?:es)?\\b`,
   'g',
 );
+const US_AMOUNT_REGEX = new RegExp(`(${MIXED_NUMBER_PATTERN})[- ](oz|lb|cup)s?\\b`, 'g');
 
 function formatProseTemperature(tempF: number, firstScale: TemperatureScale): string {
   const tempC =
@@ -44,10 +46,18 @@ function convertLengths(text: string): string {
   );
 }
 
-/** Rewrites the °F values and inch lengths of catalog prose in the user's units. */
+function convertAmounts(text: string): string {
+  return text.replace(US_AMOUNT_REGEX, (_match, qtyText: string, unit: string) =>
+    formatAmount({ qty: parseMixedNumber(qtyText), unit }, 'metric'),
+  );
+}
+
+/** Rewrites the temperatures, lengths and per-item amounts of catalog prose in the user's units. */
 export function localizeText(text: string, { units, tempFirst }: DisplayUnits): string {
   const textWithBothScales = text.replace(FAHRENHEIT_REGEX, (_match, degrees: string) =>
     formatProseTemperature(Number(degrees), tempFirst),
   );
-  return units === 'metric' ? convertLengths(textWithBothScales) : textWithBothScales;
+  return units === 'metric'
+    ? convertAmounts(convertLengths(textWithBothScales))
+    : textWithBothScales;
 }

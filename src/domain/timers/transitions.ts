@@ -51,7 +51,8 @@ export function advanceTimer(timer: Timer, nowMs: number): Timer {
 
   const untilEndMs = getEndMs(timer) - nowMs;
   if (untilEndMs <= 0) {
-    return { ...timer, state: 'done', remainingSec: 0, firedCueCount: timer.cues.length };
+    const cueCounts = { firedCueCount: timer.cues.length, acknowledgedCueCount: timer.cues.length };
+    return { ...timer, ...cueCounts, state: 'done', remainingSec: 0 };
   }
 
   const hasClockMovedBack = untilEndMs > Math.round(timer.remainingSec * 1000);

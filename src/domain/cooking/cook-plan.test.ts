@@ -1,0 +1,117 @@
+import fc from 'fast-check';
+
+import { readBuiltCatalog } from '../../../test/support/built-catalog';
+import { DEFAULT_FRYER_PROFILE } from '../fryer/fryer-profile';
+import { buildCookPlan } from './cook-plan';
+import { formatPlanAdjustment } from './format-cook-plan';
+import { createStepTimerRequest } from './step-timer';
+
+const { recipes, recipesById } = readBuiltCatalog();
+
+function buildPlan({
+  recipe = recipesById.get('r-101'),
+  servings = 2,
+  feedbackPercent = 0,
+  ...fryer
+} = {}) {
+  return buildCookPlan(recipe, {
+    servings,
+    feedbackPercent,
+    fryer: { ...DEFAULT_FRYER_PROFILE, ...fryer },
+  });
+}
+
+function filterSteps(plan, kind) {
+  return plan.steps.filter(({ step }) => step.kind === kind);
+}
+
+function listCookDurationsSec(plan) {
+  return filterSteps(plan, 'cook').map((planned) => planned.timerSec);
+}
+
+describe('batches', () => {
+  test.each([
+    [{ servings: 2 }, 1, 27],
+    [{ servings: 5 }, 3, 71],
+    [{ servings: 5, basketSize: 6 }, 2, 49],
+    [{ servings: 2, basketSize: 3.7 }, 1, 27],
+    [{ servings: 5, basketSize: 4.75, basketUnit: 'L', drawerCount: 2 }, 1, 27],
+  ])('wings with %j take %i batches and %i minutes', (options, batchCount, totalMin) => {
+    expect(buildPlan(options)).toMatchObject({ batchCount, totalMin });
+  });
+
+  test('the fryer preheats once', () => {
+    expect(filterSteps(buildPlan({ servings: 5 }), 'preheat')).toHaveLength(1);
+  });
+
+  test('the cook time of a batch is never multiplied by servings', () => {
+    expect(listCookDurationsSec(buildPlan({ servings: 5 }))).toEqual([1320, 1320, 1320]);
+  });
+
+  test('one batch on the default fryer takes the stated total of every recipe', () => {
+    const totalsMin = recipes.map((recipe) => buildPlan({ recipe, servings: 1 }).totalMin);
+
+    expect(totalsMin).toEqual(recipes.map((recipe) => Math.round(recipe.totalMin)));
+  });
+});
+
+describe('adjustments', () => {
+  test('the default fryer adds no line', () => {
+    expect(formatPlanAdjustment(buildPlan(), 'F')).toBeNull();
+  });
+
+  test('a dial that stops at 200 °C gets that setting and a longer estimate', () => {
+    expect(formatPlanAdjustment(buildPlan({ maxTempF: 390 }), 'C')).toBe(
+      'On your fryer: 200 °C · 390 °F for 23 min 15 sec (estimate)',
+    );
+  });
+
+  test('skipping the preheat lengthens only the first batch', () => {
+    expect(listCookDurationsSec(buildPlan({ servings: 4, usesPreheat: false }))).toEqual([
+      1440, 1320,
+    ]);
+  });
+
+  test('the shake stays halfway through an adjusted step', () => {
+    const [planned] = filterSteps(buildPlan({ usesPreheat: false }), 'cook');
+
+    expect(planned.turns).toEqual([{ atSec: 720, action: 'shake' }]);
+  });
+
+  test('"needed more" lengthens the timer', () => {
+    expect(listCookDurationsSec(buildPlan({ feedbackPercent: 10 }))).toEqual([1455]);
+  });
+
+  const rawProteinOptions = fc.record({
+    recipe: fc.constantFrom(...recipes.filter((recipe) => recipe.rawProtein !== null)),
+    servings: fc.integer({ min: 1, max: 12 }),
+    feedbackPercent: fc.integer({ min: -30, max: 50 }),
+    speed: fc.constantFrom('fast', 'normal', 'slow'),
+    maxTempF: fc.constantFrom(null, 360, 390, 400),
+    usesPreheat: fc.boolean(),
+  });
+
+  test('no combination cuts raw protein by more than 10%', () => {
+    fc.assert(
+      fc.property(rawProteinOptions, (options) => {
+        for (const { step, timerSec } of filterSteps(buildPlan(options), 'cook')) {
+          expect(timerSec * 10).toBeGreaterThanOrEqual(step.timerSec * 9);
+        }
+      }),
+      { seed: 2, numRuns: 1000 },
+    );
+  });
+
+  test('the last alert names the unchanged doneness temperature', () => {
+    fc.assert(
+      fc.property(rawProteinOptions, (options) => {
+        const plan = buildPlan(options);
+        const requests = plan.steps.flatMap(
+          (planned) => createStepTimerRequest(plan, planned, 'F') ?? [],
+        );
+        expect(requests.at(-1).endMessage).toContain(`Done at ${options.recipe.doneTempF} °F`);
+      }),
+      { seed: 3, numRuns: 500 },
+    );
+  });
+});
