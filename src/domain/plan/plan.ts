@@ -7,16 +7,24 @@ import {
   positiveNumberSchema,
 } from '../schema-fields';
 
+export const SLOT_NAMES = ['lunch', 'dinner'] as const;
+
 const planEntrySchema = v.object({
   id: nonEmptyStringSchema,
   /** A local calendar date. */
   date: v.pipe(v.string(), v.isoDate()),
-  slot: v.picklist(['lunch', 'dinner']),
+  slot: v.picklist(SLOT_NAMES),
   recipeId: nonEmptyStringSchema,
   servings: servingsSchema,
+  /** Sorts the entries of one slot. */
   order: nonNegativeNumberSchema,
+  /** The recipes that earlier swaps replaced, which the next swap avoids. */
+  rejectedRecipeIds: v.optional(v.array(nonEmptyStringSchema)),
 });
 export type PlanEntry = v.InferOutput<typeof planEntrySchema>;
+
+/** The lunch or dinner of one date. */
+export type PlanSlot = Pick<PlanEntry, 'date' | 'slot'>;
 
 export const planSchema = v.object({
   entries: v.array(planEntrySchema),
@@ -27,5 +35,6 @@ export const planSchema = v.object({
   }),
 });
 export type Plan = v.InferOutput<typeof planSchema>;
+export type Targets = Plan['targets'];
 
 export const EMPTY_PLAN: Plan = { entries: [], targets: { kcal: null, proteinG: null } };

@@ -1,0 +1,25 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+
+import { DAYS_PER_WEEK, formatWeekRange } from '../../domain/plan/plan-dates';
+import { IconButton } from '../../ui/button';
+import { LAYOUT_STYLES, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+
+type WeekStepperProps = { startDate: string; onShift(dayCount: number): void };
+
+export function WeekStepper({ startDate, onShift }: WeekStepperProps) {
+  return (
+    <Row gap="xs" style={[LAYOUT_STYLES.shrink, LAYOUT_STYLES.spaceBetween]}>
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous week"
+        onPress={() => onShift(-DAYS_PER_WEEK)}
+      />
+      <Text variant="bodyStrong" aria-live="polite" style={LAYOUT_STYLES.shrink}>
+        {formatWeekRange(startDate)}
+      </Text>
+      <IconButton icon={ChevronRight} label="Next week" onPress={() => onShift(DAYS_PER_WEEK)} />
+    </Row>
+  );
+}
