@@ -34,12 +34,12 @@ export function hasIngredient(pantryIndex: PantryIndex, ingredientId: string): b
 
 export function computeCoverage(
   requiredLines: readonly RecipeIngredient[],
-  getSource: (ingredientId: string) => Ingredient | undefined,
+  getSource: (line: RecipeIngredient) => Ingredient | undefined,
 ): PantryCoverage {
   let haveCount = 0;
   let hasNonStapleHit = false;
   for (const line of requiredLines) {
-    const source = getSource(line.ingredientId);
+    const source = getSource(line);
     if (!source) continue;
     haveCount += 1;
     if (!source.isStaple) hasNonStapleHit = true;
@@ -48,5 +48,7 @@ export function computeCoverage(
 }
 
 export function getPantryCoverage(recipe: Recipe, pantryIndex: PantryIndex): PantryCoverage {
-  return computeCoverage(getRequiredLines(recipe), (id) => findSource(pantryIndex, id));
+  return computeCoverage(getRequiredLines(recipe), (line) =>
+    findSource(pantryIndex, line.ingredientId),
+  );
 }

@@ -3,6 +3,9 @@ import type { Ingredient, IngredientsById } from '../catalog/ingredient';
 
 /** Maps the id that a recipe asks for to the pantry ingredient that satisfies it. */
 export type PantryIndex = {
+  /** The pantry's own ingredients. */
+  ingredients: Ingredient[];
+  /** The whole dictionary. */
   ingredientsById: IngredientsById;
   /** Each pantry ingredient and its ancestors: a russet potato is a potato. */
   stockedById: IngredientsById;
@@ -50,5 +53,5 @@ export function createPantryIndex(
     }
   }
 
-  return { ingredientsById, stockedById, assumedById };
+  return { ingredients, ingredientsById, stockedById, assumedById };
 }

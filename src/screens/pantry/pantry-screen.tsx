@@ -1,5 +1,103 @@
-import { Screen } from '../../containers/screen';
+import { FlashList } from '@shopify/flash-list';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import { useMemo, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Screen, SCREEN_PADDING } from '../../containers/screen';
+import { MAX_PANTRY_ITEMS } from '../../domain/pantry/pantry-item';
+import { useAppNavigation } from '../../navigation/routes';
+import { useCatalog } from '../../state/catalog/selectors';
+import { removePantryItem } from '../../state/pantry/pantry-actions';
+import { useApp } from '../../state/use-app';
+import { Button } from '../../ui/button';
+import { LAYOUT_STYLES } from '../../ui/layout';
+import { Heading, Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { buildPantryRows, type PantryListRow } from './build-pantry-rows';
+import { CommonItems } from './common-items';
+import { PantryInput } from './pantry-input';
+import { PantryRow } from './pantry-row';
 
 export function PantryScreen() {
-  return <Screen title="Pantry">{null}</Screen>;
+  const app = useApp();
+  const navigation = useAppNavigation();
+  const { ingredientsById } = useCatalog();
+  const { items } = useStore(app.stores.pantry);
+  const rows = useMemo(() => buildPantryRows(items, ingredientsById), [items, ingredientsById]);
+  // The common items stay after the first tap, so that several can be picked.
+  const [isPickingCommonItems, setIsPickingCommonItems] = useState(false);
+
+  function openMatches() {
+    Keyboard.dismiss();
+    navigation.navigate('Tabs', { screen: 'PantryTab', params: { screen: 'Matches' } });
+  }
+
+  function renderRow({ item: row }: { item: PantryListRow }) {
+    if (row.type === 'heading') {
+      return (
+        <Heading variant="captionStrong" color="muted" style={styles.heading}>
+          {row.title}
+        </Heading>
+      );
+    }
+    // The key stops a recycled cell from inheriting the swipe offset of a removed row.
+    return (
+      <PantryRow key={row.key} name={row.name} onRemove={() => removePantryItem(app, row.item)} />
+    );
+  }
+
+  return (
+    <Screen
+      title="Pantry"
+      headerActions={
+        items.length > 0 && (
+          <Text variant="caption" color="muted" style={styles.count}>
+            {`${items.length} of ${MAX_PANTRY_ITEMS} items`}
+          </Text>
+        )
+      }
+      footer={
+        <Button
+          variant="primary"
+          size="large"
+          icon={ChefHat}
+          label="Find recipes"
+          onPress={openMatches}
+          style={LAYOUT_STYLES.fill}
+        />
+      }
+    >
+      <View style={styles.input}>
+        <PantryInput onSubmit={() => setIsPickingCommonItems(false)} />
+      </View>
+      <FlashList
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          items.length === 0 || isPickingCommonItems ? (
+            <CommonItems onToggle={() => setIsPickingCommonItems(true)} />
+          ) : null
+        }
+        ListFooterComponent={
+          <Text variant="caption" color="muted" style={styles.note}>
+            Salt, pepper, cooking oil and water always count, so you don’t need to add them.
+          </Text>
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  count: { paddingRight: SPACING.sm },
+  input: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.sm },
+  list: { paddingHorizontal: SCREEN_PADDING },
+  heading: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  note: { paddingVertical: SPACING.lg },
+});

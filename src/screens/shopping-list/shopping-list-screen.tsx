@@ -1,5 +1,99 @@
-import { Screen } from '../../containers/screen';
+import Refrigerator from 'lucide-react-native/icons/refrigerator';
+import Share2 from 'lucide-react-native/icons/share-2';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Screen, SCREEN_PADDING, ScreenScroll } from '../../containers/screen';
+import { useAppNavigation } from '../../navigation/routes';
+import { clearCheckedItems, moveCheckedToPantry } from '../../state/shopping/remove-from-list';
+import { shareList } from '../../state/shopping/share-list';
+import { useApp } from '../../state/use-app';
+import { Button, IconButton } from '../../ui/button';
+import { RadioChips } from '../../ui/chip-group';
+import { EmptyState } from '../../ui/empty-state';
+import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
+import { SPACING } from '../../ui/theme';
+import { GroupedList, type Grouping } from './grouped-list';
+import { ManualItemInput } from './manual-item-input';
+
+const GROUPING_OPTIONS: { value: Grouping; label: string }[] = [
+  { value: 'recipe', label: 'By recipe' },
+  { value: 'aisle', label: 'By aisle' },
+];
+
+function EmptyList() {
+  const navigation = useAppNavigation();
+  return (
+    <ScreenScroll>
+      <EmptyState
+        icon={ShoppingBasket}
+        title="Your list is empty"
+        message="Add a recipe’s ingredients from its page, or type an item above."
+      >
+        <Button
+          variant="primary"
+          label="Browse recipes"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Search' })}
+        />
+      </EmptyState>
+    </ScreenScroll>
+  );
+}
 
 export function ShoppingListScreen() {
-  return <Screen title="ShoppingList">{null}</Screen>;
+  const app = useApp();
+  const { items } = useStore(app.stores.shoppingList);
+  const [grouping, setGrouping] = useState<Grouping>('recipe');
+  const hasItems = items.length > 0;
+  const hasCheckedItems = items.some((item) => item.checked);
+  const hasCheckedIngredients = items.some((item) => item.checked && item.ingredientId !== null);
+
+  return (
+    <Screen
+      title="List"
+      headerActions={
+        hasItems && (
+          <Row gap="xs">
+            <Button
+              variant="link"
+              label="Clear checked"
+              disabled={!hasCheckedItems}
+              onPress={() => clearCheckedItems(app)}
+            />
+            <IconButton icon={Share2} label="Share" onPress={() => void shareList(app)} />
+          </Row>
+        )
+      }
+      footer={
+        hasCheckedIngredients && (
+          <Button
+            icon={Refrigerator}
+            label="Move checked to pantry"
+            onPress={() => moveCheckedToPantry(app)}
+            style={LAYOUT_STYLES.fill}
+          />
+        )
+      }
+    >
+      <Column gap="md" style={styles.controls}>
+        <ManualItemInput />
+        {hasItems && (
+          <RadioChips
+            label="Group items"
+            hidesLabel
+            options={GROUPING_OPTIONS}
+            value={grouping}
+            onChange={setGrouping}
+          />
+        )}
+      </Column>
+      {hasItems ? <GroupedList items={items} grouping={grouping} /> : <EmptyList />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,36 @@
+import type { IngredientsById } from '../catalog/ingredient';
+import type { Recipe } from '../catalog/recipe';
+import type { LineMatch, LineMatcher } from './line-matcher';
+import { getRequiredLines } from './pantry-coverage';
+
+/** A required ingredient that the pantry lacks or only approximates. */
+export type MatchDetail = {
+  kind: 'missing' | Exclude<LineMatch['kind'], 'stocked'>;
+  ingredientId: string;
+  name: string;
+  /** Such as "garlic", "wings" or "yogurt for sour cream". */
+  label: string;
+};
+
+function formatLabel(name: string, match: LineMatch | null): string {
+  if (!match) return name;
+  if (match.kind === 'substituted') return `${match.source.plural} for ${name}`;
+  // A cut is clear without the animal's name, whereas "juice" alone is not.
+  const prefix = `${match.source.name} `;
+  const isCut = match.source.aisle === 'meat' && name.startsWith(prefix);
+  return isCut ? name.slice(prefix.length) : name;
+}
+
+export function describeMatch(
+  recipe: Recipe,
+  matchLine: LineMatcher,
+  ingredientsById: IngredientsById,
+): MatchDetail[] {
+  return getRequiredLines(recipe).flatMap((line) => {
+    const match = matchLine(line);
+    const kind = match?.kind ?? 'missing';
+    if (kind === 'stocked') return [];
+    const name = ingredientsById.get(line.ingredientId)?.plural ?? line.name;
+    return { kind, ingredientId: line.ingredientId, name, label: formatLabel(name, match) };
+  });
+}

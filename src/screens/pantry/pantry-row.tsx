@@ -1,0 +1,66 @@
+import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { capitalizeText } from '../../domain/text/format-text';
+import { IconButton } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { RADIUS, SPACING, useColors } from '../../ui/theme';
+
+const ACTIVATION_DISTANCE = 12;
+const REMOVAL_DISTANCE = 96;
+
+/** A swipe in either direction removes the item, as does the button. */
+export function PantryRow({ name, onRemove }: { name: string; onRemove(): void }) {
+  const colors = useColors();
+  const offsetX = useSharedValue(0);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  const swipe = Gesture.Pan()
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onUpdate(({ translationX }) => offsetX.set(translationX))
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted && Math.abs(translationX) >= REMOVAL_DISTANCE) scheduleOnRN(onRemove);
+      else offsetX.set(withTiming(0));
+    });
+
+  return (
+    <View style={[styles.container, { backgroundColor: colors.fill }]}>
+      <Row style={[StyleSheet.absoluteFill, styles.underlay]}>
+        <Icon icon={Trash} color="danger" />
+        <Icon icon={Trash} color="danger" />
+      </Row>
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Animated.View
+          style={[
+            styles.row,
+            { backgroundColor: colors.surface, borderColor: colors.line },
+            offsetStyle,
+          ]}
+        >
+          <Text style={styles.name}>{capitalizeText(name)}</Text>
+          <IconButton icon={X} label={`Remove ${name}`} color="muted" onPress={onRemove} />
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { marginBottom: 6, borderRadius: RADIUS.md, overflow: 'hidden' },
+  underlay: { justifyContent: 'space-between', paddingHorizontal: SPACING.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS.md,
+  },
+  name: { flex: 1, paddingVertical: SPACING.md },
+});

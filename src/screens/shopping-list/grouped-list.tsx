@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SCREEN_PADDING } from '../../containers/screen';
+import type { ListLine } from '../../domain/shopping/list-line';
+import {
+  groupListByAisle,
+  groupListByRecipe,
+  type ListSection,
+} from '../../domain/shopping/list-sections';
+import type { ShoppingItem } from '../../domain/shopping/shopping-item';
+import { useCatalog, useRecipesById } from '../../state/catalog/selectors';
+import { usePantryIndex } from '../../state/pantry/use-pantry-index';
+import { EditLineSheet } from './edit-line-sheet';
+import { LineRow } from './line-row';
+import { SectionHeader } from './section-header';
+
+export type Grouping = 'recipe' | 'aisle';
+
+type ListRow =
+  | { type: 'header'; key: string; section: ListSection }
+  | { type: 'line'; key: string; line: ListLine; isLast: boolean };
+
+function buildSectionRows(section: ListSection): ListRow[] {
+  const lineRows = section.lines.map((line, index): ListRow => {
+    const isLast = index === section.lines.length - 1;
+    return { type: 'line', key: line.items[0].id, line, isLast };
+  });
+  return [{ type: 'header', key: section.key, section }, ...lineRows];
+}
+
+export function GroupedList({ items, grouping }: { items: ShoppingItem[]; grouping: Grouping }) {
+  const recipesById = useRecipesById();
+  const { ingredientsById } = useCatalog();
+  const { stockedById } = usePantryIndex();
+  const [editedLine, setEditedLine] = useState<ListLine | null>(null);
+  const rows = useMemo(() => {
+    const groupList = grouping === 'recipe' ? groupListByRecipe : groupListByAisle;
+    return groupList(items, { recipesById, ingredientsById }).flatMap(buildSectionRows);
+  }, [items, grouping, recipesById, ingredientsById]);
+
+  function renderRow({ item: row }: { item: ListRow }) {
+    if (row.type === 'header') {
+      return <SectionHeader section={row.section} isRemovable={grouping === 'recipe'} />;
+    }
+    const { line, isLast } = row;
+    const isInPantry = line.ingredient !== undefined && stockedById.has(line.ingredient.id);
+    return (
+      <LineRow
+        line={line}
+        isLast={isLast}
+        isInPantry={isInPantry}
+        onEdit={() => setEditedLine(line)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        key={grouping}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+      />
+      {editedLine && <EditLineSheet line={editedLine} onClose={() => setEditedLine(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingHorizontal: SCREEN_PADDING } });
