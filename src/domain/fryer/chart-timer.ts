@@ -9,7 +9,10 @@ const MIN_ROUNDED_INTERVAL_SEC = 60;
  * The duration before any adjustment to the user's fryer. Raw protein gets the top of its range,
  * because a finished timer suggests that the food is cooked. Other food gets the midpoint.
  */
-export function getChartDurationSec({ rawProtein, minMinutes, maxMinutes }: ChartFood): number {
+export function getChartDurationSec(
+  food: Pick<ChartFood, 'rawProtein' | 'minMinutes' | 'maxMinutes'>,
+): number {
+  const { rawProtein, minMinutes, maxMinutes } = food;
   const durationMin = rawProtein === null ? Math.ceil((minMinutes + maxMinutes) / 2) : maxMinutes;
   return durationMin * 60;
 }

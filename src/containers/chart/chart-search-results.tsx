@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ChartFood } from '../../domain/fryer/chart-food';
+import { formatPreheatAdvice } from '../../domain/fryer/format-quick-cook';
+import { useChartSearch } from '../../state/fryer/use-chart-search';
+import { useSettings } from '../../state/settings';
+import { Button } from '../../ui/button';
+import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
+import { Heading, Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { ChartFoodRow } from './chart-food-row';
+import { ChartFoodSheet } from './chart-food-sheet';
+
+const COLLAPSED_ROW_COUNT = 2;
+const EXPANDED_ROW_COUNT = 12;
+
+/** The chart foods that best match `query`. Renders nothing for an empty query or no match. */
+export function ChartSearchResults({ query }: { query: string }) {
+  const foods = useChartSearch(query);
+  const { fryer } = useSettings();
+  const [selectedFood, setSelectedFood] = useState<ChartFood | null>(null);
+  const [expandedQuery, setExpandedQuery] = useState<string | null>(null);
+  if (foods === null || foods.length === 0) return null;
+
+  const isExpanded = expandedQuery === query;
+  return (
+    <Column role="region" aria-label="Cook chart" gap="sm" style={styles.section}>
+      <Row>
+        <Column style={LAYOUT_STYLES.fill}>
+          <Heading variant="bodyStrong">Cook chart</Heading>
+          <Text variant="caption" color="muted">
+            {formatPreheatAdvice(fryer)}
+          </Text>
+        </Column>
+        {foods.length > COLLAPSED_ROW_COUNT && (
+          <Button
+            variant="link"
+            label={isExpanded ? 'Fewer foods' : 'More foods'}
+            onPress={() => setExpandedQuery(isExpanded ? null : query)}
+          />
+        )}
+      </Row>
+      {foods.slice(0, isExpanded ? EXPANDED_ROW_COUNT : COLLAPSED_ROW_COUNT).map((food) => (
+        <ChartFoodRow key={food.id} food={food} isCompact onOpen={setSelectedFood} />
+      ))}
+      {selectedFood && <ChartFoodSheet food={selectedFood} onClose={() => setSelectedFood(null)} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ section: { paddingBottom: SPACING.sm } });
