@@ -8,3 +8,4 @@ export const deckHistoryEntrySchema = v.object({
   at: timestampSchema,
 });
 export type DeckHistoryEntry = v.InferOutput<typeof deckHistoryEntrySchema>;
+export type SwipeAction = DeckHistoryEntry['action'];

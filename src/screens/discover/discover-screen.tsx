@@ -1,5 +1,78 @@
+import Heart from 'lucide-react-native/icons/heart';
+import Settings from 'lucide-react-native/icons/settings';
+import { lazy, useDeferredValue, useEffect, useMemo, useState } from 'react';
+
+import { ActiveFilterChips } from '../../containers/discovery/active-filter-chips';
+import { ChipScrollRow } from '../../containers/discovery/chip-scroll-row';
 import { Screen } from '../../containers/screen';
+import {
+  type Collection,
+  COLLECTION_LABELS,
+  getCollections,
+} from '../../domain/discovery/collections';
+import { useAppNavigation } from '../../navigation/routes';
+import { useCatalog } from '../../state/catalog/selectors';
+import { useDeck } from '../../state/discovery/use-deck';
+import { IconButton } from '../../ui/button';
+import { Chip } from '../../ui/chip';
+import { ForYou } from './for-you';
+
+/** Long enough for the first paint. */
+const PRELOAD_DELAY_MS = 300;
+
+/** Loaded lazily to keep FlashList out of the start-up bundle. */
+async function loadCollectionGrid() {
+  return { default: (await import('./collection-grid')).CollectionGrid };
+}
+
+const CollectionGrid = lazy(loadCollectionGrid);
 
 export function DiscoverScreen() {
-  return <Screen title="Discover">{null}</Screen>;
+  const navigation = useAppNavigation();
+  const { recipes } = useCatalog();
+  const collections = useMemo(() => getCollections(recipes), [recipes]);
+  const [selectedCollection, setSelectedCollection] = useState<Collection>('for-you');
+  // The chip responds at once, and the previous content stays until the grid is ready.
+  const displayedCollection = useDeferredValue(selectedCollection);
+  // Held here so that the cards keep their order while the user browses a category.
+  const deck = useDeck();
+
+  useEffect(() => {
+    // If the preload fails, the grid is loaded again when it is first shown.
+    const timeout = setTimeout(() => loadCollectionGrid().catch(() => {}), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  return (
+    <Screen
+      title="What’s cooking?"
+      width="wide"
+      headerActions={
+        <IconButton
+          icon={Settings}
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
+      <ChipScrollRow role="radiogroup" label="Category">
+        {collections.map((collection) => (
+          <Chip
+            key={collection}
+            role="radio"
+            label={COLLECTION_LABELS[collection]}
+            icon={collection === 'favorites' ? Heart : undefined}
+            isSelected={collection === selectedCollection}
+            onPress={() => setSelectedCollection(collection)}
+          />
+        ))}
+      </ChipScrollRow>
+      <ActiveFilterChips />
+      {displayedCollection === 'for-you' ? (
+        <ForYou deck={deck} />
+      ) : (
+        <CollectionGrid key={displayedCollection} collection={displayedCollection} />
+      )}
+    </Screen>
+  );
 }

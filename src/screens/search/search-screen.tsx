@@ -1,5 +1,81 @@
-import { Screen } from '../../containers/screen';
+import Search from 'lucide-react-native/icons/search';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { ActiveFilterChips } from '../../containers/discovery/active-filter-chips';
+import { Screen, SCREEN_PADDING } from '../../containers/screen';
+import { useActiveFilters } from '../../state/discovery/filters';
+import { useRecipeResults } from '../../state/discovery/use-recipe-results';
+import { useRecipeSearch } from '../../state/discovery/use-recipe-search';
+import { Button, IconButton } from '../../ui/button';
+import { TextField } from '../../ui/text-field';
+import { SPACING } from '../../ui/theme';
+import { FilterSheet } from './filter-sheet';
+import { SearchResults } from './search-results';
+
+const MAX_QUERY_LENGTH = 100;
 
 export function SearchScreen() {
-  return <Screen title="Search">{null}</Screen>;
+  const [query, setQuery] = useState('');
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const { results, dietConflicts } = useRecipeResults(useRecipeSearch(query));
+  const filterCount = useActiveFilters().length;
+
+  function clearQuery() {
+    setQuery('');
+  }
+
+  function openFilterSheet() {
+    Keyboard.dismiss();
+    setIsFilterSheetOpen(true);
+  }
+
+  return (
+    <Screen
+      title="Search"
+      headerActions={
+        <Button
+          icon={SlidersHorizontal}
+          label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}
+          onPress={openFilterSheet}
+          style={styles.filterButton}
+        />
+      }
+    >
+      <View style={styles.field}>
+        <TextField
+          hidesLabel
+          label="Search recipes"
+          placeholder="Dish or ingredient"
+          icon={Search}
+          value={query}
+          onChangeText={setQuery}
+          maxLength={MAX_QUERY_LENGTH}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          trailing={
+            query !== '' && <IconButton icon={X} label="Clear search" onPress={clearQuery} />
+          }
+        />
+      </View>
+      <ActiveFilterChips />
+      <SearchResults
+        query={query}
+        recipes={results}
+        dietConflicts={dietConflicts}
+        onClearQuery={clearQuery}
+      />
+      {isFilterSheetOpen && (
+        <FilterSheet resultCount={results.length} onClose={() => setIsFilterSheetOpen(false)} />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  filterButton: { marginRight: SPACING.sm },
+  field: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.sm },
+});

@@ -1,4 +1,4 @@
-import type { DeckHistoryEntry } from '../../domain/discovery/deck-history';
+import type { DeckHistoryEntry, SwipeAction } from '../../domain/discovery/deck-history';
 import type { AppContext } from '../app-context';
 import { addFavorite, removeFavorite } from '../favorites';
 import { getTimestamp } from '../get-timestamp';
@@ -12,7 +12,7 @@ function omitRecipe(history: DeckHistoryEntry[], recipeId: string): DeckHistoryE
 }
 
 /** The history keeps one entry per recipe, oldest first. */
-export function recordSwipe(app: AppContext, recipeId: string, action: Swipe['action']): Swipe {
+export function recordSwipe(app: AppContext, recipeId: string, action: SwipeAction): Swipe {
   const entry = { recipeId, action, at: getTimestamp(app) };
   const favorites = app.stores.favorites.getState().items;
   const wasFavorite = favorites.some((favorite) => favorite.recipeId === recipeId);

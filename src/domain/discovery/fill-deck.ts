@@ -1,0 +1,71 @@
+import type { Recipe } from '../catalog/recipe';
+import { createPreferenceScorer, type SwipedRecipe } from './preference-model';
+
+/** The top card and the one that shows behind it. */
+const DECK_SIZE = 2;
+
+const WEIGHTS = { pantry: 1.2, mainCourse: 0.2, noise: 0.4, repetition: 0.4 };
+
+/** How many of the preceding cards a new card should differ from. */
+const VARIETY_WINDOW_SIZE = 3;
+
+type FillDeckOptions = {
+  /** The cards that are already on screen, top first. */
+  currentIds: readonly string[];
+  /** The eligible recipes that have not been swiped. */
+  candidates: readonly Recipe[];
+  /** Oldest first. */
+  swipes: readonly SwipedRecipe[];
+  /** The fraction of the recipe's ingredients that the pantry covers, from 0 to 1. */
+  getPantryRatio(recipe: Recipe): number;
+  /** In [0, 1). Varies the order between launches while keeping this function pure. */
+  seed: number;
+};
+
+/** A hash of `seed` and `index` in [0, 1). */
+function getNoise(seed: number, index: number): number {
+  return Math.abs(Math.sin(seed * 1000 + index) * 10_000) % 1;
+}
+
+function countRepeatedFeatures(recipe: Recipe, recentRecipes: readonly Recipe[]): number {
+  let count = 0;
+  for (const { category, cuisine, mainIngredientId } of recentRecipes) {
+    if (recipe.category === category) count++;
+    if (recipe.cuisine === cuisine) count++;
+    if (mainIngredientId !== null && recipe.mainIngredientId === mainIngredientId) count++;
+  }
+  return count;
+}
+
+/** Keeps the current cards that are still candidates, in order, and appends the best others. */
+export function fillDeck(options: FillDeckOptions): Recipe[] {
+  const { currentIds, candidates, swipes, getPantryRatio, seed } = options;
+  const cards = currentIds
+    .flatMap((id) => candidates.find((recipe) => recipe.id === id) ?? [])
+    .slice(0, DECK_SIZE);
+  if (cards.length === DECK_SIZE) return cards;
+
+  const scorePreference = createPreferenceScorer(swipes);
+  const scoredCandidates = candidates.map((recipe, index) => ({
+    recipe,
+    baseScore:
+      scorePreference(recipe) +
+      WEIGHTS.pantry * getPantryRatio(recipe) +
+      (recipe.course === 'main' ? WEIGHTS.mainCourse : 0) +
+      WEIGHTS.noise * getNoise(seed, index),
+  }));
+  const swipedRecipes = swipes.map(({ recipe }) => recipe);
+
+  while (cards.length < Math.min(DECK_SIZE, candidates.length)) {
+    const recentRecipes = [...swipedRecipes, ...cards].slice(-VARIETY_WINDOW_SIZE);
+    const bestCandidate = scoredCandidates
+      .filter(({ recipe }) => !cards.includes(recipe))
+      .map(({ recipe, baseScore }) => ({
+        recipe,
+        score: baseScore - WEIGHTS.repetition * countRepeatedFeatures(recipe, recentRecipes),
+      }))
+      .reduce((best, candidate) => (candidate.score > best.score ? candidate : best));
+    cards.push(bestCandidate.recipe);
+  }
+  return cards;
+}

@@ -1,0 +1,62 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { RecipePicture } from '../../containers/recipe-picture';
+import { formatFryerTemperature } from '../../domain/amounts/temperature';
+import { formatNutrient } from '../../domain/catalog/labels';
+import type { Recipe } from '../../domain/catalog/recipe';
+import { formatMinutes } from '../../domain/text/format-duration';
+import { useSettings } from '../../state/settings';
+import { IconText } from '../../ui/icon';
+import { Card, Column, LAYOUT_STYLES, Row } from '../../ui/layout';
+import { Heading, Text } from '../../ui/text';
+import { RADIUS, SPACING } from '../../ui/theme';
+
+/** In a lower window the details shrink to leave room for the picture. */
+const COMPACT_MAX_HEIGHT = 640;
+
+export function CardContent({ recipe }: { recipe: Recipe }) {
+  const { tempFirst } = useSettings();
+  const isCompact = useWindowDimensions().height <= COMPACT_MAX_HEIGHT;
+  const { kcal } = recipe.nutrition;
+
+  return (
+    <Card style={styles.card}>
+      <View style={LAYOUT_STYLES.fill}>
+        <RecipePicture recipe={recipe} size="full" style={LAYOUT_STYLES.fill} />
+      </View>
+      <Column gap="xs" style={isCompact ? styles.compactDetails : styles.details}>
+        <Heading variant={isCompact ? 'heading' : 'headline'} numberOfLines={2}>
+          {recipe.title}
+        </Heading>
+        <Row wraps gap="md" style={styles.facts}>
+          <IconText icon={Clock} color="muted">
+            {formatMinutes(recipe.totalMin)}
+          </IconText>
+          <IconText icon={Thermometer} color="muted">
+            {formatFryerTemperature(recipe.tempF, tempFirst, recipe.tempC)}
+          </IconText>
+          {!isCompact && kcal !== null && (
+            <Text variant="caption" color="muted">
+              {formatNutrient(kcal, 'kcal')}
+            </Text>
+          )}
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    padding: 0,
+    overflow: 'hidden',
+    borderRadius: RADIUS.xl,
+    boxShadow: '0 6px 16px rgba(60, 35, 15, 0.08)',
+  },
+  details: { padding: SPACING.lg },
+  compactDetails: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  facts: { rowGap: 0 },
+});

@@ -1,0 +1,92 @@
+import { FlashList } from '@shopify/flash-list';
+import Heart from 'lucide-react-native/icons/heart';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { DietConflictNotice } from '../../containers/discovery/diet-conflict-notice';
+import { NoMatches } from '../../containers/discovery/no-matches';
+import { SCREEN_PADDING, ScreenScroll } from '../../containers/screen';
+import type { Recipe } from '../../domain/catalog/recipe';
+import type { Collection } from '../../domain/discovery/collections';
+import { formatItemCount } from '../../domain/text/format-text';
+import { clearFilters, useActiveFilters } from '../../state/discovery/filters';
+import { useCollectionRecipes } from '../../state/discovery/use-collection-recipes';
+import { useRecipeResults } from '../../state/discovery/use-recipe-results';
+import { useApp } from '../../state/use-app';
+import { EmptyState } from '../../ui/empty-state';
+import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
+import { Heading } from '../../ui/text';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/theme';
+import { RecipeTile } from './recipe-tile';
+import { SurpriseButton } from './surprise-button';
+
+const TARGET_COLUMN_WIDTH = 210;
+const TILE_MARGIN = SPACING.md / 2;
+
+function useColumnCount(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const gridWidth = Math.min(width, MAX_CONTENT_WIDTH.wide);
+  return Math.max(1, Math.round(gridWidth / (TARGET_COLUMN_WIDTH * fontScale)));
+}
+
+function renderTile({ item }: { item: Recipe }) {
+  return <RecipeTile recipe={item} style={styles.tile} />;
+}
+
+export function CollectionGrid({ collection }: { collection: Collection }) {
+  const app = useApp();
+  const recipes = useCollectionRecipes(collection);
+  const { results, dietConflicts } = useRecipeResults(recipes);
+  const hasFilters = useActiveFilters().length > 0;
+  const columnCount = useColumnCount();
+
+  if (collection === 'favorites' && recipes.length === 0) {
+    return (
+      <ScreenScroll>
+        <EmptyState
+          icon={Heart}
+          title="No favorites yet"
+          message="Swipe right in For You, or tap the heart on any recipe, to keep it here."
+        />
+      </ScreenScroll>
+    );
+  }
+
+  return (
+    <FlashList
+      data={results}
+      numColumns={columnCount}
+      keyExtractor={(recipe) => recipe.id}
+      renderItem={renderTile}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <Column gap="sm" style={styles.header}>
+          <Row wraps style={LAYOUT_STYLES.spaceBetween}>
+            <Heading aria-live="polite">{formatItemCount(results.length, 'recipe')}</Heading>
+            <SurpriseButton
+              collection={collection}
+              variant={results.length > 0 ? 'primary' : 'secondary'}
+            />
+          </Row>
+          <DietConflictNotice {...dietConflicts} />
+        </Column>
+      }
+      ListEmptyComponent={
+        hasFilters ? (
+          <NoMatches
+            message="Remove a filter or try another category."
+            onClearFilters={() => clearFilters(app)}
+          />
+        ) : (
+          <NoMatches message="Show the hidden recipes or try another category." />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_PADDING - TILE_MARGIN, paddingBottom: SPACING.lg },
+  header: { padding: TILE_MARGIN },
+  tile: { margin: TILE_MARGIN },
+});

@@ -1,0 +1,113 @@
+import { MotiView } from 'moti';
+import { useEffect } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { Recipe } from '../../domain/catalog/recipe';
+import type { SwipeAction } from '../../domain/discovery/deck-history';
+import { useAppNavigation } from '../../navigation/routes';
+import { LAYOUT_STYLES } from '../../ui/layout';
+import { RADIUS } from '../../ui/theme';
+import { CardContent } from './card-content';
+import { SwipeLabel } from './swipe-label';
+
+/** How far the next card shows below the top card. */
+export const NEXT_CARD_OFFSET = 10;
+
+const SWIPE_THRESHOLD = 90;
+/** A flick counts as the distance that it would cover in this time. */
+const FLICK_PROJECTION_SEC = 0.1;
+const DRAG_ACTIVATION_DISTANCE = 10;
+const TILT_DEGREES_PER_POINT = 0.05;
+const EXIT_DISTANCE = 420;
+const TRANSITION = { type: 'timing', duration: 260 } as const;
+
+const TOP_STYLE = { opacity: 1, translateX: 0, translateY: 0, scale: 1, rotate: '0deg' };
+const STYLES_BY_POSITION = {
+  next: { ...TOP_STYLE, translateY: NEXT_CARD_OFFSET, scale: 0.92 },
+  top: TOP_STYLE,
+  liked: { ...TOP_STYLE, opacity: 0, translateX: EXIT_DISTANCE, rotate: '12deg' },
+  skipped: { ...TOP_STYLE, opacity: 0, translateX: -EXIT_DISTANCE, rotate: '-12deg' },
+};
+const NEXT_ENTRY_STYLE = { ...STYLES_BY_POSITION.next, opacity: 0, translateY: 0 };
+
+export type CardPosition = keyof typeof STYLES_BY_POSITION;
+
+type SwipeCardProps = {
+  recipe: Recipe;
+  position: CardPosition;
+  onSwipe(action: SwipeAction): void;
+};
+
+export function SwipeCard({ recipe, position, onSwipe }: SwipeCardProps) {
+  const navigation = useAppNavigation();
+  const isTop = position === 'top';
+  const dragX = useSharedValue(0);
+
+  // An undo returns a card that still has the offset of its swipe.
+  useEffect(() => {
+    if (isTop) dragX.set(withSpring(0));
+  }, [isTop, dragX]);
+
+  const panGesture = Gesture.Pan()
+    .enabled(isTop)
+    .activeOffsetX([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
+    .onUpdate(({ translationX }) => dragX.set(translationX))
+    .onEnd(({ translationX, velocityX }, isCompleted) => {
+      // Measured in the direction of the drag, so that pulling the card back cancels the swipe.
+      const distance = Math.sign(translationX) * (translationX + velocityX * FLICK_PROJECTION_SEC);
+      if (isCompleted && distance >= SWIPE_THRESHOLD) {
+        scheduleOnRN(onSwipe, translationX > 0 ? 'liked' : 'skipped');
+      } else {
+        dragX.set(withSpring(0));
+      }
+    });
+
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: dragX.get() },
+      { rotate: `${dragX.get() * TILT_DEGREES_PER_POINT}deg` },
+    ],
+  }));
+
+  function openRecipe() {
+    // A browser also reports a click at the end of a mouse drag.
+    const isDisplaced = Math.abs(dragX.get()) >= 1;
+    if (!isDisplaced) navigation.navigate('Recipe', { recipeId: recipe.id });
+  }
+
+  return (
+    <MotiView
+      from={position === 'next' ? NEXT_ENTRY_STYLE : STYLES_BY_POSITION[position]}
+      animate={STYLES_BY_POSITION[position]}
+      transition={TRANSITION}
+      aria-hidden={!isTop}
+      style={[StyleSheet.absoluteFill, styles.layer, !isTop && styles.inert]}
+    >
+      <GestureDetector gesture={panGesture} touchAction="pan-y">
+        <Animated.View style={[LAYOUT_STYLES.fill, dragStyle]}>
+          <Pressable
+            role="button"
+            accessibilityHint="Opens the recipe"
+            disabled={!isTop}
+            onPress={openRecipe}
+            style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+          >
+            <CardContent recipe={recipe} />
+          </Pressable>
+          <SwipeLabel action="liked" dragX={dragX} threshold={SWIPE_THRESHOLD} />
+          <SwipeLabel action="skipped" dragX={dragX} threshold={-SWIPE_THRESHOLD} />
+        </Animated.View>
+      </GestureDetector>
+    </MotiView>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { transformOrigin: 'bottom' },
+  inert: { pointerEvents: 'none' },
+  button: { flex: 1, borderRadius: RADIUS.xl },
+  pressed: { transform: [{ scale: 0.985 }] },
+});

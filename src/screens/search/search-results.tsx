@@ -1,0 +1,100 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { DietConflictNotice } from '../../containers/discovery/diet-conflict-notice';
+import { NoMatches } from '../../containers/discovery/no-matches';
+import { RecipeRow } from '../../containers/recipe-row';
+import { SCREEN_PADDING } from '../../containers/screen';
+import { formatNutrient, formatRecipeSummary } from '../../domain/catalog/labels';
+import type { Recipe } from '../../domain/catalog/recipe';
+import { type SortOrder, sortRecipes } from '../../domain/discovery/sort-recipes';
+import { formatItemCount } from '../../domain/text/format-text';
+import { useAppNavigation } from '../../navigation/routes';
+import { clearFilters, useActiveFilters, useFilters } from '../../state/discovery/filters';
+import type { DietConflicts } from '../../state/discovery/use-recipe-results';
+import { useApp } from '../../state/use-app';
+import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { SortButton } from './sort-button';
+
+type SearchResultsProps = {
+  query: string;
+  /** By relevance. */
+  recipes: Recipe[];
+  dietConflicts: DietConflicts;
+  onClearQuery(): void;
+};
+
+function formatSummaryWithProtein(recipe: Recipe): string {
+  return `${formatRecipeSummary(recipe)} · ${formatNutrient(recipe.nutrition.proteinG, 'g')} protein`;
+}
+
+export function SearchResults({ query, recipes, dietConflicts, onClearQuery }: SearchResultsProps) {
+  const app = useApp();
+  const navigation = useAppNavigation();
+  const filters = useFilters();
+  const hasFilters = useActiveFilters().length > 0;
+  const [sortOrder, setSortOrder] = useState<SortOrder>('relevance');
+  const sortedRecipes = useMemo(() => sortRecipes(recipes, sortOrder), [recipes, sortOrder]);
+  const showsProtein = sortOrder === 'protein' || filters.minProteinG !== null;
+  const listRef = useRef<FlashListRef<Recipe>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, filters, sortOrder]);
+
+  const renderRow = useCallback(
+    ({ item: recipe }: { item: Recipe }) => (
+      <View style={styles.row}>
+        <RecipeRow
+          recipe={recipe}
+          summary={showsProtein ? formatSummaryWithProtein(recipe) : undefined}
+          onPress={() => navigation.navigate('Recipe', { recipeId: recipe.id })}
+        />
+      </View>
+    ),
+    [navigation, showsProtein],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={sortedRecipes}
+      keyExtractor={(recipe) => recipe.id}
+      renderItem={renderRow}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <Column gap="xs" style={styles.header}>
+          <Row wraps style={LAYOUT_STYLES.spaceBetween}>
+            <Text variant="captionStrong" color="muted" aria-live="polite">
+              {formatItemCount(recipes.length, 'recipe')}
+            </Text>
+            <SortButton value={sortOrder} onChange={setSortOrder} />
+          </Row>
+          <DietConflictNotice {...dietConflicts} />
+        </Column>
+      }
+      ListEmptyComponent={
+        hasFilters ? (
+          <NoMatches
+            message="Try fewer filters or other words."
+            onClearFilters={() => clearFilters(app)}
+          />
+        ) : (
+          <NoMatches message="Try fewer words, or one ingredient." onClearFilters={onClearQuery} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.md },
+  header: { paddingBottom: SPACING.sm },
+  row: { paddingBottom: SPACING.sm },
+});

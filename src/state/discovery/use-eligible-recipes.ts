@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+
+import { applyRules, getConstraintRules } from '../../domain/discovery/eligibility';
+import { useCatalog } from '../catalog/selectors';
+import { useTier } from '../entitlement/tier';
+import { useSettings } from '../settings';
+import { useFilters } from './filters';
+
+/** The recipes that the user's tier, diet settings and filters allow as suggestions. */
+export function useEligibleRecipes() {
+  const { recipes } = useCatalog();
+  const tier = useTier();
+  const restrictions = useSettings();
+  const filters = useFilters();
+
+  return useMemo(
+    () => applyRules(recipes, getConstraintRules({ tier, restrictions, filters })),
+    [recipes, tier, restrictions, filters],
+  );
+}
