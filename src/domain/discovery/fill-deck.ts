@@ -1,4 +1,6 @@
 import type { Recipe } from '../catalog/recipe';
+import { getPantryCoverage } from '../pantry/pantry-coverage';
+import type { PantryIndex } from '../pantry/pantry-index';
 import { createPreferenceScorer, type SwipedRecipe } from './preference-model';
 
 /** The top card and the one that shows behind it. */
@@ -9,6 +11,9 @@ const WEIGHTS = { pantry: 1.2, mainCourse: 0.2, noise: 0.4, repetition: 0.4 };
 /** How many of the preceding cards a new card should differ from. */
 const VARIETY_WINDOW_SIZE = 3;
 
+/** Bounds the work per swipe in a large catalog. */
+const MAX_SAMPLE_SIZE = 400;
+
 type FillDeckOptions = {
   /** The cards that are already on screen, top first. */
   currentIds: readonly string[];
@@ -16,8 +21,7 @@ type FillDeckOptions = {
   candidates: readonly Recipe[];
   /** Oldest first. */
   swipes: readonly SwipedRecipe[];
-  /** The fraction of the recipe's ingredients that the pantry covers, from 0 to 1. */
-  getPantryRatio(recipe: Recipe): number;
+  pantryIndex: PantryIndex;
   /** In [0, 1). Varies the order between launches while keeping this function pure. */
   seed: number;
 };
@@ -25,6 +29,17 @@ type FillDeckOptions = {
 /** A hash of `seed` and `index` in [0, 1). */
 function getNoise(seed: number, index: number): number {
   return Math.abs(Math.sin(seed * 1000 + index) * 10_000) % 1;
+}
+
+/** Takes evenly spaced candidates. Successive values of `offset` cover all of them. */
+function sampleCandidates(candidates: readonly Recipe[], offset: number): Recipe[] {
+  const stride = Math.ceil(candidates.length / MAX_SAMPLE_SIZE);
+  return candidates.filter((_, index) => (index + offset) % stride === 0);
+}
+
+function getPantryRatio(recipe: Recipe, pantryIndex: PantryIndex): number {
+  const { haveCount, requiredCount, hasNonStapleHit } = getPantryCoverage(recipe, pantryIndex);
+  return hasNonStapleHit ? haveCount / requiredCount : 0;
 }
 
 function countRepeatedFeatures(recipe: Recipe, recentRecipes: readonly Recipe[]): number {
@@ -39,24 +54,24 @@ function countRepeatedFeatures(recipe: Recipe, recentRecipes: readonly Recipe[])
 
 /** Keeps the current cards that are still candidates, in order, and appends the best others. */
 export function fillDeck(options: FillDeckOptions): Recipe[] {
-  const { currentIds, candidates, swipes, getPantryRatio, seed } = options;
+  const { currentIds, candidates, swipes, pantryIndex, seed } = options;
   const cards = currentIds
     .flatMap((id) => candidates.find((recipe) => recipe.id === id) ?? [])
     .slice(0, DECK_SIZE);
   if (cards.length === DECK_SIZE) return cards;
 
   const scorePreference = createPreferenceScorer(swipes);
-  const scoredCandidates = candidates.map((recipe, index) => ({
+  const scoredCandidates = sampleCandidates(candidates, swipes.length).map((recipe, index) => ({
     recipe,
     baseScore:
       scorePreference(recipe) +
-      WEIGHTS.pantry * getPantryRatio(recipe) +
+      WEIGHTS.pantry * getPantryRatio(recipe, pantryIndex) +
       (recipe.course === 'main' ? WEIGHTS.mainCourse : 0) +
       WEIGHTS.noise * getNoise(seed, index),
   }));
   const swipedRecipes = swipes.map(({ recipe }) => recipe);
 
-  while (cards.length < Math.min(DECK_SIZE, candidates.length)) {
+  while (cards.length < Math.min(DECK_SIZE, scoredCandidates.length)) {
     const recentRecipes = [...swipedRecipes, ...cards].slice(-VARIETY_WINDOW_SIZE);
     const bestCandidate = scoredCandidates
       .filter(({ recipe }) => !cards.includes(recipe))

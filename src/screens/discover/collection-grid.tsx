@@ -19,13 +19,13 @@ import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/theme';
 import { RecipeTile } from './recipe-tile';
 import { SurpriseButton } from './surprise-button';
 
-const TARGET_COLUMN_WIDTH = 210;
+const MAX_COLUMN_WIDTH = 240;
 const TILE_MARGIN = SPACING.md / 2;
 
 function useColumnCount(): number {
   const { width, fontScale } = useWindowDimensions();
   const gridWidth = Math.min(width, MAX_CONTENT_WIDTH.wide);
-  return Math.max(1, Math.round(gridWidth / (TARGET_COLUMN_WIDTH * fontScale)));
+  return Math.max(1, Math.ceil(gridWidth / (MAX_COLUMN_WIDTH * fontScale)));
 }
 
 function renderTile({ item }: { item: Recipe }) {

@@ -9,6 +9,7 @@ import { RecipeDeck } from './recipe-deck';
 import { ToolBar, ToolGrid } from './tool-links';
 
 const TWO_COLUMN_MIN_WIDTH = 900;
+const COLUMN_MAX_HEIGHT = 640;
 
 export function ForYou({ deck }: { deck: Deck }) {
   const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
@@ -39,6 +40,6 @@ const styles = StyleSheet.create({
   content: { paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
   columns: { flexDirection: 'row', gap: SPACING.xxl },
   // A dragged card passes over the side column.
-  deckColumn: { flex: 5, maxHeight: 720, zIndex: 1 },
-  sideColumn: { flex: 6 },
+  deckColumn: { flex: 5, maxHeight: COLUMN_MAX_HEIGHT, zIndex: 1 },
+  sideColumn: { flex: 6, maxHeight: COLUMN_MAX_HEIGHT },
 });

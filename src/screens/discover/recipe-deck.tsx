@@ -1,31 +1,46 @@
 import Heart from 'lucide-react-native/icons/heart';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Recipe } from '../../domain/catalog/recipe';
-import type { SwipedRecipe } from '../../domain/discovery/preference-model';
+import type { SwipeAction } from '../../domain/discovery/deck-history';
+import { getPantryCoverage } from '../../domain/pantry/pantry-coverage';
+import { useAppNavigation } from '../../navigation/routes';
 import type { Deck } from '../../state/discovery/use-deck';
 import { Announcement } from '../../ui/announcement';
 import { IconButton } from '../../ui/button';
 import { LAYOUT_STYLES, Row } from '../../ui/layout';
 import { SPACING } from '../../ui/theme';
+import { CardContent } from './card-content';
 import { EmptyDeck } from './empty-deck';
 import { SurpriseButton } from './surprise-button';
 import { type CardPosition, NEXT_CARD_OFFSET, SwipeCard } from './swipe-card';
 
-const MIN_PICTURE_HEIGHT = 120;
+const MIN_PICTURE_HEIGHT = 104;
 const MIN_DETAILS_HEIGHT = 100;
 
-function formatSwipeAnnouncement({ recipe, action }: SwipedRecipe, topCard?: Recipe): string {
-  const outcome = `${action === 'liked' ? 'Saved' : 'Skipped'} ${recipe.title}.`;
-  return topCard ? `${outcome} Next: ${topCard.title}.` : outcome;
-}
+const ACTION_LABELS = { liked: 'Saved', skipped: 'Skipped' };
 
 export function RecipeDeck({ deck }: { deck: Deck }) {
-  const { cards, blockingRule, undoableSwipe, swipeTopCard, undoLastSwipe } = deck;
+  const { cards, pantryIndex, blockingRule, undoableSwipe } = deck;
+  const navigation = useAppNavigation();
   const [topCard, nextCard] = cards;
   const minHeight = MIN_PICTURE_HEIGHT + MIN_DETAILS_HEIGHT * useWindowDimensions().fontScale;
+  const [announcement, setAnnouncement] = useState('');
+
+  function swipeTopCard(action: SwipeAction) {
+    if (!topCard) return;
+    deck.swipeCard(topCard.id, action);
+    const nextText = nextCard ? `Next: ${nextCard.title}.` : 'No cards left.';
+    setAnnouncement(`${ACTION_LABELS[action]}. ${nextText}`);
+  }
+
+  function undoLastSwipe() {
+    deck.undoLastSwipe();
+    setAnnouncement('Swipe undone.');
+  }
 
   // One keyed list, back to front, so that each card animates from one position to the next.
   const stack: { recipe: Recipe; position: CardPosition }[] = [];
@@ -38,7 +53,14 @@ export function RecipeDeck({ deck }: { deck: Deck }) {
       <View style={[styles.stack, { minHeight }]}>
         {!topCard && <EmptyDeck blockingRule={blockingRule} />}
         {stack.map(({ recipe, position }) => (
-          <SwipeCard key={recipe.id} recipe={recipe} position={position} onSwipe={swipeTopCard} />
+          <SwipeCard
+            key={recipe.id}
+            position={position}
+            onSwipe={swipeTopCard}
+            onPress={() => navigation.navigate('Recipe', { recipeId: recipe.id })}
+          >
+            <CardContent recipe={recipe} coverage={getPantryCoverage(recipe, pantryIndex)} />
+          </SwipeCard>
         ))}
         {undoableSwipe && (
           <IconButton
@@ -75,9 +97,7 @@ export function RecipeDeck({ deck }: { deck: Deck }) {
           onPress={() => swipeTopCard('liked')}
         />
       </Row>
-      <Announcement
-        message={undoableSwipe ? formatSwipeAnnouncement(undoableSwipe, topCard) : ''}
-      />
+      <Announcement message={announcement} />
     </View>
   );
 }

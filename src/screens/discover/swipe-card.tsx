@@ -1,16 +1,13 @@
 import { MotiView } from 'moti';
-import { useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Recipe } from '../../domain/catalog/recipe';
 import type { SwipeAction } from '../../domain/discovery/deck-history';
-import { useAppNavigation } from '../../navigation/routes';
 import { LAYOUT_STYLES } from '../../ui/layout';
 import { RADIUS } from '../../ui/theme';
-import { CardContent } from './card-content';
 import { SwipeLabel } from './swipe-label';
 
 /** How far the next card shows below the top card. */
@@ -36,20 +33,21 @@ const NEXT_ENTRY_STYLE = { ...STYLES_BY_POSITION.next, opacity: 0, translateY: 0
 export type CardPosition = keyof typeof STYLES_BY_POSITION;
 
 type SwipeCardProps = {
-  recipe: Recipe;
   position: CardPosition;
   onSwipe(action: SwipeAction): void;
+  onPress(): void;
+  children: ReactNode;
 };
 
-export function SwipeCard({ recipe, position, onSwipe }: SwipeCardProps) {
-  const navigation = useAppNavigation();
+export function SwipeCard({ position, onSwipe, onPress, children }: SwipeCardProps) {
   const isTop = position === 'top';
+  const isInDeck = isTop || position === 'next';
   const dragX = useSharedValue(0);
 
-  // An undo returns a card that still has the offset of its swipe.
+  // An undo or a reset returns a card that still has the offset of its swipe.
   useEffect(() => {
-    if (isTop) dragX.set(withSpring(0));
-  }, [isTop, dragX]);
+    if (isInDeck) dragX.set(withSpring(0));
+  }, [isInDeck, dragX]);
 
   const panGesture = Gesture.Pan()
     .enabled(isTop)
@@ -72,10 +70,10 @@ export function SwipeCard({ recipe, position, onSwipe }: SwipeCardProps) {
     ],
   }));
 
-  function openRecipe() {
+  function pressUnlessDragged() {
     // A browser also reports a click at the end of a mouse drag.
     const isDisplaced = Math.abs(dragX.get()) >= 1;
-    if (!isDisplaced) navigation.navigate('Recipe', { recipeId: recipe.id });
+    if (!isDisplaced) onPress();
   }
 
   return (
@@ -92,10 +90,10 @@ export function SwipeCard({ recipe, position, onSwipe }: SwipeCardProps) {
             role="button"
             accessibilityHint="Opens the recipe"
             disabled={!isTop}
-            onPress={openRecipe}
+            onPress={pressUnlessDragged}
             style={({ pressed }) => [styles.button, pressed && styles.pressed]}
           >
-            <CardContent recipe={recipe} />
+            {children}
           </Pressable>
           <SwipeLabel action="liked" dragX={dragX} threshold={SWIPE_THRESHOLD} />
           <SwipeLabel action="skipped" dragX={dragX} threshold={-SWIPE_THRESHOLD} />

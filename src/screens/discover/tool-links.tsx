@@ -2,21 +2,25 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Layers from 'lucide-react-native/icons/layers';
 import Table2 from 'lucide-react-native/icons/table-2';
 import Timer from 'lucide-react-native/icons/timer';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useAppNavigation } from '../../navigation/routes';
 import { Icon } from '../../ui/icon';
-import { Card, Column, Row } from '../../ui/layout';
-import { LinkRow } from '../../ui/link-row';
+import { Card, Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 const TOOLS = [
-  { route: 'Chart', icon: Table2, label: 'Cook chart', detail: 'Times for plain foods' },
-  { route: 'Oven', icon: ArrowLeftRight, label: 'From oven', detail: 'Convert any recipe' },
-  { route: 'Timer', icon: Timer, label: 'Timer', detail: 'With shake alerts' },
-  { route: 'Together', icon: Layers, label: 'Cook together', detail: 'Finish dishes at once' },
+  { route: 'Chart', icon: Table2, label: 'Cook chart', detail: 'Time and temperature by food' },
+  { route: 'Oven', icon: ArrowLeftRight, label: 'From oven', detail: 'Convert an oven recipe' },
+  { route: 'Timer', icon: Timer, label: 'Timer', detail: 'A countdown with shake alerts' },
+  {
+    route: 'Together',
+    icon: Layers,
+    label: 'Cook together',
+    detail: 'Several dishes, ready at once',
+  },
 ] as const;
 
 /** The tools in one row, for a phone. */
@@ -38,13 +42,21 @@ export function ToolBar() {
 export function ToolGrid() {
   const navigation = useAppNavigation();
   return (
-    <Column gap="md">
+    <Column gap="md" style={styles.grow}>
       <Heading>Kitchen tools</Heading>
-      <Row wraps gap="md">
-        {TOOLS.map(({ route, ...link }) => (
-          <View key={route} style={styles.gridItem}>
-            <LinkRow {...link} onPress={() => navigation.navigate(route)} />
-          </View>
+      <Row wraps gap="md" style={styles.grid}>
+        {TOOLS.map(({ route, icon, label, detail }) => (
+          <Touchable key={route} onPress={() => navigation.navigate(route)} style={styles.gridItem}>
+            <Card gap="sm" style={[styles.grow, LAYOUT_STYLES.spaceBetween]}>
+              <Icon icon={icon} color="accent" size={26} />
+              <Column>
+                <Text variant="bodyStrong">{label}</Text>
+                <Text variant="caption" color="muted">
+                  {detail}
+                </Text>
+              </Column>
+            </Card>
+          </Touchable>
         ))}
       </Row>
     </Column>
@@ -61,5 +73,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
+  grow: { flexGrow: 1 },
+  grid: { flexGrow: 1, alignContent: 'stretch', alignItems: 'stretch' },
   gridItem: { flexGrow: 1, flexBasis: '45%' },
 });

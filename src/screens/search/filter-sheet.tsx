@@ -22,7 +22,7 @@ const TIME_OPTIONS = [
 ];
 const PROTEIN_OPTIONS = [
   ANY_OPTION,
-  ...[10, 20, 30, 40].map((value) => ({ value, label: `${value}+ g` })),
+  ...[20, 30, 40].map((value) => ({ value, label: `${value}+ g` })),
 ];
 const DIFFICULTY_OPTIONS = DIFFICULTIES.map((value) => ({ value, label: capitalizeText(value) }));
 const DIET_OPTIONS = DIET_TAGS.map((value) => ({ value, label: capitalizeText(value) }));

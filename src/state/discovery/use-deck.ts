@@ -6,6 +6,7 @@ import type { SwipeAction } from '../../domain/discovery/deck-history';
 import { fillDeck } from '../../domain/discovery/fill-deck';
 import type { SwipedRecipe } from '../../domain/discovery/preference-model';
 import { useCatalog } from '../catalog/selectors';
+import { usePantryIndex } from '../pantry/use-pantry-index';
 import { useApp } from '../use-app';
 import { recordSwipe, type Swipe, undoSwipe } from './deck-actions';
 import { useEligibleRecipes } from './use-eligible-recipes';
@@ -34,17 +35,17 @@ function useDeckCandidates() {
 export function useDeck() {
   const app = useApp();
   const { candidates, swipes, blockingRule } = useDeckCandidates();
+  const pantryIndex = usePantryIndex();
   const [seed] = useState(() => app.ports.system.getRandom());
   const [currentIds, setCurrentIds] = useState<string[]>([]);
   const [lastSwipe, setLastSwipe] = useState<Swipe | null>(null);
 
-  const cards = fillDeck({ currentIds, candidates, swipes, getPantryRatio: () => 0, seed });
+  const cards = fillDeck({ currentIds, candidates, swipes, pantryIndex, seed });
   const cardIds = cards.map(({ id }) => id);
   if (!shallow(cardIds, currentIds)) setCurrentIds(cardIds);
 
-  function swipeTopCard(action: SwipeAction): void {
-    const [topCard] = cards;
-    if (topCard) setLastSwipe(recordSwipe(app, topCard.id, action));
+  function swipeCard(recipeId: string, action: SwipeAction): void {
+    setLastSwipe(recordSwipe(app, recipeId, action));
   }
 
   function undoLastSwipe(): void {
@@ -58,7 +59,7 @@ export function useDeck() {
   const newestSwipe = swipes.at(-1);
   const undoableSwipe = newestSwipe?.recipe.id === lastSwipe?.recipeId ? newestSwipe : undefined;
 
-  return { cards, blockingRule, undoableSwipe, swipeTopCard, undoLastSwipe };
+  return { cards, pantryIndex, blockingRule, undoableSwipe, swipeCard, undoLastSwipe };
 }
 
 export type Deck = ReturnType<typeof useDeck>;
