@@ -1,0 +1,67 @@
+import { mixRamp } from '../../engine/color';
+import { getDomeProfile } from '../../engine/distance';
+import { smoothStep } from '../../engine/math';
+import { setFinish } from '../../engine/piece';
+import { PALETTES } from '../general/palettes';
+import type { Coating } from '../types';
+
+/** The dry, wrinkled and freckled skin of a baked potato. */
+export const potatoSkin: Coating = {
+  raggedness: 0.6,
+  applyTexture(point, noise, ramp) {
+    const { x, y } = point;
+    const swell = noise.sampleFractal(x, y, 36);
+    const wrinkle = Math.abs(noise.sampleSmooth(x + 9 * swell, y, 12, 28));
+    const freckle = smoothStep(0.4, 0.8, noise.sampleSmooth(x, y, 3.4));
+    point.height += 1.5 * swell + 1.3 * wrinkle;
+    mixRamp(point, ramp, 0.38 + point.browning + 0.2 * swell - 0.1 * wrinkle + 0.2 * freckle);
+    setFinish(point, 0.5, 0.35);
+  },
+};
+
+/** Cooked flesh that has been broken up with a fork. */
+export const fluffy: Coating = {
+  raggedness: 3,
+  applyTexture(point, noise, ramp) {
+    const { x, y } = point;
+    const grain = noise.sampleFractal(x, y, 7);
+    const clump = 1 - noise.sampleCells(x + 4 * grain, y - 4 * grain, 20).centerDistance;
+    point.height += 6 * clump + 1.1 * grain;
+    mixRamp(point, ramp, 0.28 + 1.6 * point.browning - 0.12 * clump + 0.06 * grain);
+    setFinish(point, 0.35, 0.9);
+  },
+};
+
+/** The glossy skin of a pepper, tomato or eggplant, with a few charred patches. */
+export const blisteredSkin: Coating = {
+  raggedness: 0.2,
+  applyTexture(point, noise, ramp) {
+    const { x, y } = point;
+    const swell = noise.sampleFractal(x, y, 34, 4);
+    const wrinkle = Math.abs(noise.sampleSmooth(x + 8 * swell, y, 11, 36));
+    const scorch = swell + point.browning;
+    point.height += 0.8 * swell + 0.9 * wrinkle;
+    mixRamp(point, ramp, 0.3 + 0.2 * scorch);
+    mixRamp(point, PALETTES.char, 0.4 + 0.7 * scorch, 0.9 * smoothStep(0.3, 0.8, scorch));
+    setFinish(point, 0.92, 0.5);
+  },
+};
+
+function createPackedCoating(cellLength: number, cellWidth: number): Coating {
+  return {
+    raggedness: 2.5,
+    applyTexture(point, noise, ramp) {
+      const { x, y } = point;
+      const swirl = noise.sampleSmooth(x, y, 34);
+      const cell = noise.sampleCells(x, y + 12 * swirl, cellLength, cellWidth);
+      const distance = Math.max(cell.centerDistance - 0.68, -cell.borderDistance);
+      const dome = getDomeProfile(distance, 0.6);
+      point.height += 0.32 * cellWidth * dome * (0.8 + cell.value) + 2 * swirl;
+      mixRamp(point, ramp, 0.55 + point.browning - 0.45 * dome + 0.35 * cell.value);
+      setFinish(point, 0.62, 0.6);
+    },
+  };
+}
+
+export const packedRice = createPackedCoating(14, 6);
+export const packedBeans = createPackedCoating(22, 17);
