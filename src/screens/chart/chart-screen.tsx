@@ -1,5 +1,67 @@
-import { Screen } from '../../containers/screen';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { ChartFoodSheet } from '../../containers/chart/chart-food-sheet';
+import { Screen, SCREEN_PADDING } from '../../containers/screen';
+import { useAppNavigation, useRouteParams } from '../../navigation/routes';
+import { useChart } from '../../state/catalog/selectors';
+import { IconButton } from '../../ui/button';
+import { LAYOUT_STYLES } from '../../ui/layout';
+import { TextField } from '../../ui/text-field';
+import { SPACING, useColors } from '../../ui/theme';
+import { ChartList } from './chart-list';
+
+const MAX_QUERY_LENGTH = 100;
 
 export function ChartScreen() {
-  return <Screen title="Chart">{null}</Screen>;
+  const navigation = useAppNavigation();
+  const colors = useColors();
+  const chart = useChart();
+  const selectedFoodId = useRouteParams<'Chart'>()?.foodId;
+  const selectedFood = chart.find((food) => food.id === selectedFoodId);
+  const [query, setQuery] = useState('');
+
+  function selectFood(foodId: string | undefined) {
+    navigation.setParams({ foodId });
+  }
+
+  return (
+    <Screen title="Cook chart" hasBackButton>
+      <View style={styles.searchField}>
+        <TextField
+          hidesLabel
+          label="Search foods"
+          placeholder="Fries, salmon, pizza…"
+          icon={Search}
+          value={query}
+          onChangeText={setQuery}
+          maxLength={MAX_QUERY_LENGTH}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          trailing={
+            query !== '' && (
+              <IconButton icon={X} label="Clear search" onPress={() => setQuery('')} />
+            )
+          }
+        />
+      </View>
+      {chart.length === 0 ? (
+        <ActivityIndicator
+          aria-label="Loading the chart"
+          color={colors.accent}
+          style={LAYOUT_STYLES.fill}
+        />
+      ) : (
+        <ChartList query={query} onOpenFood={(food) => selectFood(food.id)} />
+      )}
+      {selectedFood && <ChartFoodSheet food={selectedFood} onClose={() => selectFood(undefined)} />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  searchField: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,37 @@
+import { type ComponentProps, useEffect, useState } from 'react';
+
+import type { ParseResult } from '../../domain/fryer/typed-input';
+import { TextField } from '../../ui/text-field';
+
+const MAX_TEXT_LENGTH = 40;
+/** "1" and "18" are out of range on the way to "180", so errors wait for a pause in typing. */
+const ERROR_DEBOUNCE_MS = 800;
+
+type FigureFieldProps = ComponentProps<typeof TextField> & {
+  value: string;
+  parseResult: ParseResult<unknown>;
+};
+
+/** A field for a number with an optional unit. */
+export function FigureField({ value, parseResult, ...props }: FigureFieldProps) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setDebouncedValue(value), ERROR_DEBOUNCE_MS);
+    return () => clearTimeout(timeout);
+  }, [value]);
+
+  const showsError = parseResult.status === 'invalid' && debouncedValue === value;
+  return (
+    <TextField
+      keyboardType="numbers-and-punctuation"
+      autoCapitalize="none"
+      autoCorrect={false}
+      selectTextOnFocus
+      maxLength={MAX_TEXT_LENGTH}
+      {...props}
+      value={value}
+      error={showsError ? parseResult.message : null}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import Flame from 'lucide-react-native/icons/flame';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChartFoodRow } from '../../containers/chart/chart-food-row';
+import { SCREEN_PADDING } from '../../containers/screen';
+import type { ChartFood } from '../../domain/fryer/chart-food';
+import { CHART_GROUP_LABELS } from '../../domain/fryer/chart-labels';
+import {
+  type ChartListItem,
+  EMPTY_CHART_FILTER,
+  filterChart,
+  listFoodItems,
+  listGroupedItems,
+} from '../../domain/fryer/chart-list';
+import { formatPreheatAdvice } from '../../domain/fryer/format-quick-cook';
+import { useChart } from '../../state/catalog/selectors';
+import { useChartSearch } from '../../state/fryer/use-chart-search';
+import { useSettings } from '../../state/settings';
+import { IconText } from '../../ui/icon';
+import { Column } from '../../ui/layout';
+import { Heading } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { ChartEmptyState } from './chart-empty-state';
+import { ChartFilterChips } from './chart-filter-chips';
+
+type ChartListProps = { query: string; onOpenFood(food: ChartFood): void };
+
+/** Search results by relevance, or the whole chart by group when there is no query. */
+export function ChartList({ query, onOpenFood }: ChartListProps) {
+  const chart = useChart();
+  const searchResults = useChartSearch(query);
+  const { fryer } = useSettings();
+  const [filter, setFilter] = useState(EMPTY_CHART_FILTER);
+  const listRef = useRef<FlashListRef<ChartListItem>>(null);
+
+  const items = useMemo(
+    () =>
+      searchResults === null
+        ? listGroupedItems(filterChart(chart, filter))
+        : listFoodItems(filterChart(searchResults, filter)),
+    [chart, searchResults, filter],
+  );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  function renderItem({ item }: { item: ChartListItem }) {
+    if (item.type === 'heading') {
+      return <Heading style={styles.heading}>{CHART_GROUP_LABELS[item.group]}</Heading>;
+    }
+    return (
+      <View style={styles.item}>
+        <ChartFoodRow food={item.food} onOpen={onOpenFood} />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <Column gap="sm" style={styles.item}>
+          <ChartFilterChips filter={filter} onChange={setFilter} />
+          <IconText icon={Flame} color="muted">
+            {formatPreheatAdvice(fryer)}
+          </IconText>
+        </Column>
+      }
+      ListEmptyComponent={
+        <ChartEmptyState
+          hasHiddenFoods={(searchResults ?? chart).length > 0}
+          onClearFilter={() => setFilter(EMPTY_CHART_FILTER)}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.md },
+  heading: { paddingVertical: SPACING.sm },
+  item: { paddingBottom: SPACING.sm },
+});
