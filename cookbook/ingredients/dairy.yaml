@@ -64,8 +64,8 @@ asiago: { name: Asiago, synonyms: [Asiago cheese], substitutes: [parmesan], alle
 manchego: { name: Manchego, synonyms: [Manchego cheese], substitutes: [pecorino], allergens: [eggs, milk], strictestDiet: omnivore, nutrientRef: ciqual:12747, gramsPerCup: 113, gramsPerUnit: { slice: 20 } } # nearest food
 feta: { synonyms: [feta cheese, fetta], substitutes: [goat-cheese], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12066, gramsPerCup: 150 }
 goat-cheese: { synonyms: [goat's cheese, chèvre], substitutes: [feta], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12805, gramsPerCup: 140 }
-halloumi: { synonyms: [haloumi, halloumi cheese, grilling cheese], substitutes: [paneer], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01019, gramsPerCup: 150, gramsPerUnit: { slice: 28 } } # nearest food
-paneer: { synonyms: [paneer cheese], substitutes: [halloumi], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01228, gramsPerCup: 150 } # nearest food
+halloumi: { synonyms: [haloumi, halloumi cheese, grilling cheese], substitutes: [paneer], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01165, gramsPerCup: 150, gramsPerUnit: { slice: 28 } } # nearest food
+paneer: { synonyms: [paneer cheese], substitutes: [halloumi], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01169, gramsPerCup: 150 } # nearest food
 queso-fresco: { synonyms: [queso blanco], substitutes: [feta, cotija], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01228, gramsPerCup: 122 }
 cotija: { synonyms: [cotija cheese], substitutes: [feta, queso-fresco], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01267, gramsPerCup: 120 }
 oaxaca-cheese: { name: Oaxaca cheese, synonyms: [queso Oaxaca], substitutes: [mozzarella], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01026, gramsPerCup: 112 } # nearest food
