@@ -1,10 +1,12 @@
 import { convertToGrams } from '../../src/domain/amounts/convert-to-grams';
+import { formatAmount } from '../../src/domain/amounts/format-amount';
+import { formatIngredient } from '../../src/domain/amounts/format-ingredient';
 import { ML_BY_UNIT, type Amount } from '../../src/domain/amounts/units';
 import type { Ingredient } from '../../src/domain/catalog/ingredient';
 import type { AmountSpan, RecipeIngredient } from '../../src/domain/catalog/recipe';
 import type { IngredientToken, ReportError } from './recipe-source';
 import type { ReferenceData } from './reference-data';
-import { formatSourceAmount, parseAmount } from './source-amount';
+import { parseAmount } from './source-amount';
 import { findNoteErrors } from './validate-text';
 
 export type CompiledIngredient = {
@@ -38,7 +40,7 @@ function findMissingData(ingredient: Ingredient, amount: Amount, data: Reference
 
 /** `@-balls{12}` scales and `@-each{=1%tbsp}` does not. Neither adds an ingredient. */
 function compileHiddenIngredient(token: IngredientToken, amount: Amount): CompiledIngredient {
-  const amountText = formatSourceAmount(amount);
+  const amountText = formatAmount(amount, 'us');
   const span = { start: 0, end: amountText.length, ingredientId: null, ...amount };
   return {
     text: `${amountText} ${token.name}`.trim(),
@@ -61,8 +63,7 @@ function compileListedIngredient(
   };
   if (!amount) return { text: name, span: null, recipeIngredient };
 
-  const isSingular = amount.unit === '' && amount.qty <= 1;
-  const text = `${formatSourceAmount(amount)} ${isSingular ? ingredient.name : ingredient.plural}`;
+  const { text } = formatIngredient(recipeIngredient, 'us', ingredient);
   const span = { start: 0, end: text.length, ingredientId: ingredient.id, ...amount };
   return { text, span, recipeIngredient };
 }

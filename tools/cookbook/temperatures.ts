@@ -1,5 +1,5 @@
-/** Food stays at or below the boiling point, so any higher temperature is a fryer setting. */
-const MAX_INTERNAL_TEMP_F = 212;
+import { MAX_INTERNAL_TEMP_F } from '../../src/domain/amounts/localize-text';
+
 const MIN_DONE_TEMP_F = 140;
 const MIN_FRYER_TEMP_F = 250;
 const MAX_FRYER_TEMP_F = 450;
