@@ -60,7 +60,7 @@ test('metric and °C settings reach the step text', async ({ page }) => {
   await page.goto('/recipe/r-101');
 
   await expect(page.getByRole('list', { name: 'Steps' })).toContainText(
-    /205 °C \(400 °F\).*455 g chicken wings/,
+    /205\s°C \(400\s°F\).*455 g chicken wings/,
   );
 });
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CookPlan, PlannedStep } from '../../domain/cooking/cook-plan';
 import { getStepKey } from '../../domain/cooking/cook-session';
-import { formatStepAdjustment } from '../../domain/cooking/format-cook-plan';
+import { formatStepNote } from '../../domain/cooking/format-cook-plan';
 import { useStepFormatter } from '../../state/cooking/cook-plan';
 import { useSettings } from '../../state/settings';
 import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
@@ -20,7 +20,7 @@ export function StepList({ plan, steps, label, firstNumber = 1 }: StepListProps)
   return (
     <Column gap="xl" role="list" aria-label={label}>
       {steps.map((planned, index) => {
-        const adjustment = formatStepAdjustment(planned, tempFirst);
+        const note = formatStepNote(plan, planned, tempFirst);
         return (
           <Row key={getStepKey(planned)} role="listitem" gap="md" style={styles.step}>
             <View style={[styles.number, { backgroundColor: colors.fill }]}>
@@ -28,9 +28,9 @@ export function StepList({ plan, steps, label, firstNumber = 1 }: StepListProps)
             </View>
             <Column gap="sm" style={LAYOUT_STYLES.fill}>
               <Text>{formatStep(planned)}</Text>
-              {adjustment !== null && (
+              {note !== null && (
                 <Text variant="captionStrong" color="accent">
-                  {adjustment}
+                  {note}
                 </Text>
               )}
               <StepTimerControl plan={plan} planned={planned} />

@@ -6,7 +6,7 @@ import { Banner } from '../../ui/banner';
 
 const TEXTS_BY_PERMISSION = {
   off: {
-    message: 'Timer alerts are off. Keep the app open to hear them.',
+    message: 'Timer alerts are off. Keep the app open.',
     actionLabel: 'Turn on',
   },
   'possibly-late': {

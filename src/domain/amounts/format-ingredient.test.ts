@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readBuiltCatalog } from '../../../test/support/built-catalog';
 import { formatAmount } from './format-amount';

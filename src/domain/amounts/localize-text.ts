@@ -24,7 +24,8 @@ function formatProseTemperature(tempF: number, firstScale: TemperatureScale): st
   const tempC =
     tempF > MAX_INTERNAL_TEMP_F ? convertToFryerCelsius(tempF) : convertToCelsius(tempF);
   const [firstLabel, secondLabel] = getTemperatureLabels(tempF, firstScale, tempC);
-  return `${firstLabel} (${secondLabel})`;
+  // A no-break space keeps each number on the same line as its unit.
+  return `${firstLabel} (${secondLabel})`.replaceAll(' °', '\u00a0°');
 }
 
 function convertToMillimeters(inchesText: string): number {

@@ -1,9 +1,9 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readBuiltCatalog } from '../../../test/support/built-catalog';
 import { DEFAULT_FRYER_PROFILE } from '../fryer/fryer-profile';
 import { buildCookPlan } from './cook-plan';
-import { formatPlanAdjustment } from './format-cook-plan';
+import { formatPlanAdjustment, formatStepNote } from './format-cook-plan';
 import { createStepTimerRequest } from './step-timer';
 
 const { recipes, recipesById } = readBuiltCatalog();
@@ -38,6 +38,15 @@ describe('batches', () => {
     [{ servings: 5, basketSize: 4.75, basketUnit: 'L', drawerCount: 2 }, 1, 27],
   ])('wings with %j take %i batches and %i minutes', (options, batchCount, totalMin) => {
     expect(buildPlan(options)).toMatchObject({ batchCount, totalMin });
+  });
+
+  test('each load step says how much to load', () => {
+    const plan = buildPlan({ servings: 4 });
+
+    expect(plan.steps.flatMap((planned) => formatStepNote(plan, planned, 'F') ?? [])).toEqual([
+      'Load only half of the food now.',
+      'Move the cooked batch to a clean plate, then load the rest.',
+    ]);
   });
 
   test('the fryer preheats once', () => {

@@ -37,11 +37,6 @@ function formatAdjustment(steps: PlannedStep[], scale: TemperatureScale): string
   return adjustedText === originalText ? null : `On your fryer: ${adjustedText} (estimate)`;
 }
 
-/** null when the user's fryer runs the step as written. */
-export function formatStepAdjustment(planned: PlannedStep, scale: TemperatureScale): string | null {
-  return formatAdjustment([planned], scale);
-}
-
 /** null when the user's fryer cooks the recipe as written. */
 export function formatPlanAdjustment(plan: CookPlan, scale: TemperatureScale): string | null {
   const cookSteps = getFirstBatchSteps(plan).filter(({ step }) => step.kind === 'cook');
@@ -72,4 +67,32 @@ export function formatTurns(turns: readonly Turn[]): string {
   const actions = [...new Set(turns.map((turn) => turn.action))].join(' or ');
   const times = formatList(turns.map((turn) => formatDuration(turn.atSec)));
   return `${capitalizeText(actions)} at ${times}`;
+}
+
+const SHARE_NAMES_BY_BATCH_COUNT: Record<number, string> = {
+  2: 'half',
+  3: 'a third',
+  4: 'a quarter',
+};
+
+/** Recipes describe one load, so the first step of each batch says how much to load. */
+function formatBatchInstruction(plan: CookPlan, planned: PlannedStep): string | null {
+  const { batchIndex } = planned;
+  const isFirstOfBatch = planned === plan.steps.find((other) => other.batchIndex === batchIndex);
+  if (plan.batchCount === 1 || batchIndex === null || !isFirstOfBatch) return null;
+
+  const share = SHARE_NAMES_BY_BATCH_COUNT[plan.batchCount] ?? `1/${plan.batchCount}`;
+  if (batchIndex === 0) return `Load only ${share} of the food now.`;
+  const nextLoad = batchIndex === plan.batchCount - 1 ? 'the rest' : 'the next batch';
+  return `Move the cooked batch to a clean plate, then load ${nextLoad}.`;
+}
+
+/** What the user does differently from the step as written, or null. */
+export function formatStepNote(
+  plan: CookPlan,
+  planned: PlannedStep,
+  scale: TemperatureScale,
+): string | null {
+  const notes = [formatBatchInstruction(plan, planned), formatAdjustment([planned], scale)];
+  return notes.filter(Boolean).join(' ') || null;
 }

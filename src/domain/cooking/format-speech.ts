@@ -17,7 +17,7 @@ const QUANTITY_REGEX = new RegExp(
   `([\\d.]*\\p{N}) (${Object.keys(SPOKEN_UNITS).join('|')})\\b`,
   'gu',
 );
-const TEMPERATURE_PAIR_REGEX = /(\d+) °[FC](?: · \d+ °[FC]| \(\d+ °[FC]\))/g;
+const TEMPERATURE_PAIR_REGEX = /(\d+)\s°[FC](?: · \d+\s°[FC]| \(\d+\s°[FC]\))/g;
 
 /** Expands the abbreviations that speech engines spell out, and speaks one temperature scale. */
 export function formatForSpeech(text: string): string {

@@ -7,7 +7,7 @@ import { Screen } from '../../containers/screen';
 import type { Recipe } from '../../domain/catalog/recipe';
 import { type CookPlan, formatBatchLabel } from '../../domain/cooking/cook-plan';
 import { getSessionPosition } from '../../domain/cooking/cook-session';
-import { formatStepAdjustment } from '../../domain/cooking/format-cook-plan';
+import { formatStepNote } from '../../domain/cooking/format-cook-plan';
 import { findStepTimer } from '../../domain/cooking/step-timer';
 import { pauseTimer, resumeTimer } from '../../domain/timers/transitions';
 import {
@@ -67,8 +67,8 @@ function CookMode({ recipe }: { recipe: Recipe }) {
   const timer = planned && findStepTimer(timers, recipe.id, planned);
   const title = formatTitle(plan, position);
   const text = planned ? formatStep(planned) : formatDonenessCheck(recipe, tempFirst);
-  const adjustment = planned && formatStepAdjustment(planned, tempFirst);
-  const voice = useHandsFree(adjustment ? `${text} ${adjustment}` : text, {
+  const note = planned && formatStepNote(plan, planned, tempFirst);
+  const voice = useHandsFree(note ? `${text} ${note}` : text, {
     next: () => moveCookSession(app, plan, 1),
     back: () => moveCookSession(app, plan, -1),
     pause: () => updateTimersByVoice(app, recipe.id, pauseTimer),

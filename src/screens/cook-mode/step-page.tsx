@@ -4,7 +4,7 @@ import { StepTimerControl } from '../../containers/cooking/step-timer-control';
 import { TimerStatus } from '../../containers/timers/countdown';
 import { formatFryerTemperature } from '../../domain/amounts/temperature';
 import type { CookPlan, PlannedStep } from '../../domain/cooking/cook-plan';
-import { formatStepAdjustment } from '../../domain/cooking/format-cook-plan';
+import { formatStepNote } from '../../domain/cooking/format-cook-plan';
 import type { Timer } from '../../domain/timers/timer';
 import { useSettings } from '../../state/settings';
 import { Column, LAYOUT_STYLES } from '../../ui/layout';
@@ -22,6 +22,9 @@ export function StepPage({ plan, planned, text, timer }: StepPageProps) {
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const isTimed = planned.timerSec !== null;
+  const temperatureText =
+    planned.tempF === null ? null : formatFryerTemperature(planned.tempF, tempFirst);
+  const note = formatStepNote(plan, planned, tempFirst) ?? temperatureText;
   const ringDiameter = Math.min(MAX_RING_DIAMETER, height * (isLandscape ? 0.42 : 0.27));
 
   return (
@@ -30,10 +33,9 @@ export function StepPage({ plan, planned, text, timer }: StepPageProps) {
         <Text variant={isTimed && text.length > MAX_TITLE_SIZE_LENGTH ? 'headline' : 'title'}>
           {text}
         </Text>
-        {planned.tempF !== null && (
+        {note !== null && (
           <Text variant="heading" color="accent">
-            {formatStepAdjustment(planned, tempFirst) ??
-              formatFryerTemperature(planned.tempF, tempFirst)}
+            {note}
           </Text>
         )}
       </Column>

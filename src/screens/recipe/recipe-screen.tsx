@@ -1,3 +1,4 @@
+import Utensils from 'lucide-react-native/icons/utensils';
 import Play from 'lucide-react-native/icons/play';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 
@@ -16,11 +17,14 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useCookPlan } from '../../state/cooking/cook-plan';
 import { useSettings } from '../../state/settings';
 import { addRecipeToList } from '../../state/shopping/add-to-list';
+import { addTogetherDish } from '../../state/together/together-actions';
 import { useApp } from '../../state/use-app';
 import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
 import { Column, LAYOUT_STYLES } from '../../ui/layout';
+import { LinkRow } from '../../ui/link-row';
 import { Heading, Text } from '../../ui/text';
+import { AddToPlanButton } from './add-to-plan-button';
 import { IngredientList } from './ingredient-list';
 import { NotesSection } from './notes-section';
 import { NutritionSection } from './nutrition-section';
@@ -45,6 +49,11 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
   const plan = useCookPlan(recipe);
   const warning = formatRestrictionWarning(recipe, settings);
 
+  function openCookTogether() {
+    addTogetherDish(app, { source: 'recipe', id: recipe.id, servings: plan.servings });
+    navigation.navigate('Together');
+  }
+
   const footer = (
     <>
       <IconButton
@@ -54,6 +63,7 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
         label="Add to shopping list"
         onPress={() => addRecipeToList(app, recipe, plan.servings)}
       />
+      <AddToPlanButton recipe={recipe} />
       <Button
         variant="primary"
         size="large"
@@ -84,6 +94,12 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
             )}
             <StepList plan={plan} steps={getFirstBatchSteps(plan)} label="Steps" />
           </Column>
+          <LinkRow
+            icon={Utensils}
+            label="Cook together"
+            detail="Add a side that is ready at the same time"
+            onPress={openCookTogether}
+          />
           <NutritionSection recipe={recipe} />
           <NotesSection recipe={recipe} />
         </Column>
