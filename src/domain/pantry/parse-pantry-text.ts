@@ -7,7 +7,8 @@ import { removeAmounts, tokenizeName } from './ingredient-name-words';
 export const MAX_PANTRY_TEXT_LENGTH = 10_000;
 
 const ENTRY_SEPARATOR = /[,;\t\r\n\u2028\u2029，、]/;
-const CONJUNCTION = /\band\b|[&+]/i;
+const CONJUNCTION = /\band\b/i;
+const CONJUNCTION_SYMBOL = /[&+]/g;
 const PARENTHETICAL = /\([^()]*\)/g;
 
 export function splitEntries(text: string): string[] {
@@ -29,12 +30,13 @@ function isQualifier(entry: string): boolean {
  * because an entry is split only if every part resolves.
  */
 function resolveEntry(entry: string, lookup: IngredientLookup): Ingredient[] {
-  const bareEntry = entry.replace(PARENTHETICAL, ' ');
-  const ingredient =
-    lookup.resolveName(entry) ?? lookup.resolveName(bareEntry.replace(/&/g, ' and '));
+  // The lookup drops symbols, which would turn "garlic & salt" into garlic salt.
+  const text = entry.replace(CONJUNCTION_SYMBOL, ' and ');
+  const bareText = text.replace(PARENTHETICAL, ' ');
+  const ingredient = lookup.resolveName(text) ?? lookup.resolveName(bareText);
   if (ingredient) return [ingredient];
 
-  const parts = bareEntry.split(CONJUNCTION).filter((part) => part.trim() !== '');
+  const parts = bareText.split(CONJUNCTION).filter((part) => part.trim() !== '');
   const ingredients = parts.flatMap((part) => lookup.resolveName(part) ?? []);
   return ingredients.length === parts.length ? ingredients : [];
 }

@@ -8,12 +8,13 @@ import { convertQty, sumAmounts } from './sum-amounts';
 
 const MAX_TEXT_LENGTH = 24;
 const MAX_QTY = 99_999;
-const TERM_PATTERN = new RegExp(`(${MIXED_NUMBER_PATTERN}) ?([a-z]*)`, 'gi');
+const TERM_PATTERN = new RegExp(`(${MIXED_NUMBER_PATTERN}) ?(?:([a-z]+)[.]?)?`, 'gi');
 
-/** Accepts "1,500" for 1500, "1,5" for 1.5 and ".5" for 0.5. */
+/** Accepts "a" for 1, "1,500" for 1500, "1,5" for 1.5 and ".5" for 0.5. */
 function normalizeNumbers(text: string): string {
   return text
     .replace(/\s+/g, ' ')
+    .replace(/^an? /i, '1 ')
     .replace(/([1-9]\d*),(?=\d{3})/g, '$1')
     .replace(/,(?=\d)/g, '.')
     .replace(/^\./, '0.');
