@@ -22,7 +22,7 @@ export function addDays(date: string, dayCount: number): string {
 }
 
 /** The number of days from `today` to `date`. Negative for a past date. */
-export function getDayOffset(date: string, today: string): number {
+function getDayOffset(date: string, today: string): number {
   // Rounded, because a day starts at 01:00 where daylight saving time skips midnight.
   return Math.round(dayjs(date).diff(today, 'day', true));
 }
