@@ -3,10 +3,14 @@ import { formatSlot } from '../../domain/plan/plan-dates';
 import { type EntryDraft, getSlotEntries, insertEntry } from '../../domain/plan/plan-entries';
 import type { AppContext } from '../app-context';
 import { showUndoToast } from '../toast';
-import { updateEntries } from './plan-access';
+import { checkPlanAccess, updateEntries } from './plan-access';
 
 export function findEntry(app: AppContext, entryId: string): PlanEntry | undefined {
   return app.stores.plan.getState().entries.find(({ id }) => id === entryId);
+}
+
+function getSlotIndex(app: AppContext, entry: PlanEntry): number {
+  return getSlotEntries(app.stores.plan.getState().entries, entry).indexOf(entry);
 }
 
 export function deleteEntries(app: AppContext, entryIds: readonly string[]): boolean {
@@ -22,7 +26,7 @@ export function addEntry(app: AppContext, draft: EntryDraft): void {
 export function removeEntry(app: AppContext, entryId: string): void {
   const entry = findEntry(app, entryId);
   if (!entry) return;
-  const index = getSlotEntries(app.stores.plan.getState().entries, entry).indexOf(entry);
+  const index = getSlotIndex(app, entry);
   if (!deleteEntries(app, [entryId])) return;
   showUndoToast(app, `Removed from ${formatSlot(entry)}`, () =>
     updateEntries(app, (entries) => insertEntry(entries, entry, index)),
@@ -38,6 +42,17 @@ export function moveEntry(
 ): void {
   const entry = findEntry(app, entryId);
   if (entry) updateEntries(app, (entries) => insertEntry(entries, { ...entry, date, slot }, index));
+}
+
+/** Moves an entry and says where it went, because `destination` may be in another week. */
+export function rescheduleEntry(app: AppContext, entryId: string, destination: PlanSlot): void {
+  const entry = findEntry(app, entryId);
+  if (!entry || !checkPlanAccess(app)) return;
+  const index = getSlotIndex(app, entry);
+  moveEntry(app, entryId, destination);
+  showUndoToast(app, `Moved to ${formatSlot(destination)}`, () =>
+    moveEntry(app, entryId, entry, index),
+  );
 }
 
 export function setEntryServings(app: AppContext, entryId: string, servings: number): void {
