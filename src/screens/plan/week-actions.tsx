@@ -1,0 +1,86 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Target from 'lucide-react-native/icons/target';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { PlanEntry } from '../../domain/plan/plan';
+import { useHasPlanAccess } from '../../state/plan/use-plan';
+import { addWeekToList, fillWeek, repeatPreviousWeek } from '../../state/plan/week-actions';
+import { useApp } from '../../state/use-app';
+import { Button } from '../../ui/button';
+import type { IconComponent } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { TargetsSheet } from './targets-sheet';
+
+type ToolButtonProps = { icon: IconComponent; label: string; disabled?: boolean; onPress(): void };
+
+function ToolButton(props: ToolButtonProps) {
+  return <Button {...props} variant="plain" style={styles.toolButton} />;
+}
+
+type WeekActionsProps = {
+  startDate: string;
+  weekEntries: PlanEntry[];
+  onReorder(): void;
+  /** Omitted while the current week is showing. */
+  onShowCurrentWeek?(): void;
+};
+
+export function WeekActions(props: WeekActionsProps) {
+  const { startDate, weekEntries, onReorder, onShowCurrentWeek } = props;
+  const app = useApp();
+  const isEditable = useHasPlanAccess();
+  const [isEditingTargets, setIsEditingTargets] = useState(false);
+
+  return (
+    <Column gap="xs">
+      <Row wraps>
+        <Button
+          variant="primary"
+          size="large"
+          icon={Sparkles}
+          label="Plan my week"
+          disabled={!isEditable}
+          onPress={() => fillWeek(app, startDate)}
+          style={styles.mainButton}
+        />
+        <Button
+          size="large"
+          label="Add week to list"
+          disabled={!isEditable}
+          onPress={() => addWeekToList(app, startDate)}
+          style={styles.mainButton}
+        />
+      </Row>
+      {isEditable && (
+        <Row wraps gap="xl" style={styles.toolbar}>
+          <ToolButton icon={Target} label="Targets" onPress={() => setIsEditingTargets(true)} />
+          <ToolButton
+            icon={ArrowUpDown}
+            label="Reorder"
+            disabled={weekEntries.length === 0}
+            onPress={onReorder}
+          />
+          <ToolButton
+            icon={Repeat}
+            label="Repeat last week"
+            onPress={() => repeatPreviousWeek(app, startDate)}
+          />
+          {onShowCurrentWeek && (
+            <ToolButton icon={CalendarDays} label="Back to today" onPress={onShowCurrentWeek} />
+          )}
+        </Row>
+      )}
+      {isEditingTargets && <TargetsSheet onClose={() => setIsEditingTargets(false)} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  mainButton: { flexGrow: 1 },
+  toolbar: { rowGap: 0 },
+  toolButton: { paddingHorizontal: 0 },
+});
