@@ -13,6 +13,8 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 export function createIapBilling(iap: IapLibrary, platform: 'android' | 'ios'): BillingPort {
   let connection: Promise<boolean> | null = null;
+  /** `finishTransaction` takes the library's own purchase object. */
+  const latestPurchasesByProductId = new Map<string, Purchase>();
 
   async function runConnected<Value>(request: () => Promise<Value>): Promise<Value | null> {
     connection ??= iap.initConnection();
@@ -45,8 +47,9 @@ export function createIapBilling(iap: IapLibrary, platform: 'android' | 'ios'): 
     }
   }
 
-  function listPurchases(): Promise<Purchase[]> {
-    return iap.getAvailablePurchases({ includeSuspendedAndroid: true });
+  function trackPurchase(iapPurchase: Purchase) {
+    latestPurchasesByProductId.set(iapPurchase.productId, iapPurchase);
+    return convertPurchase(iapPurchase);
   }
 
   return {
@@ -62,14 +65,18 @@ export function createIapBilling(iap: IapLibrary, platform: 'android' | 'ios'): 
       const request = await sendRequest(() => buildPurchaseRequest(iap, productId));
       if (!request) return { status: 'unavailable' };
       const result = await runCheckout(iap, productId, request);
-      if (result.status === 'unavailable') connection = null;
-      return result;
+      if (result === 'unavailable') connection = null;
+      if (typeof result === 'string') return { status: result };
+      const purchase = trackPurchase(result);
+      return purchase ? { status: 'created', purchase } : { status: 'failed' };
     },
 
     async queryPurchases() {
-      const iapPurchases = await sendRequest(listPurchases);
+      const iapPurchases = await sendRequest(() =>
+        iap.getAvailablePurchases({ includeSuspendedAndroid: true }),
+      );
       if (!iapPurchases) return { status: 'unavailable' };
-      const purchases = iapPurchases.map(convertPurchase).filter((purchase) => purchase !== null);
+      const purchases = iapPurchases.map(trackPurchase).filter((purchase) => purchase !== null);
       return { status: 'loaded', purchases };
     },
 
@@ -79,17 +86,14 @@ export function createIapBilling(iap: IapLibrary, platform: 'android' | 'ios'): 
     },
 
     async acknowledgePurchase(productId) {
-      await sendRequest(async () => {
-        const purchase = (await listPurchases()).find(
-          (listed) => listed.productId === productId && listed.purchaseState === 'purchased',
-        );
-        if (purchase) await iap.finishTransaction({ purchase, isConsumable: false });
-      });
+      const purchase = latestPurchasesByProductId.get(productId);
+      if (!purchase) return;
+      await sendRequest(() => iap.finishTransaction({ purchase, isConsumable: false }));
     },
 
     subscribeToPurchases(listener) {
       const subscription = iap.purchaseUpdatedListener((iapPurchase) => {
-        const purchase = convertPurchase(iapPurchase);
+        const purchase = trackPurchase(iapPurchase);
         if (purchase) listener(purchase);
       });
       return () => subscription.remove();

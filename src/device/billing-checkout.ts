@@ -5,10 +5,9 @@ import type {
 } from 'expo-iap';
 
 import { LIFETIME_ID, MONTHLY_ID, type ProductId, YEARLY_ID } from '../domain/entitlement/product';
-import type { CheckoutResult } from '../ports/billing';
+import type { BillingFailure } from '../ports/billing';
 import { classifyError, type IapLibrary } from './billing-library';
 import { fetchStoreOffers } from './billing-offers';
-import { convertPurchase } from './billing-purchases';
 
 /** How long to wait for an event after `requestPurchase` resolves without a purchase. */
 const EVENT_TIMEOUT_MS = 30_000;
@@ -55,7 +54,7 @@ export function runCheckout(
   iap: IapLibrary,
   productId: ProductId,
   request: MutationRequestPurchaseArgs,
-): Promise<CheckoutResult> {
+): Promise<Purchase | BillingFailure> {
   return new Promise((resolve) => {
     let isFinished = false;
     let timeout: ReturnType<typeof setTimeout> | undefined;
@@ -64,27 +63,26 @@ export function runCheckout(
       iap.purchaseErrorListener(handleError),
     ];
 
-    function finishCheckout(result: CheckoutResult) {
+    function finishCheckout(result: Purchase | BillingFailure) {
       isFinished = true;
       clearTimeout(timeout);
       subscriptions.forEach((subscription) => subscription.remove());
       resolve(result);
     }
 
-    function handlePurchase(iapPurchase: Purchase) {
-      const purchase = convertPurchase(iapPurchase);
-      if (purchase?.productId === productId) finishCheckout({ status: 'created', purchase });
+    function handlePurchase(purchase: Purchase) {
+      if (purchase.productId === productId) finishCheckout(purchase);
     }
 
     function handleError(error: unknown) {
-      finishCheckout({ status: classifyError(error) });
+      finishCheckout(classifyError(error));
     }
 
     iap.requestPurchase(request).then((result) => {
       [result ?? []].flat().forEach(handlePurchase);
       if (isFinished) return;
       // A purchase that completes after the timeout still reaches `subscribeToPurchases`.
-      timeout = setTimeout(() => finishCheckout({ status: 'cancelled' }), EVENT_TIMEOUT_MS);
+      timeout = setTimeout(() => finishCheckout('cancelled'), EVENT_TIMEOUT_MS);
     }, handleError);
   });
 }

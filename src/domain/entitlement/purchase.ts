@@ -16,7 +16,7 @@ export function isQualifying({ state, endsAtMs }: Purchase, nowMs: number): bool
 }
 
 export function needsAcknowledgement({ state, isAcknowledged }: Purchase): boolean {
-  return state === 'purchased' && !isAcknowledged;
+  return state !== 'pending' && !isAcknowledged;
 }
 
 /** The subscription that the user can manage in the store. */
