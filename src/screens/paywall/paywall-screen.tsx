@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { PaywallContent } from '../../containers/paywall/paywall-content';
 import { Screen, ScreenScroll } from '../../containers/screen';
@@ -13,15 +13,15 @@ export function PaywallScreen() {
   const feature = useRouteParams<'Paywall'>()?.feature;
   const isFocused = useIsFocused();
   const tier = useTier();
-  const [initialTier] = useState(tier);
-  const hasBecomePro = initialTier === 'free' && tier === 'pro';
+  const wasFreeRef = useRef(false);
 
-  // A pending purchase can settle while the privacy policy covers this screen.
   useEffect(() => {
-    if (hasBecomePro && isFocused) navigation.goBack();
-  }, [hasBecomePro, isFocused, navigation]);
+    if (tier === 'free') wasFreeRef.current = true;
+    // A pending purchase can settle while the privacy policy covers this screen.
+    if (tier === 'pro' && wasFreeRef.current && isFocused) navigation.goBack();
+  }, [tier, isFocused, navigation]);
 
-  const closeLabel = initialTier === 'free' ? 'Not now' : 'Done';
+  const closeLabel = tier === 'free' ? 'Not now' : 'Done';
   return (
     <Screen
       title="Pro"
