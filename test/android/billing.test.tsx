@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakePorts } from '../support/fake-ports';
 import { pressControl, renderApp } from './render-app';
@@ -7,7 +7,7 @@ test('buying closes the Paywall', async () => {
   await renderApp('pro');
 
   await pressControl('radio', /Lifetime/);
-  await pressControl('button', 'Buy lifetime');
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Buy lifetime' })));
 
   await screen.findByText('Thank you! Pro Lifetime is active.');
   expect(screen.queryByRole('button', { name: 'Not now' })).toBeNull();

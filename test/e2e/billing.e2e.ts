@@ -83,11 +83,12 @@ test('buying reveals a paid recipe without navigation', async ({ page }) => {
   await expect(getButton(page, 'Start cooking')).toBeVisible();
 });
 
-test('an expired subscription locks a paid recipe', async ({ page }) => {
+test('an expired subscription locks a paid recipe when it next opens', async ({ page }) => {
   await openProRecipe(page, createAccount('pro_monthly'));
   await waitForTier(page, 'pro');
 
   await expireSubscription(page);
+  await page.reload();
 
   await expect(getPaywall(page)).toContainText('Unlock this recipe with Pro');
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import { array, assert, integer, property } from 'fast-check';
 
 import { describeInTimeZones } from '../../../test/support/time-zones';
 import { FREE_ENTITLEMENT, getTier } from './entitlement';
@@ -125,8 +125,8 @@ describe('advanceLease', () => {
   });
 
   test('ends a lease after seven days of forward time, whatever the rollbacks', () => {
-    const clockOffsets = fc.array(fc.integer({ min: -3 * DAY_MS, max: 4 * DAY_MS }));
-    const property = fc.property(clockOffsets, (offsetsMs) => {
+    const clockOffsets = array(integer({ min: -3 * DAY_MS, max: 4 * DAY_MS }));
+    const leaseProperty = property(clockOffsets, (offsetsMs) => {
       let entitlement = SUBSCRIBER;
       let nowMs = NOW_MS;
       let forwardMs = 0;
@@ -138,6 +138,6 @@ describe('advanceLease', () => {
       expect(getTier(entitlement, nowMs)).toBe(forwardMs < 7 * DAY_MS ? 'pro' : 'free');
     });
 
-    fc.assert(property, { seed: 1 });
+    assert(leaseProperty, { seed: 1 });
   });
 });
