@@ -1,6 +1,6 @@
 import { mixRamp } from '../../engine/color';
 import { getDomeProfile } from '../../engine/distance';
-import { smoothStep } from '../../engine/math';
+import { getStripeDistance, smoothStep } from '../../engine/math';
 import { setFinish } from '../../engine/piece';
 import { PALETTES } from '../general/palettes';
 import type { Coating } from '../types';
@@ -65,3 +65,45 @@ function createPackedCoating(cellLength: number, cellWidth: number): Coating {
 
 export const packedRice = createPackedCoating(14, 6);
 export const packedBeans = createPackedCoating(22, 17);
+
+/** Pressed soybeans, level with the cut face and paler than the marinade between them. */
+export const tempeh: Coating = {
+  raggedness: 1.4,
+  applyTexture(point, noise, ramp) {
+    const swell = noise.sampleFractal(point.x, point.y, 30, 4);
+    const cell = noise.sampleCells(point.x, point.y, 14, 10);
+    const soybean = smoothStep(0.55, 0.35, cell.centerDistance);
+    point.height += 1.3 * soybean + 1.5 * swell;
+    mixRamp(point, ramp, 0.4 + point.browning + 0.2 * swell - 0.3 * soybean * cell.value);
+    setFinish(point, 0.7, 0.45);
+  },
+};
+
+/** Glazed flesh scored in diamonds, with pale cuts between them. */
+export const crosshatched: Coating = {
+  raggedness: 0.6,
+  applyTexture(point, noise, ramp) {
+    const { x, y } = point;
+    const swell = noise.sampleFractal(x, y, 26, 3);
+    const cutDistance = Math.min(getStripeDistance(x + y, 46), getStripeDistance(x - y, 46));
+    const diamond = smoothStep(0, 8, cutDistance + 1.5 * swell);
+    point.height += 5 * diamond + swell;
+    mixRamp(point, ramp, diamond * (0.36 + 0.34 * swell) + point.browning);
+    setFinish(point, 0.95, 0.5);
+  },
+};
+
+/** Vegetables cooked down to a coarse mash. Each lump takes its own color from the palette. */
+export const stewed: Coating = {
+  raggedness: 3,
+  applyTexture(point, noise, ramp) {
+    const { x, y } = point;
+    const pulp = noise.sampleFractal(x, y, 16, 3);
+    const cell = noise.sampleCells(x + 7 * pulp, y - 7 * pulp, 30, 22);
+    const lump =
+      smoothStep(0.75, 0.2, cell.centerDistance) * smoothStep(0, 0.25, cell.borderDistance);
+    point.height += 7 * lump + 1.6 * pulp + 6 * noise.sampleSmooth(x, y, 70);
+    mixRamp(point, ramp, 0.5 + 0.1 * pulp + 1.2 * lump * (cell.value - 0.5));
+    setFinish(point, 0.9, 0.6);
+  },
+};

@@ -1,12 +1,32 @@
-import { arrangePile } from '../../layouts/heaps';
-import { arrangeRow } from '../../layouts/rows';
-import { createFoodSide } from '../food-side';
 import type { FoodGroup } from '../types';
-import { blisteredSkin, fluffy, packedBeans, packedRice, potatoSkin } from './coatings';
+import { bokChoy, cabbageWedge, cauliflowerSteak } from './brassicas';
+import {
+  blisteredSkin,
+  crosshatched,
+  fluffy,
+  packedBeans,
+  packedRice,
+  potatoSkin,
+  stewed,
+  tempeh,
+} from './coatings';
 import { cornChunk, cornCob } from './corn-cob';
+import { eggplantStrip, greenBean, okraSliver, rootQuarter } from './cuts/lengthwise';
+import { longSlab, slab, triangleSlab } from './cuts/slabs';
+import { biasSlice, crescent, halfSlice, tomatoSlice } from './cuts/slices';
+import { eggplantStack, mushroomWellington, potatoGratin } from './dishes/bakes';
+import { falafelPita, gyro, kathiRoll } from './dishes/flatbreads';
 import { cheesePizza, pepperoniPizza, pizza } from './dishes/pizza';
+import { spanishOmelet } from './dishes/spanish-omelet';
+import { banhMi, halloumiBurger, tempehSandwich } from './dishes/stacks';
+import { TOPPED_DISHES } from './dishes/topped';
 import { floret } from './floret';
+import { VEGETABLE_GARNISHES } from './garnishes';
+import { mushroomHalf } from './mushroom-half';
 import { VEGETABLE_PALETTES } from './palettes';
+import { crackedPotato, gnocchi, hasselbackPotato, roughChunk } from './potatoes';
+import { VEGETABLE_SIDES } from './sides';
+import { saladLeaf } from './small-pieces';
 import { spear } from './spear';
 import { sprout } from './sprout';
 import { strip } from './strip';
@@ -15,26 +35,58 @@ import { STUFFED_VEGETABLES } from './stuffed/stuffed-vegetables';
 export const vegetablesGroup: FoodGroup = {
   shapes: {
     ...STUFFED_VEGETABLES,
+    ...TOPPED_DISHES,
+    'banh-mi': banhMi,
+    'bias-slice': biasSlice,
+    'bok-choy': bokChoy,
+    'cabbage-wedge': cabbageWedge,
+    'cauliflower-steak': cauliflowerSteak,
     'cheese-pizza': cheesePizza,
     'corn-chunk': cornChunk,
     'corn-cob': cornCob,
+    'cracked-potato': crackedPotato,
+    crescent,
+    'eggplant-stack': eggplantStack,
+    'eggplant-strip': eggplantStrip,
+    'falafel-pita': falafelPita,
     floret,
+    gnocchi,
+    'green-bean': greenBean,
+    gyro,
+    'half-slice': halfSlice,
+    'halloumi-burger': halloumiBurger,
+    'hasselback-potato': hasselbackPotato,
+    'kathi-roll': kathiRoll,
+    'long-slab': longSlab,
+    'mushroom-half': mushroomHalf,
+    'mushroom-wellington': mushroomWellington,
+    'okra-sliver': okraSliver,
     'pepperoni-pizza': pepperoniPizza,
     pizza,
+    'potato-gratin': potatoGratin,
+    'root-quarter': rootQuarter,
+    'rough-chunk': roughChunk,
+    'salad-leaf': saladLeaf,
+    slab,
+    'spanish-omelet': spanishOmelet,
     spear,
     sprout,
     strip,
+    'tempeh-sandwich': tempehSandwich,
+    'tomato-slice': tomatoSlice,
+    'triangle-slab': triangleSlab,
   },
   coatings: {
     'blistered-skin': blisteredSkin,
+    crosshatched,
     fluffy,
     'packed-beans': packedBeans,
     'packed-rice': packedRice,
     'potato-skin': potatoSkin,
+    stewed,
+    tempeh,
   },
-  sides: {
-    asparagus: createFoodSide({ shape: spear, count: 6 }, arrangeRow),
-    broccoli: createFoodSide({ shape: floret, count: 9 }, arrangePile),
-  },
+  sides: VEGETABLE_SIDES,
+  garnishes: VEGETABLE_GARNISHES,
   palettes: VEGETABLE_PALETTES,
 };

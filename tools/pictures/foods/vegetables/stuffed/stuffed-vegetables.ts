@@ -25,7 +25,7 @@ function createStuffedChile(halfLength: number, halfWidth: number): Shape {
   });
 }
 
-const stuffedPotato = createStuffedShape({
+export const stuffedPotato = createStuffedShape({
   halfLength: 122,
   halfWidth: 80,
   wallWidth: 27,

@@ -1,0 +1,149 @@
+import { mixRamp, parseRamp } from '../../../engine/color';
+import { getEllipseDistance } from '../../../engine/distance';
+import { FULL_TURN, getLength, getStripeDistance, smoothStep } from '../../../engine/math';
+import { Noise } from '../../../engine/noise';
+import { createAssembly, createPose, type Part, type Piece } from '../../../engine/piece';
+import { createShapeContext } from '../../food-pieces';
+import { crumb } from '../../general/coatings/crumb';
+import { baked, crisp } from '../../general/coatings/smooth';
+import { PALETTES } from '../../general/palettes';
+import { meltedCheese } from '../../general/toppings/melted-cheese';
+import { sauce } from '../../general/toppings/poured';
+import { createCheeseSlice } from '../../meat/burger-layers';
+import { createSolid } from '../../solid';
+import type { Shape, ShapeContext } from '../../types';
+import { createPrism, paintPeel } from '../cuts/prism';
+import { VEGETABLE_PALETTES } from '../palettes';
+
+const GRATIN_RINGS = [
+  { radius: 150, sliceCount: 24 },
+  { radius: 88, sliceCount: 15 },
+  { radius: 30, sliceCount: 6 },
+];
+const STUFFING = parseRamp('c09c68 7c5634 54361e 382214');
+const PORTOBELLO = parseRamp('9c7c5c 5c4030 2c1c14');
+
+/** A thin slice that slopes up along x, so that a ring of them overlaps like shingles. */
+function createGratinSlice(context: ShapeContext): Piece {
+  const noise = new Noise(context.random);
+  return createSolid(
+    { ...context, noise },
+    {
+      halfLength: 46,
+      halfWidth: 42,
+      thickness: 3,
+      bevel: 4,
+      wobble: 4,
+      getDistance: (x, y) => getEllipseDistance(x, y, 46, 42),
+      addRelief(point, distance) {
+        const heat = noise.sampleFractal(point.x, point.y, 36, 3);
+        point.height += 0.12 * point.x;
+        point.browning = (0.42 + 0.4 * heat) * smoothStep(-22, 0, distance) + 0.2 * heat - 0.04;
+      },
+    },
+  );
+}
+
+/** Concentric rings of sliced potato that fill a round dish. */
+export const potatoGratin: Shape = {
+  coating: crisp,
+  color: PALETTES.mozzarella,
+  createPiece: (context) =>
+    createAssembly(
+      GRATIN_RINGS.flatMap(({ radius, sliceCount }, ringIndex) =>
+        Array.from({ length: sliceCount }, (_, index): Part => {
+          const angle = (FULL_TURN * (index + context.random.getOffset(0.15))) / sliceCount;
+          return {
+            piece: createGratinSlice(context),
+            pose: createPose(
+              radius * Math.cos(angle),
+              radius * Math.sin(angle),
+              angle + Math.PI / 2,
+            ),
+            elevation: 6 + 4 * ringIndex,
+          };
+        }),
+      ),
+    ),
+};
+
+/** Three crumbed rounds with sauce and cheese between them, seen obliquely. */
+export const eggplantStack: Shape = {
+  coating: crumb,
+  color: PALETTES.golden,
+  createPiece({ random, color }) {
+    const parts = [0, 1, 2].flatMap((level): Part[] => {
+      const isTop = level === 2;
+      const toppings = isTop ? [sauce, meltedCheese] : [];
+      const context = createShapeContext({ coating: crumb, color, toppings }, level, random);
+      const radius = 112 - 8 * level;
+      const round = createPrism(context, {
+        halfLength: radius,
+        halfWidth: 0.72 * radius,
+        wallWidth: 16,
+        getFaceDistance: (x, y) => getEllipseDistance(x, y, radius, 0.72 * radius),
+        addDetail: (point, faceDistance) =>
+          paintPeel(point, context.noise, VEGETABLE_PALETTES['eggplant-skin'], faceDistance - 4),
+      });
+      const y = 40 - 44 * level;
+      const elevation = 22 * level;
+      const roundPart = { piece: round, pose: createPose(random.getOffset(5), y), elevation };
+      if (isTop) return [roundPart];
+      return [
+        roundPart,
+        {
+          piece: createCheeseSlice(context.noise, PALETTES.marinara),
+          pose: createPose(-6, y + 12, 0.1, 0.76),
+          elevation: elevation + 33,
+        },
+        {
+          piece: createCheeseSlice(context.noise, PALETTES.mozzarella),
+          pose: createPose(6, y + 6, -0.14, 0.7),
+          elevation: elevation + 36,
+        },
+      ];
+    });
+    return { ...createAssembly(parts), isUpright: true };
+  },
+};
+
+/** A domed pastry. Every second piece is cut open to show a portobello in its stuffing. */
+export const mushroomWellington: Shape = {
+  coating: baked,
+  color: PALETTES.golden,
+  createPiece(context) {
+    const { noise, pieceIndex } = context;
+    const isCut = pieceIndex % 2 === 0;
+    const piece = createSolid(context, {
+      halfLength: 112,
+      halfWidth: 96,
+      thickness: 40,
+      bevel: 76,
+      wobble: 3,
+      getDistance: (x, y) => getEllipseDistance(x, y - 20, 112, y > 20 ? 62 : 112),
+      addRelief(point) {
+        const { x, y } = point;
+        const scoreDistance = Math.min(getStripeDistance(x + y, 46), getStripeDistance(x - y, 46));
+        const score = smoothStep(5, 1, scoreDistance);
+        point.height -= 2.5 * score;
+        point.browning = 0.3 * smoothStep(0, 0.5, point.centrality) * (1 - 1.5 * score) - 0.08;
+      },
+      addDetail(point) {
+        const { x, y } = point;
+        const faceDistance =
+          getEllipseDistance(x, y - 24, 108, 57) + 1.5 * noise.sampleSmooth(x, y, 14);
+        if (!isCut || faceDistance > 0) return;
+        const cell = noise.sampleCells(x, y, 7);
+        const stuffing = smoothStep(-9, -11, faceDistance);
+        const capY = y - 18 - 0.003 * x * x;
+        const cap = smoothStep(1, -1, getEllipseDistance(x, capY, 68, 20));
+        point.height =
+          44 - 0.25 * y - stuffing * (2 + 3 * (1 - cap) * cell.centerDistance) + 2 * cap;
+        mixRamp(point, PALETTES['pale-golden'], 0.2 + 0.14 * Math.sin(1.9 * faceDistance));
+        mixRamp(point, STUFFING, cell.value, stuffing);
+        mixRamp(point, PORTOBELLO, 0.45 + capY / 26 + 0.2 * noise.sampleSmooth(x, y, 3, 20), cap);
+      },
+    });
+    return { ...piece, isUpright: true };
+  },
+};

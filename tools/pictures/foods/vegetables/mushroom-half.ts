@@ -1,0 +1,34 @@
+import { mixRamp, parseRamp } from '../../engine/color';
+import { blendDistances, getBoxDistance, getEllipseDistance } from '../../engine/distance';
+import { smoothStep } from '../../engine/math';
+import { roasted } from '../general/coatings/roasted';
+import type { Shape } from '../types';
+import { createPrism, paintPeel } from './cuts/prism';
+import { VEGETABLE_PALETTES } from './palettes';
+
+function getFaceDistance(x: number, y: number): number {
+  const capDistance = -blendDistances(-getEllipseDistance(x, y, 52, 44), y + 14, 16);
+  return blendDistances(capDistance, getBoxDistance(x, y + 18, 15, 26, 6), 4);
+}
+
+/** A halved mushroom, cut side up. `accent` colors the cap. */
+export const mushroomHalf: Shape = {
+  coating: roasted,
+  color: parseRamp('ecd4a4 d4ac70 b0803e 7c5026'),
+  createPiece(context) {
+    const { noise, accent = VEGETABLE_PALETTES['mushroom-cap'] } = context;
+    return createPrism(context, {
+      halfLength: 52,
+      halfWidth: 44,
+      wallWidth: 12,
+      getFaceDistance,
+      addDetail(point) {
+        const { x, y } = point;
+        const gills = smoothStep(2, -2, getEllipseDistance(Math.abs(x) - 27, y + 3, 14, 8));
+        point.height -= 3 * gills;
+        mixRamp(point, accent, 0.9, gills);
+        paintPeel(point, noise, accent, getEllipseDistance(x, Math.max(y, 0), 52, 44) + 4);
+      },
+    });
+  },
+};

@@ -1,0 +1,127 @@
+import { mixRamp } from '../../engine/color';
+import { blendDistances, getBoxDistance, getEllipseDistance } from '../../engine/distance';
+import { FULL_TURN, getLength, getStripeDistance, smoothStep } from '../../engine/math';
+import { crisp } from '../general/coatings/smooth';
+import { PALETTES } from '../general/palettes';
+import { createSolid } from '../solid';
+import type { Shape } from '../types';
+import { fluffy, potatoSkin } from './coatings';
+import { VEGETABLE_PALETTES } from './palettes';
+
+const FACET_COUNT = 5;
+const HASSELBACK_SPACING = 15;
+const FLESH = VEGETABLE_PALETTES['potato-flesh'];
+
+/** An irregular chunk whose facets meet in browned ridges. */
+export const roughChunk: Shape = {
+  coating: crisp,
+  color: PALETTES.golden,
+  createPiece(context) {
+    const facets = Array.from({ length: FACET_COUNT }, (_, index) => {
+      const angle = (FULL_TURN * (index + context.random.getOffset(0.25))) / FACET_COUNT;
+      return { x: Math.cos(angle), y: Math.sin(angle), offset: context.random.getFloat(32, 48) };
+    });
+    const getOutlineDistance = (x: number, y: number, rounding: number) => {
+      let depth = 62 - getLength(x, y);
+      for (const facet of facets)
+        depth = blendDistances(depth, facet.offset - facet.x * x - facet.y * y, rounding);
+      return -depth;
+    };
+    return createSolid(context, {
+      halfLength: 62,
+      halfWidth: 62,
+      thickness: 8,
+      bevel: 7,
+      wobble: 3,
+      coreDepth: 40,
+      getDistance: (x, y) => getOutlineDistance(x, y, 12),
+      addRelief(point, distance) {
+        const { x, y } = point;
+        const ridge = getOutlineDistance(x, y, 12) - getOutlineDistance(x, y, 1);
+        const crag = context.noise.sampleFractal(x, y, 13);
+        point.height += Math.min(-distance, 19) + 1.4 * crag;
+        point.browning = 0.06 * ridge + 0.13 * smoothStep(-12, -19, distance) + 0.12 * crag;
+      },
+    });
+  },
+};
+
+export const hasselbackPotato: Shape = {
+  coating: crisp,
+  color: PALETTES['deep-golden'],
+  createPiece: (context) =>
+    createSolid(context, {
+      halfLength: 112,
+      halfWidth: 72,
+      thickness: 44,
+      bevel: 66,
+      wobble: 4,
+      getDistance: (x, y) => getEllipseDistance(x, y, 112, 72),
+      addDetail(point, distance) {
+        const { x, y } = point;
+        const fannedX = x * (1 + 0.00004 * y * y) + 2.5 * context.noise.sampleSmooth(x, y, 18, 90);
+        const opening = 5 * smoothStep(-1, -26, distance) + 0.1;
+        const cutDistance = getStripeDistance(fannedX, HASSELBACK_SPACING);
+        point.height -= 2.2 * opening * smoothStep(opening, 0, cutDistance);
+        mixRamp(point, FLESH, 0.5, smoothStep(opening + 0.5, opening - 1.5, cutDistance));
+        mixRamp(point, context.color, 0.8, smoothStep(0.4 * opening, 0, cutDistance));
+      },
+    }),
+};
+
+/** A whole potato whose skin has burst in `crackCount` cracks from the center. */
+function createBurstPotato(halfLength: number, halfWidth: number, crackCount: number): Shape {
+  return {
+    coating: potatoSkin,
+    color: VEGETABLE_PALETTES.russet,
+    createPiece(context) {
+      const { noise, accent = FLESH } = context;
+      return createSolid(context, {
+        halfLength,
+        halfWidth,
+        thickness: 0.5 * halfWidth,
+        bevel: 0.8 * halfWidth,
+        wobble: 5,
+        getDistance: (x, y) => getEllipseDistance(x, y, halfLength, halfWidth),
+        addDetail(point) {
+          const { x, y, centrality } = point;
+          const angle = Math.atan2(y / halfWidth, x / halfLength);
+          const angleOffset = getStripeDistance(
+            angle + 0.3 * noise.sampleSmooth(x, y, 60),
+            FULL_TURN / crackCount,
+          );
+          const crackDistance =
+            (1 - centrality) * (angleOffset + 0.6) - 0.54 + 0.07 * noise.sampleFractal(x, y, 16);
+          mixRamp(point, context.color, 0.85, 0.6 * smoothStep(0.08, 0, crackDistance));
+          if (crackDistance > 0) return;
+          point.height = point.bareHeight - 7 - 14 * crackDistance;
+          point.browning = 0.04 + 0.22 * smoothStep(-0.14, 0, crackDistance);
+          fluffy.applyTexture(point, noise, accent);
+        },
+      });
+    },
+  };
+}
+
+/** `accent` colors the flesh. */
+export const splitPotato = createBurstPotato(124, 84, 4);
+export const crackedPotato = createBurstPotato(58, 50, 3);
+
+export const gnocchi: Shape = {
+  coating: crisp,
+  color: PALETTES['pale-golden'],
+  createPiece: (context) =>
+    createSolid(context, {
+      halfLength: 46,
+      halfWidth: 30,
+      thickness: 22,
+      bevel: 28,
+      wobble: 2,
+      getDistance: (x, y) => getBoxDistance(x, y, 46, 30, 26),
+      addRelief(point) {
+        const ridge = Math.cos(point.x / 2.3) * smoothStep(0, 0.5, point.centrality);
+        point.height += 1.5 * ridge;
+        point.browning = 0.28 * point.centrality + 0.1 * ridge - 0.04;
+      },
+    }),
+};
