@@ -5,14 +5,13 @@ import type { Unsubscribe } from './system';
 
 export type OffersResult = { status: 'loaded'; offers: Offer[] } | { status: 'unavailable' };
 
-export type PurchasesResult =
-  { status: 'loaded'; purchases: Purchase[] } | { status: 'unavailable' };
+type PurchasesResult = { status: 'loaded'; purchases: Purchase[] } | { status: 'unavailable' };
 
 /** `deferred` awaits approval or payment, and the store has created no purchase yet. */
 export type BillingFailure = 'cancelled' | 'already-owned' | 'deferred' | 'unavailable' | 'failed';
 
 /** A created purchase can still be pending. */
-export type CheckoutResult = { status: 'created'; purchase: Purchase } | { status: BillingFailure };
+type CheckoutResult = { status: 'created'; purchase: Purchase } | { status: BillingFailure };
 
 /** The platform's store. No method rejects. */
 export type BillingPort = {

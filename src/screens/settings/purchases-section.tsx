@@ -10,7 +10,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useActiveProductId } from '../../state/entitlement/account';
 import { BILLING_MESSAGES } from '../../state/entitlement/billing-messages';
 import { useApp } from '../../state/use-app';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { LinkRow } from '../../ui/link-row';
 import { Text } from '../../ui/text';
 
@@ -30,10 +30,10 @@ export function PurchasesSection() {
       />
       <AccountNoticeBanner />
       {hasStore ? (
-        <Row wraps>
+        <>
           <RestoreButton />
           <ManageSubscriptionButton />
-        </Row>
+        </>
       ) : (
         <Text variant="caption" color="muted">
           {BILLING_MESSAGES.noStore}
