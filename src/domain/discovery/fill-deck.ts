@@ -11,6 +11,9 @@ const WEIGHTS = { pantry: 1.2, mainCourse: 0.2, noise: 0.4, repetition: 0.4 };
 /** How many of the preceding cards a new card should differ from. */
 const VARIETY_WINDOW_SIZE = 3;
 
+/** Exceeds any difference in scores, so a category that fills the window gives way to another. */
+const CATEGORY_STREAK_PENALTY = 10;
+
 /** Bounds the work per swipe in a large catalog. */
 const MAX_SAMPLE_SIZE = 400;
 
@@ -52,6 +55,14 @@ function countRepeatedFeatures(recipe: Recipe, recentRecipes: readonly Recipe[])
   return count;
 }
 
+function getRepetitionPenalty(recipe: Recipe, recentRecipes: readonly Recipe[]): number {
+  const extendsStreak =
+    recentRecipes.length === VARIETY_WINDOW_SIZE &&
+    recentRecipes.every(({ category }) => category === recipe.category);
+  const streakPenalty = extendsStreak ? CATEGORY_STREAK_PENALTY : 0;
+  return streakPenalty + WEIGHTS.repetition * countRepeatedFeatures(recipe, recentRecipes);
+}
+
 /** Keeps the current cards that are still candidates, in order, and appends the best others. */
 export function fillDeck(options: FillDeckOptions): Recipe[] {
   const { currentIds, candidates, swipes, pantryIndex, seed } = options;
@@ -77,7 +88,7 @@ export function fillDeck(options: FillDeckOptions): Recipe[] {
       .filter(({ recipe }) => !cards.includes(recipe))
       .map(({ recipe, baseScore }) => ({
         recipe,
-        score: baseScore - WEIGHTS.repetition * countRepeatedFeatures(recipe, recentRecipes),
+        score: baseScore - getRepetitionPenalty(recipe, recentRecipes),
       }))
       .reduce((best, candidate) => (candidate.score > best.score ? candidate : best));
     cards.push(bestCandidate.recipe);

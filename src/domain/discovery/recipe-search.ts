@@ -28,10 +28,13 @@ export function createRecipeIndex(ingredientsById: IngredientsById) {
 
   return createTextIndex<Recipe>((recipe) => [
     recipe.title,
-    recipe.ingredients
-      .filter(({ ingredientId }) => ingredientId === recipe.mainIngredientId)
-      .map(getIngredientText),
-    [recipe.category, recipe.course, recipe.cuisine, ...recipe.dietTags],
+    [
+      recipe.category,
+      ...recipe.ingredients
+        .filter(({ ingredientId }) => ingredientId === recipe.mainIngredientId)
+        .map(getIngredientText),
+    ],
+    [recipe.course, recipe.cuisine, ...recipe.dietTags],
     recipe.ingredients.filter((ingredient) => !isStaple(ingredient)).map(getIngredientText),
     // Last, so that "pepper" lists bell peppers before everything seasoned with black pepper.
     recipe.ingredients.filter(isStaple).map(getIngredientText),

@@ -11,6 +11,17 @@ const TYPO_WORD_LENGTH = { min: 4, max: 30 };
 /** Words that do not narrow a query such as "air fryer fish and chips recipe". */
 const STOP_WORDS = new Set('a air airfryer and for fryer in of recipe recipes the with'.split(' '));
 
+/** Variants of dish words, by stem. The ingredient dictionary has those of ingredients. */
+const CANONICAL_STEMS = new Map([
+  ['bbq', 'barbecue'],
+  ['donut', 'doughnut'],
+  ['kabob', 'kebab'],
+  ['omelette', 'omelet'],
+  ['veggy', 'vegetable'],
+]);
+
+const MIN_COMPOUND_PART_LENGTH = 3;
+
 type TermMatch = { term: string; matchWeight: number };
 
 export function splitWords(text: string): string[] {
@@ -23,7 +34,7 @@ export function getQueryWords(query: string): string[] {
 
 /** The word as written, which prefixes match, and its stem, which plurals share. */
 export function getWordTerms(word: string): string[] {
-  return [word, ...tokenizeName(word)];
+  return [word, ...tokenizeName(word).map((stem) => CANONICAL_STEMS.get(stem) ?? stem)];
 }
 
 /** Levenshtein distance counts two swapped letters as two edits, although they are one typo. */
@@ -55,4 +66,15 @@ export function findMatchingTerms<Value>(terms: SearchableMap<Value>, word: stri
 
   const corrections = new Set(wordTerms.flatMap((term) => findTypoCorrections(terms, term)));
   return [...corrections].map((term) => ({ term, matchWeight: MATCH_WEIGHTS.typo }));
+}
+
+/** Splits an unknown `word` that joins two known words, such as "porkchops". */
+export function splitCompoundWord<Value>(terms: SearchableMap<Value>, word: string): string[] {
+  const lastSplitIndex = word.length - MIN_COMPOUND_PART_LENGTH;
+  for (let splitIndex = MIN_COMPOUND_PART_LENGTH; splitIndex <= lastSplitIndex; splitIndex++) {
+    const parts = [word.slice(0, splitIndex), word.slice(splitIndex)];
+    const arePartsKnown = parts.every((part) => getWordTerms(part).some((term) => terms.has(term)));
+    if (arePartsKnown && findMatchingTerms(terms, word).length === 0) return parts;
+  }
+  return [word];
 }

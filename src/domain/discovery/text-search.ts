@@ -1,6 +1,12 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
-import { findMatchingTerms, getQueryWords, getWordTerms, splitWords } from './search-terms';
+import {
+  findMatchingTerms,
+  getQueryWords,
+  getWordTerms,
+  splitCompoundWord,
+  splitWords,
+} from './search-terms';
 
 /** The searchable fields of an item, most important first. A field is one text or several. */
 type GetFields<Item> = (item: Item) => readonly (string | readonly string[])[];
@@ -57,8 +63,9 @@ export function createTextIndex<Item>(getFields: GetFields<Item>) {
   }
 
   function searchItems(query: string): Item[] {
+    const words = getQueryWords(query).flatMap((word) => splitCompoundWord(textsByTerm, word));
     let matches = items.map((item, itemIndex) => ({ item, itemIndex, score: 0 }));
-    for (const word of getQueryWords(query)) {
+    for (const word of words) {
       const scores = scoreWord(word);
       matches = matches.filter(({ itemIndex }) => scores[itemIndex] !== 0);
       for (const match of matches) match.score += scores[match.itemIndex] ?? 0;

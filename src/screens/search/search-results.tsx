@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { ChartSearchResults } from '../../containers/chart/chart-search-results';
 import { DietConflictNotice } from '../../containers/discovery/diet-conflict-notice';
 import { NoMatches } from '../../containers/discovery/no-matches';
 import { RecipeRow } from '../../containers/recipe-row';
@@ -70,6 +71,7 @@ export function SearchResults({ query, recipes, dietConflicts, onClearQuery }: S
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <Column gap="xs" style={styles.header}>
+          <ChartSearchResults query={query} />
           <Row wraps style={LAYOUT_STYLES.spaceBetween}>
             <Text variant="captionStrong" color="muted" aria-live="polite">
               {formatItemCount(recipes.length, 'recipe')}

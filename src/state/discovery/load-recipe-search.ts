@@ -4,7 +4,7 @@ import { createRecipeIndex } from '../../domain/discovery/recipe-search';
 import type { TextSearch } from '../../domain/discovery/text-search';
 import { yieldToEventLoop } from '../yield-to-event-loop';
 
-const RECIPES_PER_SLICE = 50;
+const RECIPES_PER_SLICE = 30;
 
 const searchesByCatalog = new WeakMap<Catalog, Promise<TextSearch<Recipe>>>();
 
