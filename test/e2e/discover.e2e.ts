@@ -168,6 +168,7 @@ test('a category counts the recipes that diet settings hide, and shows them with
 });
 
 test('the card and its buttons fit above the timer tray at 320 × 568', async ({ page }) => {
+  await page.context().grantPermissions(['notifications']);
   await page.setViewportSize({ width: 320, height: 568 });
   await openApp(page, '/recipe/r-101/steps');
   await getButton(page, /^Start/)
@@ -176,5 +177,13 @@ test('the card and its buttons fit above the timer tray at 320 × 568', async ({
   await getButton(page, 'Back').click();
 
   await expect(getTimerTray(page)).toBeVisible();
+  await expect(getDeck(page)).toBeInViewport({ ratio: 1 });
+});
+
+test('the card and its buttons fit in a low laptop window', async ({ page }) => {
+  await page.setViewportSize({ width: 1366, height: 650 });
+
+  await openApp(page);
+
   await expect(getDeck(page)).toBeInViewport({ ratio: 1 });
 });

@@ -5,17 +5,20 @@ import { Row } from '../../ui/layout';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/theme';
 import { SCREEN_PADDING } from '../screen';
 
+const LANDSCAPE_PHONE_MAX_HEIGHT = 480;
+
 type ChipScrollRowProps = { role: 'radiogroup' | 'group'; label: string; children: ReactNode };
 
-/** Scrolls sideways on a phone. It wraps in a wide window, where a mouse cannot drag it. */
+/** Scrolls sideways on a phone. It wraps in a large window, where a mouse cannot drag it. */
 export function ChipScrollRow({ role, label, children }: ChipScrollRowProps) {
-  const isWide = useWindowDimensions().width > MAX_CONTENT_WIDTH.readable;
+  const { width, height } = useWindowDimensions();
+  const isLargeWindow = width > MAX_CONTENT_WIDTH.readable && height > LANDSCAPE_PHONE_MAX_HEIGHT;
   const row = (
-    <Row wraps={isWide} role={role} aria-label={label} style={styles.row}>
+    <Row wraps={isLargeWindow} role={role} aria-label={label} style={styles.row}>
       {children}
     </Row>
   );
-  if (isWide) return row;
+  if (isLargeWindow) return row;
 
   return (
     <ScrollView

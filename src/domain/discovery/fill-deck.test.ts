@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildRecipe, buildRecipeIngredient } from '../../../test/support/builders';
 import { readBuiltCatalog } from '../../../test/support/built-catalog';

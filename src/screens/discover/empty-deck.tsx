@@ -25,7 +25,7 @@ export function EmptyDeck({ blockingRule }: { blockingRule: ConstraintName | nul
   if (blockingRule === null) {
     const message = hasFilters
       ? 'Remove a filter for more ideas, or start over. Your favorites stay saved.'
-      : 'Start over for another look. Your favorites stay saved.';
+      : 'Start over any time. Your favorites stay saved.';
     return (
       <EmptyState icon={CheckCheck} title="You've seen them all" message={message}>
         <Button variant="primary" label="Reset" onPress={() => resetDeckHistory(app)} />
