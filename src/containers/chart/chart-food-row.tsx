@@ -1,3 +1,4 @@
+import Eye from 'lucide-react-native/icons/eye';
 import Play from 'lucide-react-native/icons/play';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -5,22 +6,19 @@ import { localizeText } from '../../domain/amounts/localize-text';
 import { formatFryerTemperature } from '../../domain/amounts/temperature';
 import type { ChartFood } from '../../domain/fryer/chart-food';
 import { formatChartSource } from '../../domain/fryer/chart-labels';
-import {
-  formatQuickCookAdjustment,
-  formatTimeRange,
-  formatTurnsAndDoneness,
-} from '../../domain/fryer/format-quick-cook';
+import { formatQuickCookAdjustment, formatTimeRange } from '../../domain/fryer/format-quick-cook';
 import { planQuickCook } from '../../domain/fryer/quick-cook';
 import { createQuickCookTimerRequest } from '../../domain/fryer/quick-cook-timer';
 import { formatCountdown, formatDuration } from '../../domain/text/format-duration';
 import { startQuickTimer } from '../../state/fryer/start-quick-timer';
 import { useSettings } from '../../state/settings';
 import { useApp } from '../../state/use-app';
-import { Icon } from '../../ui/icon';
-import { Card } from '../../ui/layout';
+import { Icon, IconText } from '../../ui/icon';
+import { Card, Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { TurnsAndDoneness } from './turns-and-doneness';
 
 type ChartFoodRowProps = {
   food: ChartFood;
@@ -35,7 +33,6 @@ export function ChartFoodRow({ food, isCompact, onOpen }: ChartFoodRowProps) {
   const settings = useSettings();
   const plan = planQuickCook(food, settings.fryer);
   const adjustmentText = formatQuickCookAdjustment(plan, settings.tempFirst);
-  const sizeText = localizeText(food.size, settings);
 
   function openFood() {
     Keyboard.dismiss();
@@ -48,41 +45,60 @@ export function ChartFoodRow({ food, isCompact, onOpen }: ChartFoodRowProps) {
   }
 
   return (
-    <Card style={styles.card}>
-      <Touchable accessibilityHint="Shows the details" onPress={openFood} style={styles.summary}>
-        <Text variant="bodyStrong">{food.name}</Text>
-        <Text variant="captionStrong" color="accent">
-          {formatFryerTemperature(food.tempF, settings.tempFirst)} · {formatTimeRange(food)}
-        </Text>
-        {adjustmentText !== null && <Text variant="captionStrong">{adjustmentText}</Text>}
-        {!isCompact && (
-          <Text variant="caption">{formatTurnsAndDoneness(plan, settings.tempFirst)}</Text>
-        )}
-        <Text variant="caption" color="muted">
-          {isCompact ? sizeText : `${sizeText} · ${formatChartSource(food)}`}
-        </Text>
-      </Touchable>
-      <Touchable
-        aria-label={`Start ${formatDuration(plan.durationSec)} timer for ${food.name}`}
-        onPress={startFoodTimer}
-        style={[styles.startButton, { backgroundColor: colors.fill }]}
-      >
-        <Icon icon={Play} color="accent" size={18} isFilled />
-        <Text variant="label">{formatCountdown(plan.durationSec)}</Text>
-      </Touchable>
+    <Card gap="xs" style={styles.card}>
+      <Row>
+        <Touchable
+          accessibilityHint="Shows the details"
+          onPress={openFood}
+          style={LAYOUT_STYLES.fill}
+        >
+          <Text variant="bodyStrong">{food.name}</Text>
+          <Text variant="caption" color="muted">
+            {localizeText(food.size, settings)}
+          </Text>
+          <Text variant="captionStrong" color="accent">
+            {formatFryerTemperature(food.tempF, settings.tempFirst)} · {formatTimeRange(food)}
+          </Text>
+        </Touchable>
+        <Touchable
+          aria-label={`Start ${formatDuration(plan.durationSec)} timer for ${food.name}`}
+          onPress={startFoodTimer}
+          style={[styles.startButton, { backgroundColor: colors.fill }]}
+        >
+          <Icon icon={Play} color="accent" size={18} isFilled />
+          <Text variant="label">{formatCountdown(plan.durationSec)}</Text>
+        </Touchable>
+      </Row>
+      {adjustmentText !== null && <Text variant="captionStrong">{adjustmentText}</Text>}
+      {!isCompact && (
+        <Row wraps style={[styles.details, { borderColor: colors.line }]}>
+          <Column style={LAYOUT_STYLES.shrink}>
+            <TurnsAndDoneness plan={plan} color="muted" />
+            {food.doneTempF === null && (
+              <IconText icon={Eye} color="muted">
+                {localizeText(food.doneCue, settings)}
+              </IconText>
+            )}
+          </Column>
+          <Text variant="label" color="muted">
+            {formatChartSource(food)}
+          </Text>
+        </Row>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: 0,
-    paddingRight: SPACING.md,
+  card: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md },
+  details: {
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: 2,
+    marginTop: SPACING.xs,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
   },
-  summary: { flex: 1, paddingVertical: SPACING.sm },
   startButton: {
     alignItems: 'center',
     justifyContent: 'center',

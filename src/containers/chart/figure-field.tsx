@@ -27,7 +27,6 @@ export function FigureField({ value, parseResult, ...props }: FigureFieldProps) 
       keyboardType="numbers-and-punctuation"
       autoCapitalize="none"
       autoCorrect={false}
-      selectTextOnFocus
       maxLength={MAX_TEXT_LENGTH}
       {...props}
       value={value}

@@ -1,12 +1,9 @@
 import Eye from 'lucide-react-native/icons/eye';
 import Flame from 'lucide-react-native/icons/flame';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import Thermometer from 'lucide-react-native/icons/thermometer';
-import Vibrate from 'lucide-react-native/icons/vibrate';
 
 import { localizeText } from '../../domain/amounts/localize-text';
-import { formatInternalTemperature, getTemperatureLabels } from '../../domain/amounts/temperature';
-import { formatTurns } from '../../domain/cooking/format-cook-plan';
+import { getTemperatureLabels } from '../../domain/amounts/temperature';
 import {
   formatPreheatAdvice,
   formatQuickCookAdjustment,
@@ -20,6 +17,7 @@ import { FryerReadout } from '../../ui/fryer-readout';
 import { IconText } from '../../ui/icon';
 import { Column, Divider } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { TurnsAndDoneness } from './turns-and-doneness';
 
 /** The cook's own figures, followed by the setting for the user's fryer if that differs. */
 export function QuickCookPanel({ plan }: { plan: QuickCookPlan }) {
@@ -42,12 +40,7 @@ export function QuickCookPanel({ plan }: { plan: QuickCookPlan }) {
       <Divider />
       <Column gap="sm">
         <IconText icon={Flame}>{formatPreheatAdvice(fryer)}</IconText>
-        <IconText icon={Vibrate}>{formatTurns(plan.turns)}</IconText>
-        {cook.doneTempF !== null && (
-          <IconText icon={Thermometer}>
-            Done at {formatInternalTemperature(cook.doneTempF, tempFirst)} inside
-          </IconText>
-        )}
+        <TurnsAndDoneness plan={plan} />
         <IconText icon={Eye}>{localizeText(cook.doneCue, settings)}</IconText>
         {cook.restMin > 0 && (
           <IconText icon={Hourglass}>Rest {formatMinutes(cook.restMin)}</IconText>

@@ -1,9 +1,4 @@
-import {
-  formatFryerTemperature,
-  formatInternalTemperature,
-  type TemperatureScale,
-} from '../amounts/temperature';
-import { formatTurns } from '../cooking/format-cook-plan';
+import { formatFryerTemperature, type TemperatureScale } from '../amounts/temperature';
 import { formatDuration } from '../text/format-duration';
 import { COLD_START_EXTRA_SEC } from './adjust-cook-setting';
 import type { FryerProfile } from './fryer-profile';
@@ -24,15 +19,6 @@ export function formatQuickCookAdjustment(
   if (!isAdjusted) return null;
   const temperatureText = formatFryerTemperature(tempF, tempFirst);
   return `On your fryer: ${temperatureText} for ${formatDuration(durationSec)} (estimate)`;
-}
-
-/** Such as "Flip at 11 min · 165 °F · 74 °C inside". */
-export function formatTurnsAndDoneness(
-  { turns, cook }: QuickCookPlan,
-  tempFirst: TemperatureScale,
-): string {
-  if (cook.doneTempF === null) return formatTurns(turns);
-  return `${formatTurns(turns)} · ${formatInternalTemperature(cook.doneTempF, tempFirst)} inside`;
 }
 
 export function formatPreheatAdvice({ usesPreheat }: FryerProfile): string {

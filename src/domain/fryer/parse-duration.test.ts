@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatCountdown } from '../text/format-duration';
 import { parseDurationSec } from './parse-duration';

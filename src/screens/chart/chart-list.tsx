@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Flame from 'lucide-react-native/icons/flame';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ChartFoodRow } from '../../containers/chart/chart-food-row';
 import { SCREEN_PADDING } from '../../containers/screen';
@@ -19,7 +19,6 @@ import { useChart } from '../../state/catalog/selectors';
 import { useChartSearch } from '../../state/fryer/use-chart-search';
 import { useSettings } from '../../state/settings';
 import { IconText } from '../../ui/icon';
-import { Column } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { ChartEmptyState } from './chart-empty-state';
@@ -67,14 +66,15 @@ export function ChartList({ query, onOpenFood }: ChartListProps) {
       getItemType={(item) => item.type}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <Column gap="sm" style={styles.item}>
+        <View style={styles.item}>
           <ChartFilterChips filter={filter} onChange={setFilter} />
           <IconText icon={Flame} color="muted">
             {formatPreheatAdvice(fryer)}
           </IconText>
-        </Column>
+        </View>
       }
       ListEmptyComponent={
         <ChartEmptyState

@@ -8,16 +8,17 @@ import { createQuickCookTimerRequest } from '../../domain/fryer/quick-cook-timer
 import { useSettings } from '../../state/settings';
 import { RadioChips } from '../../ui/chip-group';
 import { FryerPanel } from '../../ui/fryer-panel';
+import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { OvenSettingFields } from './oven-setting-fields';
 import { useOvenForm } from './use-oven-form';
 
 const RAW_PROTEIN_OPTIONS: { value: RawProtein | null; label: string }[] = [
   { value: null, label: 'None' },
-  { value: 'poultry', label: 'Any poultry' },
+  { value: 'poultry', label: 'Poultry' },
   { value: 'seafood', label: 'Seafood' },
   { value: 'egg', label: 'Egg' },
-  { value: 'ground-meat', label: 'Ground meat' },
+  { value: 'ground-meat', label: 'Ground red meat' },
   { value: 'whole-meat', label: 'Steak, chop or roast' },
 ];
 
@@ -33,22 +34,24 @@ export function OvenScreen() {
     <Screen title="From oven" hasBackButton footer={<StartTimerButton request={request} />}>
       <ScreenScroll>
         <OvenSettingFields form={form} />
-        {conversion === null && (
-          <FryerPanel>
-            <Text color="muted">
-              Enter the temperature and time from the recipe or package to get your air fryer
-              setting.
-            </Text>
-          </FryerPanel>
-        )}
-        {conversion?.status === 'unsafe-temperature' && (
-          <FryerPanel>
-            <Text role="alert" aria-live="polite" color="danger">
-              That is too cool to air fry raw meat, fish or egg. Use the oven for this recipe.
-            </Text>
-          </FryerPanel>
-        )}
-        {plan && <QuickCookPanel plan={plan} />}
+        <Column gap="xs">
+          <Text variant="captionStrong" color="muted">
+            In the air fryer (estimate)
+          </Text>
+          {conversion === null && (
+            <FryerPanel>
+              <Text color="muted">Enter the temperature and time from the recipe or package.</Text>
+            </FryerPanel>
+          )}
+          {conversion?.status === 'unsafe-temperature' && (
+            <FryerPanel>
+              <Text role="alert" aria-live="polite" color="danger">
+                That is too cool to air fry raw meat, fish or egg. Use the oven for this recipe.
+              </Text>
+            </FryerPanel>
+          )}
+          {plan && <QuickCookPanel plan={plan} />}
+        </Column>
         <RadioChips
           label="Raw meat, fish or egg"
           options={RAW_PROTEIN_OPTIONS}
@@ -60,8 +63,8 @@ export function OvenScreen() {
           onChange={(shakeCount) => updateValues({ shakeCount })}
         />
         <Text variant="caption" color="muted">
-          The setting is an estimate: 25 °F (about 15 °C) cooler than the oven, for 20% less time. A
-          fan oven’s temperature stays the same.
+          The rule: 25 °F (about 15 °C) cooler than the oven, for 20% less time. A fan oven’s
+          temperature stays the same.
         </Text>
       </ScreenScroll>
     </Screen>

@@ -52,6 +52,7 @@ export function TimerScreen() {
         />
         <FigureField
           label="Minutes"
+          selectTextOnFocus
           placeholder="12, 7:30 or 1h 15"
           enterKeyHint="done"
           value={durationText}

@@ -1,0 +1,29 @@
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import Vibrate from 'lucide-react-native/icons/vibrate';
+
+import { formatInternalTemperature } from '../../domain/amounts/temperature';
+import { formatTurns } from '../../domain/cooking/format-cook-plan';
+import type { QuickCookPlan } from '../../domain/fryer/quick-cook';
+import { useSettings } from '../../state/settings';
+import { IconText } from '../../ui/icon';
+import type { ColorName } from '../../ui/theme';
+
+type TurnsAndDonenessProps = { plan: QuickCookPlan; color?: ColorName };
+
+export function TurnsAndDoneness({ plan: { turns, cook }, color }: TurnsAndDonenessProps) {
+  const { tempFirst } = useSettings();
+  return (
+    <>
+      {turns.length > 0 && (
+        <IconText icon={Vibrate} color={color}>
+          {formatTurns(turns)}
+        </IconText>
+      )}
+      {cook.doneTempF !== null && (
+        <IconText icon={Thermometer} color={color}>
+          Done at {formatInternalTemperature(cook.doneTempF, tempFirst)} inside
+        </IconText>
+      )}
+    </>
+  );
+}
