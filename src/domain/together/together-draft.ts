@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { servingsSchema } from '../amounts/scale-amount';
 import { nonEmptyStringSchema } from '../schema-fields';
+import { timelineSchema } from './timeline';
 
 export const MAX_DISH_COUNT = 3;
 
@@ -13,10 +14,14 @@ const dishSelectionSchema = v.object({
 export type DishSelection = v.InferOutput<typeof dishSelectionSchema>;
 export type DishKey = Pick<DishSelection, 'source' | 'id'>;
 
+const dishesSchema = v.pipe(v.array(dishSelectionSchema), v.maxLength(MAX_DISH_COUNT));
+
 export const togetherDraftSchema = v.object({
-  dishes: v.pipe(v.array(dishSelectionSchema), v.maxLength(MAX_DISH_COUNT)),
+  dishes: dishesSchema,
   /** The cook that was started last. It is active for as long as its timer exists. */
-  run: v.nullable(v.object({ timerId: nonEmptyStringSchema })),
+  run: v.nullable(
+    v.object({ timerId: nonEmptyStringSchema, dishes: dishesSchema, timeline: timelineSchema }),
+  ),
 });
 export type TogetherDraft = v.InferOutput<typeof togetherDraftSchema>;
 

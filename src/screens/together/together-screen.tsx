@@ -1,5 +1,8 @@
-import { Screen } from '../../containers/screen';
+import { useActiveRun } from '../../state/together/active-run';
+import { PlannerView } from './planner-view';
+import { RunView } from './run-view';
 
 export function TogetherScreen() {
-  return <Screen title="Together">{null}</Screen>;
+  const run = useActiveRun();
+  return run ? <RunView {...run} /> : <PlannerView />;
 }

@@ -1,20 +1,20 @@
+import type { Timeline } from '../../domain/together/timeline';
+import { createTimelineTimerRequest } from '../../domain/together/timeline-timer';
 import {
+  type DishKey,
   type DishSelection,
   isSameDish,
   MAX_DISH_COUNT,
 } from '../../domain/together/together-draft';
 import type { AppContext } from '../app-context';
+import { startTimer } from '../timers/timer-actions';
 import { showToast } from '../toast';
-
-function hasActiveRun({ stores }: AppContext): boolean {
-  const { run } = stores.together.getState();
-  return stores.timers.getState().items.some(({ id }) => id === run?.timerId);
-}
+import { getActiveRun } from './active-run';
 
 /** Adds `selection` to the dishes, or shows a toast with the reason why it cannot. */
 export function addTogetherDish(app: AppContext, selection: DishSelection): void {
   const { dishes } = app.stores.together.getState();
-  if (hasActiveRun(app)) {
+  if (getActiveRun(app)) {
     showToast(app, 'Finish or stop this cook before you add a dish.');
   } else if (dishes.some((dish) => isSameDish(dish, selection))) {
     showToast(app, 'That dish is already here.');
@@ -23,4 +23,30 @@ export function addTogetherDish(app: AppContext, selection: DishSelection): void
   } else {
     app.stores.together.setState({ dishes: [...dishes, selection] });
   }
+}
+
+export function removeTogetherDish(app: AppContext, key: DishKey): void {
+  app.stores.together.setState(({ dishes }) => ({
+    dishes: dishes.filter((dish) => !isSameDish(dish, key)),
+  }));
+}
+
+export function setTogetherServings(app: AppContext, key: DishKey, servings: number): void {
+  app.stores.together.setState(({ dishes }) => ({
+    dishes: dishes.map((dish) => (isSameDish(dish, key) ? { ...dish, servings } : dish)),
+  }));
+}
+
+/** Moves the dishes into a run, so the selection is empty however the run's timer ends. */
+export function startTogetherRun(app: AppContext, timeline: Timeline): void {
+  if (getActiveRun(app)) return;
+  const timerId = startTimer(app, createTimelineTimerRequest(timeline));
+  app.stores.together.setState(({ dishes }) => ({
+    dishes: [],
+    run: { timerId, dishes, timeline },
+  }));
+}
+
+export function restoreLastDishes(app: AppContext): void {
+  app.stores.together.setState(({ dishes, run }) => ({ dishes: run?.dishes ?? dishes }));
 }

@@ -1,0 +1,95 @@
+import { formatStepText } from '../amounts/format-step-text';
+import type { Category } from '../catalog/enums';
+import type { IngredientsById } from '../catalog/ingredient';
+import type { Recipe, Step } from '../catalog/recipe';
+import { capitalizeText } from '../text/format-text';
+import { type Dish, type DishOptions, divideIntoBatches, type Stage, WAIT_PENALTIES } from './dish';
+
+type RecipeDishOptions = DishOptions & {
+  feedbackPercent: number;
+  ingredientsById: IngredientsById;
+};
+type TimedStep = Step & { timerSec: number };
+
+const WAIT_PENALTIES_BY_CATEGORY: Record<Category, number> = {
+  desserts: WAIT_PENALTIES.sweet,
+  chicken: WAIT_PENALTIES.meat,
+  meat: WAIT_PENALTIES.meat,
+  vegetables: WAIT_PENALTIES.tender,
+  breakfast: WAIT_PENALTIES.tender,
+  other: WAIT_PENALTIES.tender,
+  snacks: WAIT_PENALTIES.crisp,
+  seafood: WAIT_PENALTIES.delicate,
+};
+
+function isTimedCookStep(step: Step): step is TimedStep {
+  return step.kind === 'cook' && step.timerSec !== null;
+}
+
+function sumTimerSec(steps: Step[]): number {
+  return steps.reduce((sum, step) => sum + (step.timerSec ?? 0), 0);
+}
+
+/** The timeline has its own preheat, but a preheat step can also contain preparation. */
+function removePreheatClause(text: string): string {
+  return capitalizeText(text.replace(/^Preheat\b.*?(?:\.|, and| while you|$)/, '').trim());
+}
+
+/** Returns null for a recipe that has no timed cook step. */
+export function createRecipeDish(recipe: Recipe, options: RecipeDishOptions): Dish | null {
+  const { steps } = recipe;
+  const cookSteps = steps.filter(isTimedCookStep);
+  const [firstCookStep, lastCookStep] = [cookSteps[0], cookSteps.at(-1)];
+  if (!firstCookStep || !lastCookStep) return null;
+
+  const batches = divideIntoBatches(recipe.servingsPerLoad, options);
+  const leadingSteps = steps.slice(0, firstCookStep.index);
+  const loadingSteps = leadingSteps.filter((step) => step.isPerBatch && step.timerSec === null);
+  const trailingSteps = steps.slice(lastCookStep.index + 1);
+  const restIndex = trailingSteps.findIndex((step) => step.kind === 'rest');
+  // Each batch has its own removal, so the amounts in these steps are divided like the batches.
+  const removalSteps = trailingSteps
+    .slice(0, Math.max(0, restIndex))
+    .map((step) => ({ ...step, isPerBatch: true }));
+
+  function formatStep(step: Step): string {
+    const servings = step.isPerBatch ? options.servings / batches.batchCount : options.servings;
+    const text = formatStepText(step, { ...options, recipe, servings });
+    return step.kind === 'preheat' ? removePreheatClause(text) : text;
+  }
+
+  function formatSteps(selectedSteps: Step[]): string[] {
+    return selectedSteps.map(formatStep).filter((text) => text !== '');
+  }
+
+  function createStage(step: TimedStep, stageIndex: number): Stage {
+    const previousStep = cookSteps[stageIndex - 1];
+    const handsOnSteps = previousStep
+      ? steps.slice(previousStep.index + 1, step.index)
+      : loadingSteps;
+    return {
+      tempF: step.tempF ?? recipe.tempF,
+      durationSec: step.timerSec,
+      turns: step.turns,
+      handsOnTexts: formatSteps(handsOnSteps),
+      pauseSec: sumTimerSec(handsOnSteps),
+      cookText: formatStep(step),
+    };
+  }
+
+  return {
+    ...batches,
+    name: recipe.title,
+    tempF: firstCookStep.tempF ?? recipe.tempF,
+    stages: cookSteps.map(createStage),
+    preheatSec: recipe.preheatMin * 60,
+    restSec: sumTimerSec(trailingSteps.filter((step) => step.kind === 'rest')),
+    feedbackPercent: options.feedbackPercent,
+    rawProtein: recipe.rawProtein,
+    doneTempF: recipe.doneTempF,
+    waitPenalty: WAIT_PENALTIES_BY_CATEGORY[recipe.category],
+    prepTexts: formatSteps(leadingSteps.filter((step) => !loadingSteps.includes(step))),
+    removalTexts: formatSteps(removalSteps),
+    finishTexts: formatSteps(trailingSteps.slice(removalSteps.length)),
+  };
+}

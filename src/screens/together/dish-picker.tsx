@@ -1,0 +1,96 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+
+import { RecipeBadges } from '../../containers/recipe-badges';
+import type { DishKey } from '../../domain/together/together-draft';
+import { useSettings } from '../../state/settings';
+import { addTogetherDish } from '../../state/together/together-actions';
+import { useApp } from '../../state/use-app';
+import { RadioChips } from '../../ui/chip-group';
+import { Icon } from '../../ui/icon';
+import { Column, LAYOUT_STYLES } from '../../ui/layout';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { DishThumbnail } from './dish-thumbnail';
+import { type DishOption, useDishOptions } from './use-dish-options';
+
+function OptionRow({ option, onPress }: { option: DishOption; onPress(): void }) {
+  return (
+    <Touchable onPress={onPress} style={styles.option}>
+      <DishThumbnail recipe={option.recipe} />
+      <Column style={LAYOUT_STYLES.fill}>
+        <Text variant="bodyStrong">{option.name}</Text>
+        <Text variant="caption" color="muted">
+          {option.summary}
+        </Text>
+        {option.recipe && <RecipeBadges recipe={option.recipe} />}
+      </Column>
+      <Icon icon={Plus} color="accent" />
+    </Touchable>
+  );
+}
+
+export function DishPicker({ onClose }: { onClose(): void }) {
+  const app = useApp();
+  const { householdSize } = useSettings();
+  const { dishes } = useStore(app.stores.together);
+  const [query, setQuery] = useState('');
+  const [source, setSource] = useState<DishKey['source']>('recipe');
+  const matchesBySource = useDishOptions(query);
+  const { options, matchCount } = matchesBySource[source];
+  // Keeps the sheet at full height, so the search field does not move as the results change.
+  const listStyle = { minHeight: useWindowDimensions().height * 0.7 };
+
+  function addDish(id: string) {
+    addTogetherDish(app, { source, id, servings: dishes[0]?.servings ?? householdSize });
+    onClose();
+  }
+
+  return (
+    <Sheet title="Add a dish" onClose={onClose}>
+      <TextField
+        label="Search dishes"
+        hidesLabel
+        icon={Search}
+        placeholder="Salmon, fries, broccoli…"
+        autoCorrect={false}
+        returnKeyType="search"
+        value={query}
+        onChangeText={setQuery}
+      />
+      <RadioChips<DishKey['source']>
+        label="Look in"
+        hidesLabel
+        options={[
+          { value: 'recipe', label: `Recipes (${matchesBySource.recipe.matchCount})` },
+          { value: 'chart', label: `Cook chart (${matchesBySource.chart.matchCount})` },
+        ]}
+        value={source}
+        onChange={setSource}
+      />
+      <Column gap="md" style={listStyle}>
+        {options.map((option) => (
+          <OptionRow key={option.id} option={option} onPress={() => addDish(option.id)} />
+        ))}
+        {matchCount === 0 && (
+          <Text color="muted">Nothing here matches. Try another word or the other list.</Text>
+        )}
+        {matchCount > options.length && (
+          <Text variant="caption" color="muted">
+            Search to find the other {matchCount - options.length}.
+          </Text>
+        )}
+      </Column>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+});
