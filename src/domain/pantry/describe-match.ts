@@ -1,18 +1,18 @@
 import type { IngredientsById } from '../catalog/ingredient';
 import type { Recipe } from '../catalog/recipe';
-import type { LineMatch, LineMatcher } from './line-matcher';
-import { getRequiredLines } from './pantry-coverage';
+import { getRequiredLines, type LineMatcher } from './pantry-coverage';
+import type { IngredientMatch } from './pantry-index';
 
 /** A required ingredient that the pantry lacks or only approximates. */
 export type MatchDetail = {
-  kind: 'missing' | Exclude<LineMatch['kind'], 'stocked'>;
+  kind: 'missing' | 'assumed' | 'substituted';
   ingredientId: string;
   name: string;
   /** Such as "garlic", "wings" or "yogurt for sour cream". */
   label: string;
 };
 
-function formatLabel(name: string, match: LineMatch | null): string {
+function formatLabel(name: string, match: IngredientMatch | null): string {
   if (!match) return name;
   if (match.kind === 'substituted') return `${match.source.plural} for ${name}`;
   // A cut is clear without the animal's name, whereas "juice" alone is not.
@@ -29,7 +29,7 @@ export function describeMatch(
   return getRequiredLines(recipe).flatMap((line) => {
     const match = matchLine(line);
     const kind = match?.kind ?? 'missing';
-    if (kind === 'stocked') return [];
+    if (kind === 'staple' || kind === 'stocked') return [];
     const name = ingredientsById.get(line.ingredientId)?.plural ?? line.name;
     return { kind, ingredientId: line.ingredientId, name, label: formatLabel(name, match) };
   });

@@ -9,13 +9,13 @@ import {
   CATALOG,
 } from '../../../test/support/match-fixtures';
 import { findMatches } from './find-matches';
-import { getMatchPercent } from './match-group';
+import { roundMatchPercent } from './match-group';
 
 /** Returns [recipe id, percent] pairs in result order. */
 function getPercents(recipes, pantryIds, options) {
-  return findMatches(recipes, buildPantryIndex(pantryIds), options).map(({ recipe, coverage }) => [
+  return findMatches(recipes, buildPantryIndex(pantryIds), options).map(({ recipe, percent }) => [
     recipe.id,
-    getMatchPercent(coverage),
+    roundMatchPercent(percent),
   ]);
 }
 

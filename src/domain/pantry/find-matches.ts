@@ -1,24 +1,26 @@
 import type { Recipe } from '../catalog/recipe';
 import { meetsRestrictions } from '../catalog/restrictions';
 import { createLineMatcher, type MatchOptions } from './line-matcher';
-import { getMatchGroup, type MatchGroup } from './match-group';
-import { computeCoverage, getRequiredLines, type PantryCoverage } from './pantry-coverage';
+import { getMatchGroup, getMatchPercent, type MatchGroup } from './match-group';
+import { computeCoverage } from './pantry-coverage';
 import type { PantryIndex } from './pantry-index';
 
-export type RecipeMatch = { recipe: Recipe; coverage: PantryCoverage; group: MatchGroup };
+export type RecipeMatch = {
+  recipe: Recipe;
+  group: MatchGroup;
+  /** Unrounded. */
+  percent: number;
+  missingCount: number;
+};
 
-function compareByPercent({ coverage: left }: RecipeMatch, { coverage: right }: RecipeMatch) {
-  return right.haveCount * left.requiredCount - left.haveCount * right.requiredCount;
-}
-
-function countMissing({ coverage }: RecipeMatch): number {
-  return coverage.requiredCount - coverage.haveCount;
+function compareByPercent(left: RecipeMatch, right: RecipeMatch): number {
+  return right.percent - left.percent;
 }
 
 function compareByRank(left: RecipeMatch, right: RecipeMatch): number {
   return (
-    compareByPercent(left, right) ||
-    countMissing(left) - countMissing(right) ||
+    right.percent - left.percent ||
+    left.missingCount - right.missingCount ||
     left.recipe.totalMin - right.recipe.totalMin
   );
 }
@@ -32,11 +34,11 @@ export function findMatches(
   const matchLine = createLineMatcher(pantryIndex, options);
   const matches: RecipeMatch[] = [];
   for (const recipe of recipes) {
-    const coverage = computeCoverage(getRequiredLines(recipe), (line) => matchLine(line)?.source);
+    const coverage = computeCoverage(recipe, matchLine);
     const group = getMatchGroup(coverage, options.isAdvanced);
-    if (group && meetsRestrictions(recipe, options.restrictions)) {
-      matches.push({ recipe, coverage, group });
-    }
+    if (!group || !meetsRestrictions(recipe, options.restrictions)) continue;
+    const missingCount = coverage.requiredCount - coverage.haveCount;
+    matches.push({ recipe, group, percent: getMatchPercent(coverage), missingCount });
   }
   return matches.sort(options.isAdvanced ? compareByRank : compareByPercent);
 }

@@ -1,10 +1,9 @@
 import type { Ingredient } from '../catalog/ingredient';
-import type { RecipeIngredient } from '../catalog/recipe';
 import type { Restrictions } from '../catalog/restrictions';
 import type { IngredientLookup } from './ingredient-lookup';
 import { isIngredientAllowed } from './ingredient-restrictions';
-import { findSource } from './pantry-coverage';
-import { createPantryIndex, type PantryIndex } from './pantry-index';
+import type { LineMatcher } from './pantry-coverage';
+import { createPantryIndex, type IngredientMatch, type PantryIndex } from './pantry-index';
 
 export type MatchOptions = {
   /** Adds synonyms and the 50% floor. */
@@ -15,13 +14,8 @@ export type MatchOptions = {
   lookup: IngredientLookup;
 };
 
-/** How a recipe line is satisfied. `source` is the staple or pantry ingredient that does it. */
-export type LineMatch = { kind: 'stocked' | 'assumed' | 'substituted'; source: Ingredient };
-
-export type LineMatcher = (line: RecipeIngredient) => LineMatch | null;
-
 export function createLineMatcher(pantryIndex: PantryIndex, options: MatchOptions): LineMatcher {
-  const { ingredients, ingredientsById, stockedById } = pantryIndex;
+  const { ingredients, ingredientsById } = pantryIndex;
   const { isAdvanced, includesSubstitutes, restrictions, lookup } = options;
   const allowedIds = ingredients
     .filter((ingredient) => isIngredientAllowed(ingredient, restrictions))
@@ -29,28 +23,26 @@ export function createLineMatcher(pantryIndex: PantryIndex, options: MatchOption
   const substituteIndex =
     isAdvanced && includesSubstitutes ? createPantryIndex(allowedIds, ingredientsById) : null;
 
-  function matchIngredient({ id, substitutes }: Ingredient): LineMatch | null {
-    const source = findSource(pantryIndex, id);
-    if (source)
-      return { kind: source.isStaple || stockedById.has(id) ? 'stocked' : 'assumed', source };
-    if (!substituteIndex) return null;
+  function matchIngredient({ id, substitutes }: Ingredient): IngredientMatch | null {
+    const match = pantryIndex.matchesById.get(id);
+    if (match) return match;
 
     const [substitute] = substitutes.flatMap(
-      (substituteId) => findSource(substituteIndex, substituteId) ?? [],
+      (substituteId) => substituteIndex?.matchesById.get(substituteId) ?? [],
     );
-    return substitute ? { kind: 'substituted', source: substitute } : null;
+    return substitute ? { kind: 'substituted', source: substitute.source } : null;
   }
 
   // Thousands of recipe lines share a few hundred ingredients.
-  const matchesById = new Map<string, LineMatch | null>();
+  const cache = new Map<string, IngredientMatch | null>();
   return ({ ingredientId, name }) => {
-    const cachedMatch = matchesById.get(ingredientId);
+    const cachedMatch = cache.get(ingredientId);
     if (cachedMatch !== undefined) return cachedMatch;
 
     const ingredient =
       ingredientsById.get(ingredientId) ?? (isAdvanced ? lookup.resolveName(name) : null);
     const match = ingredient && matchIngredient(ingredient);
-    matchesById.set(ingredientId, match);
+    cache.set(ingredientId, match);
     return match;
   };
 }

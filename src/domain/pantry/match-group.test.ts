@@ -1,4 +1,4 @@
-import { getMatchGroup, getMatchPercent } from './match-group';
+import { getMatchGroup, getMatchPercent, roundMatchPercent } from './match-group';
 
 test.each([
   [2, 3, 67],
@@ -9,7 +9,7 @@ test.each([
   [199, 200, 99],
   [5, 5, 100],
 ])('%i of %i is %i percent', (haveCount, requiredCount, expectedPercent) => {
-  expect(getMatchPercent({ haveCount, requiredCount })).toBe(expectedPercent);
+  expect(roundMatchPercent(getMatchPercent({ haveCount, requiredCount }))).toBe(expectedPercent);
 });
 
 test.each([

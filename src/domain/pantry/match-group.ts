@@ -6,13 +6,12 @@ const ALMOST_PERCENT = 75;
 const PARTIAL_PERCENT = 50;
 const THRESHOLD_PERCENTS = [PARTIAL_PERCENT, ALMOST_PERCENT, 100];
 
-function getExactPercent({ haveCount, requiredCount }: PantryCoverage): number {
+export function getMatchPercent({ haveCount, requiredCount }: PantryCoverage): number {
   return (haveCount * 100) / requiredCount;
 }
 
 /** Rounds to the nearest integer, but never up to a threshold: 66.7 is 67, and 74.6 is 74. */
-export function getMatchPercent(coverage: PantryCoverage): number {
-  const exactPercent = getExactPercent(coverage);
+export function roundMatchPercent(exactPercent: number): number {
   const percent = Math.round(exactPercent);
   return THRESHOLD_PERCENTS.includes(percent) ? Math.floor(exactPercent) : percent;
 }
@@ -21,7 +20,7 @@ export function getMatchPercent(coverage: PantryCoverage): number {
 export function getMatchGroup(coverage: PantryCoverage, isAdvanced: boolean): MatchGroup | null {
   if (!coverage.hasNonStapleHit) return null;
   const missingCount = coverage.requiredCount - coverage.haveCount;
-  const exactPercent = getExactPercent(coverage);
+  const exactPercent = getMatchPercent(coverage);
 
   if (missingCount === 0) return 'ready';
   if (exactPercent >= ALMOST_PERCENT) return 'almost';

@@ -1,8 +1,9 @@
-import type { Ingredient } from '../catalog/ingredient';
 import type { Recipe, RecipeIngredient } from '../catalog/recipe';
-import type { PantryIndex } from './pantry-index';
+import type { IngredientMatch, PantryIndex } from './pantry-index';
 
 export type PantryCoverage = { haveCount: number; requiredCount: number; hasNonStapleHit: boolean };
+
+export type LineMatcher = (line: RecipeIngredient) => IngredientMatch | null;
 
 const requiredLinesByRecipe = new WeakMap<Recipe, RecipeIngredient[]>();
 
@@ -20,35 +21,24 @@ export function getRequiredLines(recipe: Recipe): RecipeIngredient[] {
   return lines;
 }
 
-/** The staple or pantry ingredient that satisfies `ingredientId`. */
-export function findSource(pantryIndex: PantryIndex, ingredientId: string): Ingredient | undefined {
-  const ingredient = pantryIndex.ingredientsById.get(ingredientId);
-  if (ingredient?.isStaple) return ingredient;
-  return pantryIndex.stockedById.get(ingredientId) ?? pantryIndex.assumedById.get(ingredientId);
-}
-
 /** True for a staple, whatever the pantry contains. */
 export function hasIngredient(pantryIndex: PantryIndex, ingredientId: string): boolean {
-  return findSource(pantryIndex, ingredientId) !== undefined;
+  return pantryIndex.matchesById.has(ingredientId);
 }
 
-export function computeCoverage(
-  requiredLines: readonly RecipeIngredient[],
-  getSource: (line: RecipeIngredient) => Ingredient | undefined,
-): PantryCoverage {
+export function computeCoverage(recipe: Recipe, matchLine: LineMatcher): PantryCoverage {
+  const requiredLines = getRequiredLines(recipe);
   let haveCount = 0;
   let hasNonStapleHit = false;
   for (const line of requiredLines) {
-    const source = getSource(line);
-    if (!source) continue;
+    const match = matchLine(line);
+    if (!match) continue;
     haveCount += 1;
-    if (!source.isStaple) hasNonStapleHit = true;
+    if (!match.source.isStaple) hasNonStapleHit = true;
   }
   return { haveCount, requiredCount: requiredLines.length, hasNonStapleHit };
 }
 
-export function getPantryCoverage(recipe: Recipe, pantryIndex: PantryIndex): PantryCoverage {
-  return computeCoverage(getRequiredLines(recipe), (line) =>
-    findSource(pantryIndex, line.ingredientId),
-  );
+export function getPantryCoverage(recipe: Recipe, { matchesById }: PantryIndex): PantryCoverage {
+  return computeCoverage(recipe, (line) => matchesById.get(line.ingredientId) ?? null);
 }

@@ -1,16 +1,23 @@
 import { indexById } from '../catalog/catalog';
 import type { Ingredient, IngredientsById } from '../catalog/ingredient';
 
-/** Maps the id that a recipe asks for to the pantry ingredient that satisfies it. */
+/**
+ * How an ingredient is satisfied. `stocked` is a pantry item or its ancestor: a russet potato is
+ * a potato. `assumed` is a descendant of a pantry item: "chicken" may or may not mean wings.
+ */
+export type IngredientMatch = {
+  kind: 'staple' | 'stocked' | 'assumed' | 'substituted';
+  /** The staple or pantry ingredient that satisfies it. */
+  source: Ingredient;
+};
+
 export type PantryIndex = {
   /** The pantry's own ingredients. */
   ingredients: Ingredient[];
   /** The whole dictionary. */
   ingredientsById: IngredientsById;
-  /** Each pantry ingredient and its ancestors: a russet potato is a potato. */
-  stockedById: IngredientsById;
-  /** The descendants of each pantry ingredient: "chicken" may or may not mean wings. */
-  assumedById: IngredientsById;
+  /** Has an entry for every ingredient that is satisfied without a substitute. */
+  matchesById: ReadonlyMap<string, IngredientMatch>;
 };
 
 /** Made from their parent, so they cannot replace it: an egg yields a white, not the reverse. */
@@ -36,22 +43,21 @@ export function createPantryIndex(
 ): PantryIndex {
   const ingredients = ingredientIds.flatMap((id) => ingredientsById.get(id) ?? []);
   const pantryById = indexById(ingredients);
+  const matchesById = new Map<string, IngredientMatch>();
 
-  const stockedById = new Map(pantryById);
-  for (const ingredient of ingredients) {
-    if (DERIVED_INGREDIENT_IDS.has(ingredient.id)) continue;
-    for (const ancestorId of getAncestorIds(ingredient, ingredientsById)) {
-      if (!stockedById.has(ancestorId)) stockedById.set(ancestorId, ingredient);
-    }
-  }
-
-  const assumedById = new Map<string, Ingredient>();
   for (const ingredient of ingredientsById.values()) {
-    for (const ancestorId of getAncestorIds(ingredient, ingredientsById)) {
-      const ancestor = pantryById.get(ancestorId);
-      if (ancestor && !ancestor.isStaple) assumedById.set(ingredient.id, ancestor);
-    }
+    const ancestor = getAncestorIds(ingredient, ingredientsById)
+      .map((id) => pantryById.get(id))
+      .find((candidate) => candidate && !candidate.isStaple);
+    if (ingredient.isStaple) matchesById.set(ingredient.id, { kind: 'staple', source: ingredient });
+    else if (ancestor) matchesById.set(ingredient.id, { kind: 'assumed', source: ancestor });
   }
 
-  return { ingredients, ingredientsById, stockedById, assumedById };
+  for (const source of ingredients) {
+    const isDerived = DERIVED_INGREDIENT_IDS.has(source.id);
+    const ancestorIds = isDerived ? [] : getAncestorIds(source, ingredientsById);
+    for (const id of [source.id, ...ancestorIds]) matchesById.set(id, { kind: 'stocked', source });
+  }
+
+  return { ingredients, ingredientsById, matchesById };
 }

@@ -1,5 +1,5 @@
 import type { Ingredient } from '../catalog/ingredient';
-import type { Recipe } from '../catalog/recipe';
+import type { Recipe, RecipeIngredient } from '../catalog/recipe';
 import { meetsRestrictions } from '../catalog/restrictions';
 import { findMatches } from './find-matches';
 import { createLineMatcher, type MatchOptions } from './line-matcher';
@@ -9,29 +9,44 @@ import { createPantryIndex, type PantryIndex } from './pantry-index';
 
 export type PurchaseSuggestion = { ingredient: Ingredient; newMatchCount: number };
 
+type MissingIngredient = {
+  line: RecipeIngredient;
+  /** The unlisted recipes that lack the ingredient. */
+  recipes: Recipe[];
+  /** How many of `recipes` would be listed with one more hit. */
+  nearMatchCount: number;
+};
+
 const MAX_SUGGESTIONS = 3;
 
-/** Ranks ingredients by the number of unlisted recipes that lack them and need one more hit. */
-function rankCandidates(
+function collectMissingIngredients(
   recipes: readonly Recipe[],
   pantryIndex: PantryIndex,
   options: MatchOptions,
-): Ingredient[] {
+): MissingIngredient[] {
+  const { isAdvanced, restrictions } = options;
   const matchLine = createLineMatcher(pantryIndex, options);
-  const recipeCountsById = new Map<string, number>();
+  const missingById = new Map<string, MissingIngredient>();
   for (const recipe of recipes) {
-    const lines = getRequiredLines(recipe);
-    const { haveCount, requiredCount } = computeCoverage(lines, (line) => matchLine(line)?.source);
-    const nextCoverage = { haveCount: haveCount + 1, requiredCount, hasNonStapleHit: true };
-    if (!getMatchGroup(nextCoverage, options.isAdvanced)) continue;
+    const coverage = computeCoverage(recipe, matchLine);
+    if (getMatchGroup(coverage, isAdvanced)) continue;
+    const nextCoverage = { ...coverage, haveCount: coverage.haveCount + 1, hasNonStapleHit: true };
+    const isNearMatch =
+      getMatchGroup(nextCoverage, isAdvanced) !== null && meetsRestrictions(recipe, restrictions);
 
-    for (const { ingredientId } of lines.filter((line) => !matchLine(line))) {
-      recipeCountsById.set(ingredientId, (recipeCountsById.get(ingredientId) ?? 0) + 1);
+    for (const line of getRequiredLines(recipe)) {
+      if (matchLine(line)) continue;
+      const missing = missingById.get(line.ingredientId) ?? {
+        line,
+        recipes: [],
+        nearMatchCount: 0,
+      };
+      missing.recipes.push(recipe);
+      if (isNearMatch) missing.nearMatchCount += 1;
+      missingById.set(line.ingredientId, missing);
     }
   }
-  return [...recipeCountsById]
-    .sort(([, leftCount], [, rightCount]) => rightCount - leftCount)
-    .flatMap(([id]) => pantryIndex.ingredientsById.get(id) ?? []);
+  return [...missingById.values()];
 }
 
 /** The few ingredients that would each add the most recipes to the matches. */
@@ -40,23 +55,27 @@ export function suggestPurchases(
   pantryIndex: PantryIndex,
   options: MatchOptions,
 ): PurchaseSuggestion[] {
-  const listedRecipes = new Set(
-    findMatches(recipes, pantryIndex, options).map(({ recipe }) => recipe),
-  );
-  const unlistedRecipes = recipes.filter(
-    (recipe) => !listedRecipes.has(recipe) && meetsRestrictions(recipe, options.restrictions),
-  );
-  const pantryIds = pantryIndex.ingredients.map(({ id }) => id);
+  const { ingredients, ingredientsById } = pantryIndex;
+  const missingIngredients = collectMissingIngredients(recipes, pantryIndex, options);
 
-  // Matching again gives the exact count, since a purchase also covers its family and substitutes.
-  return rankCandidates(unlistedRecipes, pantryIndex, options)
+  // Can exceed nearMatchCount, because a purchase also satisfies its family and acts as a substitute.
+  function countNewMatches(purchase: Ingredient): number {
+    const nextIndex = createPantryIndex(
+      [...ingredients, purchase].map(({ id }) => id),
+      ingredientsById,
+    );
+    const matchLine = createLineMatcher(nextIndex, options);
+    const affectedRecipes = missingIngredients
+      .filter((missing) => matchLine(missing.line))
+      .flatMap((missing) => missing.recipes);
+    return findMatches([...new Set(affectedRecipes)], nextIndex, options).length;
+  }
+
+  return missingIngredients
+    .filter((missing) => missing.nearMatchCount > 0)
+    .sort((left, right) => right.nearMatchCount - left.nearMatchCount)
+    .flatMap((missing) => ingredientsById.get(missing.line.ingredientId) ?? [])
     .slice(0, MAX_SUGGESTIONS)
-    .map((ingredient) => {
-      const nextIndex = createPantryIndex(
-        [...pantryIds, ingredient.id],
-        pantryIndex.ingredientsById,
-      );
-      return { ingredient, newMatchCount: findMatches(unlistedRecipes, nextIndex, options).length };
-    })
+    .map((ingredient) => ({ ingredient, newMatchCount: countNewMatches(ingredient) }))
     .sort((left, right) => right.newMatchCount - left.newMatchCount);
 }

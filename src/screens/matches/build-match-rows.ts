@@ -14,13 +14,20 @@ const GROUP_TITLES: Record<MatchGroup, string> = {
   partial: 'Halfway there',
 };
 
-/** The purchase suggestions follow the first group, where a long list cannot hide them. */
+/** The purchase suggestions go at the first group boundary after this many rows. */
+const MIN_ROWS_BEFORE_SUGGESTIONS = 6;
+
 export function buildMatchRows(matches: readonly RecipeMatch[]): MatchRow[] {
-  const [firstGroupRows = [], ...otherGroupRows] = [
-    ...groupByKey(matches, (match) => match.group),
-  ].map(([group, groupMatches]): MatchRow[] => [
-    { type: 'heading', key: group, title: `${GROUP_TITLES[group]} · ${groupMatches.length}` },
-    ...groupMatches.map((match): MatchRow => ({ type: 'match', key: match.recipe.id, match })),
-  ]);
-  return [...firstGroupRows, { type: 'suggestions', key: 'suggestions' }, ...otherGroupRows.flat()];
+  const rows = [...groupByKey(matches, (match) => match.group)].flatMap(
+    ([group, groupMatches]): MatchRow[] => [
+      { type: 'heading', key: group, title: `${GROUP_TITLES[group]} · ${groupMatches.length}` },
+      ...groupMatches.map((match): MatchRow => ({ type: 'match', key: match.recipe.id, match })),
+    ],
+  );
+  const boundaryIndex = rows.findIndex(
+    (row, index) => row.type === 'heading' && index >= MIN_ROWS_BEFORE_SUGGESTIONS,
+  );
+  const suggestionsIndex = boundaryIndex === -1 ? rows.length : boundaryIndex;
+  rows.splice(suggestionsIndex, 0, { type: 'suggestions', key: 'suggestions' });
+  return rows;
 }

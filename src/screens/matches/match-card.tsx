@@ -9,9 +9,8 @@ import { RecipeRow } from '../../containers/recipe-row';
 import type { Recipe } from '../../domain/catalog/recipe';
 import { describeMatch, type MatchDetail } from '../../domain/pantry/describe-match';
 import type { RecipeMatch } from '../../domain/pantry/find-matches';
-import type { LineMatcher } from '../../domain/pantry/line-matcher';
-import { getMatchPercent } from '../../domain/pantry/match-group';
-import { formatList } from '../../domain/text/format-text';
+import { roundMatchPercent } from '../../domain/pantry/match-group';
+import type { LineMatcher } from '../../domain/pantry/pantry-coverage';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCatalog } from '../../state/catalog/selectors';
 import { addMissingToList } from '../../state/shopping/add-to-list';
@@ -44,8 +43,8 @@ type IngredientChipsProps = { title: string; recipe: Recipe; details: MatchDetai
 function IngredientChips({ title, recipe, details }: IngredientChipsProps) {
   if (details.length === 0) return null;
   return (
-    <Row wraps>
-      <Text variant="caption" color="muted" style={styles.chipsTitle}>
+    <Row wraps style={styles.chips}>
+      <Text variant="caption" color="muted">
         {title}
       </Text>
       {details.map((detail) => (
@@ -56,7 +55,7 @@ function IngredientChips({ title, recipe, details }: IngredientChipsProps) {
 }
 
 export function MatchCard({ match, matchLine }: { match: RecipeMatch; matchLine: LineMatcher }) {
-  const { recipe, coverage, group } = match;
+  const { recipe, percent, group } = match;
   const app = useApp();
   const navigation = useAppNavigation();
   const details = describeMatch(recipe, matchLine, useCatalog().ingredientsById);
@@ -75,17 +74,21 @@ export function MatchCard({ match, matchLine }: { match: RecipeMatch; matchLine:
             color={group === 'ready' ? 'good' : 'text'}
             maxFontSizeMultiplier={1.3}
           >
-            {`${getMatchPercent(coverage)}%`}
+            {`${roundMatchPercent(percent)}%`}
           </Text>
         }
       >
-        {substituted.length > 0 && (
-          <IconText icon={ArrowLeftRight} color="good">
-            {`Use ${formatList(substituted.map(({ label }) => label))}`}
+        {substituted.map(({ ingredientId, label }) => (
+          <IconText key={ingredientId} icon={ArrowLeftRight} color="good">
+            {`Use ${label}`}
           </IconText>
+        ))}
+        {assumed.length + missing.length > 0 && (
+          <Row wraps>
+            <IngredientChips title="Missing" recipe={recipe} details={missing} />
+            <IngredientChips title="Uses" recipe={recipe} details={assumed} />
+          </Row>
         )}
-        <IngredientChips title="Uses" recipe={recipe} details={assumed} />
-        <IngredientChips title="Missing" recipe={recipe} details={missing} />
         {missing.length > 0 && (
           <Button
             variant="tonal"
@@ -107,5 +110,5 @@ export function MatchCard({ match, matchLine }: { match: RecipeMatch; matchLine:
 
 const styles = StyleSheet.create({
   container: { paddingBottom: SPACING.md },
-  chipsTitle: { minWidth: 50 },
+  chips: { maxWidth: '100%' },
 });

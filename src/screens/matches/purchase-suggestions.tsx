@@ -28,7 +28,7 @@ export function PurchaseSuggestions({ suggestions }: { suggestions: PurchaseSugg
       {suggestions.map(({ ingredient, newMatchCount }) => (
         <Row key={ingredient.id} wraps>
           <Text style={styles.label}>
-            Add <Text variant="bodyStrong">{ingredient.plural}</Text>: {newMatchCount} more
+            Add <Text variant="bodyStrong">{ingredient.plural}</Text>: {newMatchCount}&nbsp;more
           </Text>
           <Row>
             <Button

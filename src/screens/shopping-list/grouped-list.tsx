@@ -33,7 +33,7 @@ function buildSectionRows(section: ListSection): ListRow[] {
 export function GroupedList({ items, grouping }: { items: ShoppingItem[]; grouping: Grouping }) {
   const recipesById = useRecipesById();
   const { ingredientsById } = useCatalog();
-  const { stockedById } = usePantryIndex();
+  const { matchesById } = usePantryIndex();
   const [editedLine, setEditedLine] = useState<ListLine | null>(null);
   const rows = useMemo(() => {
     const groupList = grouping === 'recipe' ? groupListByRecipe : groupListByAisle;
@@ -45,7 +45,8 @@ export function GroupedList({ items, grouping }: { items: ShoppingItem[]; groupi
       return <SectionHeader section={row.section} isRemovable={grouping === 'recipe'} />;
     }
     const { line, isLast } = row;
-    const isInPantry = line.ingredient !== undefined && stockedById.has(line.ingredient.id);
+    const isInPantry =
+      line.ingredient !== undefined && matchesById.get(line.ingredient.id)?.kind === 'stocked';
     return (
       <LineRow
         line={line}

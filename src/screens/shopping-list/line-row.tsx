@@ -14,7 +14,7 @@ import { useApp } from '../../state/use-app';
 import { Badge } from '../../ui/badge';
 import { IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
-import { Divider, LAYOUT_STYLES, Row } from '../../ui/layout';
+import { Divider, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -60,7 +60,7 @@ export function LineRow({ line, isInPantry, isLast, onEdit }: LineRowProps) {
         >
           <CheckboxMark isChecked={isChecked} />
           <Row wraps style={styles.label}>
-            <Text color={textColor} style={[LAYOUT_STYLES.shrink, isChecked && styles.checkedText]}>
+            <Text color={textColor} style={[styles.text, isChecked && styles.checkedText]}>
               <Text variant="bodyStrong" color={textColor}>
                 {amountText}
               </Text>
@@ -107,5 +107,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sm,
   },
   label: { flex: 1, rowGap: 2 },
+  text: { maxWidth: '100%' },
   checkedText: { textDecorationLine: 'line-through' },
 });
