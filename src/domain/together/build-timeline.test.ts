@@ -1,4 +1,5 @@
 import { buildDish, buildStage, ONE_BASKET, TWO_DRAWERS } from '../../../test/support/together';
+import { localizeText } from '../amounts/localize-text';
 import { DEFAULT_SETTINGS } from '../settings';
 import { formatCountdown } from '../text/format-duration';
 import { buildTimeline } from './build-timeline';
@@ -151,12 +152,13 @@ describe('instructions', () => {
   });
 
   test('recipe text shows the scheduled temperature and time', () => {
-    const stages = [buildStage({ cookText: 'Cook at 400 °F (205 °C) for 10 minutes.' })];
+    const cookText = localizeText('Cook at 400 °F for 10 minutes.', DEFAULT_SETTINGS);
+    const stages = [buildStage({ cookText })];
     const fryer = { ...TWO_DRAWERS, maxTempF: 380 };
 
     const [addition] = listInstructions(buildDish('Wings', { stages }), 'add', fryer);
 
-    expect(addition.note).toBe('Cook at 380 °F (195 °C) for 11 min.');
+    expect(addition.note).toBe('Cook at 380\u00a0°F (195\u00a0°C) for 11 min.');
   });
 
   test('a shake joins an alert that is 30 seconds away', () => {
