@@ -65,6 +65,16 @@ test('"frozen fries" in Search is a running timer after one tap', async ({ page 
   await expect(getTimerTray(page)).toContainText('Shake in 5:00');
 });
 
+test('chart results in Search leave a recipe visible on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page, '/search', { stores: buildFryerStores({ usesPreheat: false }) });
+
+  await getField(page, 'Search recipes').fill('chicken');
+
+  await expect(page.getByRole('button', { name: /^Start / })).toHaveCount(1);
+  await expect(getVisibleText(page, 'Paprika Chicken')).toBeInViewport();
+});
+
 test('a chart food shows its figures and source in the preferred units', async ({ page }) => {
   await openApp(page, '/chart', { stores: { settings: { units: 'metric', tempFirst: 'C' } } });
 

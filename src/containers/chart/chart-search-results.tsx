@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { ChartFood } from '../../domain/fryer/chart-food';
 import { formatPreheatAdvice } from '../../domain/fryer/format-quick-cook';
@@ -12,13 +12,20 @@ import { SPACING } from '../../ui/theme';
 import { ChartFoodRow } from './chart-food-row';
 import { ChartFoodSheet } from './chart-food-sheet';
 
-const COLLAPSED_ROW_COUNT = 2;
+const MIN_TWO_ROW_WINDOW_HEIGHT = 700;
 const EXPANDED_ROW_COUNT = 12;
+
+/** A short window or large text gets one row, which keeps the recipes below visible. */
+function useCollapsedRowCount(): number {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < MIN_TWO_ROW_WINDOW_HEIGHT ? 1 : 2;
+}
 
 /** The chart foods that best match `query`. Renders nothing for an empty query or no match. */
 export function ChartSearchResults({ query }: { query: string }) {
   const foods = useChartSearch(query);
   const { fryer } = useSettings();
+  const collapsedRowCount = useCollapsedRowCount();
   const [selectedFood, setSelectedFood] = useState<ChartFood | null>(null);
   const [expandedQuery, setExpandedQuery] = useState<string | null>(null);
   if (foods === null || foods.length === 0) return null;
@@ -33,7 +40,7 @@ export function ChartSearchResults({ query }: { query: string }) {
             {formatPreheatAdvice(fryer)}
           </Text>
         </Column>
-        {foods.length > COLLAPSED_ROW_COUNT && (
+        {foods.length > collapsedRowCount && (
           <Button
             variant="link"
             label={isExpanded ? 'Fewer foods' : 'More foods'}
@@ -41,7 +48,7 @@ export function ChartSearchResults({ query }: { query: string }) {
           />
         )}
       </Row>
-      {foods.slice(0, isExpanded ? EXPANDED_ROW_COUNT : COLLAPSED_ROW_COUNT).map((food) => (
+      {foods.slice(0, isExpanded ? EXPANDED_ROW_COUNT : collapsedRowCount).map((food) => (
         <ChartFoodRow key={food.id} food={food} isCompact onOpen={setSelectedFood} />
       ))}
       {selectedFood && <ChartFoodSheet food={selectedFood} onClose={() => setSelectedFood(null)} />}
