@@ -1,8 +1,10 @@
-import { getBoxDistance, getDomeProfile } from '../../engine/distance';
+import { mixRamp, parseRamp } from '../../engine/color';
+import { getBoxDistance, getDomeProfile, getEllipseDistance } from '../../engine/distance';
 import { getLength, smoothStep } from '../../engine/math';
 import { PALETTES } from '../general/palettes';
 import { createSolid } from '../solid';
 import type { Shape } from '../types';
+import { paintChunks } from './chopped';
 import { getTriangleDistance } from './triangle';
 import { bubbled, phyllo } from './wrappers';
 
@@ -101,4 +103,38 @@ export const squareParcel: Shape = {
         point.browning = 0.3 * smoothStep(56, 122, getLength(point.x, point.y));
       },
     }),
+};
+
+const OPEN_FACE_Y = 30;
+const SPINACH_FILLING = parseRamp('24481c 386424 2c5420 4c7c2c 305c20 f4eedc faf6e8');
+
+const getOpenFaceDistance = (x: number, y: number) =>
+  getEllipseDistance(x, y - OPEN_FACE_Y, 64, 28);
+
+/** Half a triangular parcel. `accent` lists the colors of the filling in its cut face. */
+export const cutParcel: Shape = {
+  coating: phyllo,
+  color: PALETTES.golden,
+  createPiece(context) {
+    const { noise, color, accent = SPINACH_FILLING } = context;
+    return createSolid(context, {
+      halfLength: 70,
+      halfWidth: 70,
+      thickness: 22,
+      bevel: 28,
+      wobble: 2,
+      getDistance: (x, y) =>
+        y > OPEN_FACE_Y ? getOpenFaceDistance(x, y) : getTriangleDistance(x, y, 92, 68),
+      addRelief(point) {
+        point.browning = 0.06 + 0.24 * smoothStep(-10, -60, point.y);
+      },
+      addDetail(point) {
+        const faceDistance = getOpenFaceDistance(point.x, point.y);
+        if (faceDistance > 0 && point.y < OPEN_FACE_Y) return;
+        point.height = 22 - 0.35 * (point.y - OPEN_FACE_Y);
+        if (faceDistance < -5) paintChunks(point, noise, accent, 10);
+        else mixRamp(point, color, 0.12 + 0.12 * Math.cos(2.4 * faceDistance));
+      },
+    });
+  },
 };
