@@ -63,8 +63,8 @@ export const cauliflowerSteak: Shape = {
         getCrownDistance(x, y) + 34 * noise.sampleCells(x, y, 40).centerDistance ** 2 - 10,
       addRelief(point) {
         const lobe = 1 - noise.sampleCells(point.x, point.y, 40).centerDistance ** 2;
-        point.height += 18 * lobe - 10;
-        point.browning -= 0.06;
+        point.height += 22 * lobe - 14 - 10 * smoothStep(0.2, 0.5, point.centrality);
+        point.browning = 0.2 * lobe - 0.08;
       },
     });
     const stalk = createSolid(createShapeContext({ coating: roasted, color: accent }, 0, random), {
@@ -76,17 +76,17 @@ export const cauliflowerSteak: Shape = {
       getDistance(x, y) {
         const radius = getLength(x - BRANCH_ORIGIN_X, y);
         const angle = Math.atan2(y, x - BRANCH_ORIGIN_X) + 0.09 * noise.sampleSmooth(x, y, 50);
-        const depth = -getCrownDistance(x, y);
-        const fork = 17 * smoothStep(80, 20, depth) * smoothStep(60, 110, radius);
+        const depth = -getEllipseDistance(x - 10, y, 112, 144);
+        const fork = 16 * smoothStep(85, 160, radius);
         const branchOffset = Math.abs(radius * getStripeDistance(angle, BRANCH_ANGLE) - fork);
-        const branchDistance = Math.max(branchOffset - 0.11 * depth - 2, 28 - depth);
+        const branchDistance = Math.max(branchOffset - 0.08 * depth - 3, 34 - depth);
         return blendDistances(branchDistance, getBoxDistance(x + 56, y, 52, 24, 10), 22);
       },
       addRelief(point) {
-        point.browning -= 0.08;
+        point.browning -= 0.02;
       },
     });
-    return { ...crown, parts: [{ piece: stalk, pose: createPose(), elevation: 20 }] };
+    return { ...crown, parts: [{ piece: stalk, pose: createPose(), elevation: 23 }] };
   },
 };
 
@@ -119,8 +119,8 @@ export const bokChoy: Shape = {
         mixRamp(point, PALETTES.leaf, 0.2, Math.max(0.8 * gap, smoothStep(-50, 60, x)));
       },
     });
-    const leaves = [-0.55, 0.55, -0.2, 0.2].map((angle, index): Part => ({
-      piece: createLeaf(random, { halfLength: 68, halfWidth: 38, color: accent, ruffle: 0.3 }),
+    const leaves = [-0.38, 0.38, -0.14, 0.14].map((angle, index): Part => ({
+      piece: createLeaf(random, { halfLength: 64, halfWidth: 31, color: accent, ruffle: 0.3 }),
       pose: createPose(4 + 70 * Math.cos(angle), 62 * Math.sin(angle), angle + Math.PI),
       elevation: 2 * index - 2,
     }));

@@ -21,8 +21,8 @@ const GRAINS: Record<string, GrainOptions & { count: number }> = {
   'cumin-seeds': { count: 220, halfLength: 7, halfWidth: 1.9, color: parseRamp('8a5c2c 54341a') },
   'curry-powder': {
     count: 1300,
-    halfLength: 1.8,
-    halfWidth: 1.5,
+    halfLength: 2.4,
+    halfWidth: 2,
     color: parseRamp('e8b434 c08418'),
   },
   'garlic-slices': { count: 44, halfLength: 17, halfWidth: 10, color: parseRamp('f8e8b4 e0b45c') },

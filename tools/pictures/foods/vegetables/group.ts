@@ -14,8 +14,10 @@ import { cornChunk, cornCob } from './corn-cob';
 import { eggplantStrip, greenBean, okraSliver, rootQuarter } from './cuts/lengthwise';
 import { longSlab, slab, triangleSlab } from './cuts/slabs';
 import { biasSlice, crescent, halfSlice, tomatoSlice } from './cuts/slices';
-import { eggplantStack, mushroomWellington, potatoGratin } from './dishes/bakes';
+import { eggplantStack, potatoGratin } from './dishes/bakes';
+import { currywurst } from './dishes/currywurst';
 import { falafelPita, gyro, kathiRoll } from './dishes/flatbreads';
+import { mushroomWellington } from './dishes/mushroom-wellington';
 import { cheesePizza, pepperoniPizza, pizza } from './dishes/pizza';
 import { spanishOmelet } from './dishes/spanish-omelet';
 import { banhMi, halloumiBurger, tempehSandwich } from './dishes/stacks';
@@ -46,6 +48,7 @@ export const vegetablesGroup: FoodGroup = {
     'corn-cob': cornCob,
     'cracked-potato': crackedPotato,
     crescent,
+    currywurst,
     'eggplant-stack': eggplantStack,
     'eggplant-strip': eggplantStrip,
     'falafel-pita': falafelPita,

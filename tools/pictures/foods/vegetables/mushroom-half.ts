@@ -24,7 +24,11 @@ export const mushroomHalf: Shape = {
       getFaceDistance,
       addDetail(point) {
         const { x, y } = point;
-        const gills = smoothStep(2, -2, getEllipseDistance(Math.abs(x) - 27, y + 3, 14, 8));
+        const gills = smoothStep(
+          2,
+          -2,
+          getEllipseDistance(Math.abs(x) - 30, y - 2 + 0.3 * Math.abs(x), 18, 5),
+        );
         point.height -= 3 * gills;
         mixRamp(point, accent, 0.9, gills);
         paintPeel(point, noise, accent, getEllipseDistance(x, Math.max(y, 0), 52, 44) + 4);

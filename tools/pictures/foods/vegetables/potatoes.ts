@@ -56,21 +56,34 @@ export const hasselbackPotato: Shape = {
       thickness: 44,
       bevel: 66,
       wobble: 4,
-      getDistance: (x, y) => getEllipseDistance(x, y, 112, 72),
+      getDistance: (x, y) =>
+        (getEllipseDistance(x, y, 112, 72) + getBoxDistance(x, y, 112, 72, 70)) / 2,
+      addRelief(point) {
+        point.browning = 0.16 + 0.22 * context.noise.sampleFractal(point.x, point.y, 34);
+      },
       addDetail(point, distance) {
         const { x, y } = point;
         const fannedX = x * (1 + 0.00004 * y * y) + 2.5 * context.noise.sampleSmooth(x, y, 18, 90);
         const opening = 5 * smoothStep(-1, -26, distance) + 0.1;
         const cutDistance = getStripeDistance(fannedX, HASSELBACK_SPACING);
         point.height -= 2.2 * opening * smoothStep(opening, 0, cutDistance);
-        mixRamp(point, FLESH, 0.5, smoothStep(opening + 0.5, opening - 1.5, cutDistance));
+        mixRamp(point, FLESH, 0.45, smoothStep(opening + 0.5, opening - 1.5, cutDistance));
         mixRamp(point, context.color, 0.8, smoothStep(0.4 * opening, 0, cutDistance));
       },
     }),
 };
 
+/** `openingRadius` is the size of the hole where the cracks meet, as a share of the potato. */
+type BurstOptions = {
+  halfLength: number;
+  halfWidth: number;
+  crackCount: number;
+  openingRadius: number;
+};
+
 /** A whole potato whose skin has burst in `crackCount` cracks from the center. */
-function createBurstPotato(halfLength: number, halfWidth: number, crackCount: number): Shape {
+function createBurstPotato(options: BurstOptions): Shape {
+  const { halfLength, halfWidth, crackCount, openingRadius } = options;
   return {
     coating: potatoSkin,
     color: VEGETABLE_PALETTES.russet,
@@ -87,11 +100,13 @@ function createBurstPotato(halfLength: number, halfWidth: number, crackCount: nu
           const { x, y, centrality } = point;
           const angle = Math.atan2(y / halfWidth, x / halfLength);
           const angleOffset = getStripeDistance(
-            angle + 0.3 * noise.sampleSmooth(x, y, 60),
+            angle + 0.45 * noise.sampleSmooth(x, y, 0.7 * halfWidth),
             FULL_TURN / crackCount,
           );
           const crackDistance =
-            (1 - centrality) * (angleOffset + 0.6) - 0.54 + 0.07 * noise.sampleFractal(x, y, 16);
+            (1 - centrality) * (angleOffset + 1.1 * openingRadius) -
+            openingRadius +
+            0.07 * noise.sampleFractal(x, y, 16);
           mixRamp(point, context.color, 0.85, 0.6 * smoothStep(0.08, 0, crackDistance));
           if (crackDistance > 0) return;
           point.height = point.bareHeight - 7 - 14 * crackDistance;
@@ -104,8 +119,18 @@ function createBurstPotato(halfLength: number, halfWidth: number, crackCount: nu
 }
 
 /** `accent` colors the flesh. */
-export const splitPotato = createBurstPotato(124, 84, 4);
-export const crackedPotato = createBurstPotato(58, 50, 3);
+export const splitPotato = createBurstPotato({
+  halfLength: 124,
+  halfWidth: 84,
+  crackCount: 4,
+  openingRadius: 0.7,
+});
+export const crackedPotato = createBurstPotato({
+  halfLength: 64,
+  halfWidth: 48,
+  crackCount: 3,
+  openingRadius: 0.26,
+});
 
 export const gnocchi: Shape = {
   coating: crisp,

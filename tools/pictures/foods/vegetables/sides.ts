@@ -98,10 +98,11 @@ export const VEGETABLE_SIDES: Record<string, Side> = {
   'edamame-rice': stackSides(rice, createGrainScatter(EDAMAME, 50)),
   lentils: createGrainHeap(LENTIL),
   'rice-and-peas': stackSides(rice, createGrainScatter(KIDNEY_BEAN, 54)),
+  // One layer of noodles leaves gaps.
   'spaghetti-marinara': stackSides(
-    noodles,
-    createMound({ color: PALETTES.marinara, thickness: 5, grainHeight: 2, gloss: 0.9 }),
-    70,
+    stackSides(noodles, noodles),
+    createMound({ color: PALETTES.marinara, thickness: 12, grainHeight: 2.5, gloss: 0.9 }),
+    96,
   ),
   vermicelli: createScatteredSide({
     color: VERMICELLI,

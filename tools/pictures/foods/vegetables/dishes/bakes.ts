@@ -1,11 +1,10 @@
-import { mixRamp, parseRamp } from '../../../engine/color';
 import { getEllipseDistance } from '../../../engine/distance';
-import { FULL_TURN, getLength, getStripeDistance, smoothStep } from '../../../engine/math';
+import { FULL_TURN, smoothStep } from '../../../engine/math';
 import { Noise } from '../../../engine/noise';
 import { createAssembly, createPose, type Part, type Piece } from '../../../engine/piece';
 import { createShapeContext } from '../../food-pieces';
 import { crumb } from '../../general/coatings/crumb';
-import { baked, crisp } from '../../general/coatings/smooth';
+import { crisp } from '../../general/coatings/smooth';
 import { PALETTES } from '../../general/palettes';
 import { meltedCheese } from '../../general/toppings/melted-cheese';
 import { sauce } from '../../general/toppings/poured';
@@ -20,8 +19,6 @@ const GRATIN_RINGS = [
   { radius: 88, sliceCount: 15 },
   { radius: 30, sliceCount: 6 },
 ];
-const STUFFING = parseRamp('c09c68 7c5634 54361e 382214');
-const PORTOBELLO = parseRamp('9c7c5c 5c4030 2c1c14');
 
 /** A thin slice that slopes up along x, so that a ring of them overlaps like shingles. */
 function createGratinSlice(context: ShapeContext): Piece {
@@ -104,46 +101,5 @@ export const eggplantStack: Shape = {
       ];
     });
     return { ...createAssembly(parts), isUpright: true };
-  },
-};
-
-/** A domed pastry. Every second piece is cut open to show a portobello in its stuffing. */
-export const mushroomWellington: Shape = {
-  coating: baked,
-  color: PALETTES.golden,
-  createPiece(context) {
-    const { noise, pieceIndex } = context;
-    const isCut = pieceIndex % 2 === 0;
-    const piece = createSolid(context, {
-      halfLength: 112,
-      halfWidth: 96,
-      thickness: 40,
-      bevel: 76,
-      wobble: 3,
-      getDistance: (x, y) => getEllipseDistance(x, y - 20, 112, y > 20 ? 62 : 112),
-      addRelief(point) {
-        const { x, y } = point;
-        const scoreDistance = Math.min(getStripeDistance(x + y, 46), getStripeDistance(x - y, 46));
-        const score = smoothStep(5, 1, scoreDistance);
-        point.height -= 2.5 * score;
-        point.browning = 0.3 * smoothStep(0, 0.5, point.centrality) * (1 - 1.5 * score) - 0.08;
-      },
-      addDetail(point) {
-        const { x, y } = point;
-        const faceDistance =
-          getEllipseDistance(x, y - 24, 108, 57) + 1.5 * noise.sampleSmooth(x, y, 14);
-        if (!isCut || faceDistance > 0) return;
-        const cell = noise.sampleCells(x, y, 7);
-        const stuffing = smoothStep(-9, -11, faceDistance);
-        const capY = y - 18 - 0.003 * x * x;
-        const cap = smoothStep(1, -1, getEllipseDistance(x, capY, 68, 20));
-        point.height =
-          44 - 0.25 * y - stuffing * (2 + 3 * (1 - cap) * cell.centerDistance) + 2 * cap;
-        mixRamp(point, PALETTES['pale-golden'], 0.2 + 0.14 * Math.sin(1.9 * faceDistance));
-        mixRamp(point, STUFFING, cell.value, stuffing);
-        mixRamp(point, PORTOBELLO, 0.45 + capY / 26 + 0.2 * noise.sampleSmooth(x, y, 3, 20), cap);
-      },
-    });
-    return { ...piece, isUpright: true };
   },
 };

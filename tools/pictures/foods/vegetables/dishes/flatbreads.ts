@@ -20,6 +20,8 @@ import { strip } from '../strip';
 import { DICED_TOMATO, ONION_SLIVER } from './fillings';
 
 const RADIUS = 170;
+/** Above the 2 of a flat reflection, because a flap also climbs over the filling. */
+const FLAP_SHIFT = 2.2;
 const BOUNDS = { halfLength: RADIUS + 30, halfWidth: RADIUS + 30 };
 
 /** A fold line `offset` from the center of the bread, with its outward normal at `angle`. */
@@ -37,8 +39,8 @@ function getOuterFoldDistance(x: number, y: number, folds: readonly Fold[]): num
 
 /** A round of bread cut off at `folds`. With `flapFold`, the part reflected over that fold. */
 function createBread(noise: Noise, folds: readonly Fold[], flapFold?: Fold): Piece {
-  const centerX = flapFold ? 2 * flapFold.offset * Math.cos(flapFold.angle) : 0;
-  const centerY = flapFold ? 2 * flapFold.offset * Math.sin(flapFold.angle) : 0;
+  const centerX = flapFold ? FLAP_SHIFT * flapFold.offset * Math.cos(flapFold.angle) : 0;
+  const centerY = flapFold ? FLAP_SHIFT * flapFold.offset * Math.sin(flapFold.angle) : 0;
   const foldHeight = flapFold ? 34 : 0;
   return {
     ...BOUNDS,
@@ -83,27 +85,27 @@ const TZATZIKI = { shape: lump, coating: fresh, color: PALETTES.white, toppings:
 
 export const gyro = createFoldedFlatbread(createConeFolds(0.36, 82), [
   {
-    foods: [{ shape: tender, coating: rub, color: PALETTES.sausage, count: 18, size: 0.42 }],
-    centerX: 36,
-    radiusX: 100,
-    radiusY: 48,
-    elevation: 12,
+    foods: [{ shape: tender, coating: rub, color: PALETTES.sausage, count: 36, size: 0.46 }],
+    centerX: 56,
+    radiusX: 92,
+    radiusY: 74,
+    elevation: 14,
     rotationLimit: 0.8,
   },
   {
     foods: [
       { shape: tomatoSlice, count: 3, size: 0.42 },
-      { ...TZATZIKI, count: 3, size: 0.44 },
+      { ...TZATZIKI, count: 2, size: 0.4 },
     ],
-    centerX: 56,
-    radiusX: 90,
-    radiusY: 42,
+    centerX: 70,
+    radiusX: 84,
+    radiusY: 76,
     elevation: 24,
   },
-  { foods: [{ ...ONION_SLIVER, count: 6 }], centerX: 56, radiusX: 80, radiusY: 36, elevation: 36 },
+  { foods: [{ ...ONION_SLIVER, count: 6 }], centerX: 70, radiusX: 76, radiusY: 60, elevation: 36 },
 ]);
 
-export const kathiRoll = createFoldedFlatbread(createConeFolds(0.2, 64), [
+export const kathiRoll = createFoldedFlatbread(createConeFolds(0.2, 78), [
   {
     foods: [{ shape: lump, coating: fresh, color: PALETTES.pesto, count: 6, size: 0.5 }],
     centerX: 90,
@@ -117,21 +119,21 @@ export const kathiRoll = createFoldedFlatbread(createConeFolds(0.2, 64), [
         shape: cube,
         coating: rub,
         color: parseRamp('fae0a8 f0a850 dc6c28 943414'),
-        count: 12,
-        size: 0.52,
+        count: 16,
+        size: 0.54,
       },
       { shape: strip, count: 6, size: 0.45 },
     ],
-    centerX: 74,
-    radiusX: 90,
-    radiusY: 36,
+    centerX: 80,
+    radiusX: 86,
+    radiusY: 58,
     elevation: 16,
     rotationLimit: 0.6,
   },
   { foods: [{ ...ONION_SLIVER, count: 5 }], centerX: 96, radiusX: 60, radiusY: 26, elevation: 38 },
 ]);
 
-export const falafelPita = createFoldedFlatbread(createConeFolds(0.5, 92), [
+export const falafelPita = createFoldedFlatbread(createConeFolds(0.4, 88), [
   {
     foods: [
       { ...DICED_TOMATO, count: 24, size: 0.38 },
@@ -143,9 +145,9 @@ export const falafelPita = createFoldedFlatbread(createConeFolds(0.5, 92), [
         size: 0.36,
       },
     ],
-    centerX: 44,
-    radiusX: 106,
-    radiusY: 76,
+    centerX: 62,
+    radiusX: 96,
+    radiusY: 88,
     elevation: 14,
   },
   {

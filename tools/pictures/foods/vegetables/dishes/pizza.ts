@@ -2,7 +2,7 @@ import { mixRamp, parseRamp, type Ramp } from '../../../engine/color';
 import { blendDistances, getDomeProfile } from '../../../engine/distance';
 import { getLength, GOLDEN_ANGLE, smoothStep, type Vector } from '../../../engine/math';
 import type { Noise } from '../../../engine/noise';
-import { createPose, setFinish, type SurfacePoint } from '../../../engine/piece';
+import { createPose, type SurfacePoint } from '../../../engine/piece';
 import { createFoodPieces } from '../../food-pieces';
 import { roasted } from '../../general/coatings/roasted';
 import { rub } from '../../general/coatings/rub';

@@ -8,7 +8,7 @@ import { createPrism } from '../cuts/prism';
 const RADIUS_X = 170;
 const RADIUS_Y = 124;
 /** The half width of the missing wedge per unit of y. */
-const NOTCH_SLOPE = 0.95;
+const NOTCH_SLOPE = 0.7;
 const NOTCH_HALF_WIDTH = NOTCH_SLOPE / Math.hypot(NOTCH_SLOPE / RADIUS_X, 1 / RADIUS_Y);
 const INTERIOR = parseRamp('fcf2c8 f8e4a0 ecbc40');
 
@@ -39,7 +39,8 @@ export const spanishOmelet: Shape = {
         const bump = smoothStep(0.7, 0.1, noise.sampleCells(x, y, 42, 30).centerDistance);
         const scorch = 0.6 * bump + noise.sampleFractal(x, y, 24, 4);
         point.height += 2.5 * bump;
-        mixRamp(point, color, 0.5 + 0.3 * scorch, smoothStep(0, 0.8, scorch));
+        mixRamp(point, color, 0.5 + 0.3 * scorch, smoothStep(-0.5, 1.1, scorch));
+        mixRamp(point, color, 0.8 + 0.15 * scorch, 0.8 * smoothStep(-12, 22, faceDistance));
       },
     });
     return { ...piece, isUpright: true };

@@ -3,7 +3,6 @@ import { mixRamp, parseRamp } from '../../../engine/color';
 import { getBoxDistance, getEllipseDistance } from '../../../engine/distance';
 import { getStripeDistance, smoothStep } from '../../../engine/math';
 import { createAssembly, createPose, type Part, type Piece } from '../../../engine/piece';
-import { crumb } from '../../general/coatings/crumb';
 import { glaze } from '../../general/coatings/glaze';
 import { roasted } from '../../general/coatings/roasted';
 import { baked, crisp, fresh } from '../../general/coatings/smooth';

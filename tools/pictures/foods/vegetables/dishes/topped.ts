@@ -51,9 +51,8 @@ const cornTortilla: Shape = {
 const lettuceLeaf: Shape = {
   coating: fresh,
   color: LETTUCE,
-  createPiece: ({ random, color }) => ({
-    ...createLeaf(random, { halfLength: 124, halfWidth: 88, color, ruffle: 0.3 }),
-  }),
+  createPiece: ({ random, color }) =>
+    createLeaf(random, { halfLength: 124, halfWidth: 88, color, ruffle: 0.22 }),
 };
 
 function createToppedShape(base: Omit<Food, 'count'>, layers: readonly FoodLayer[]): Shape {
@@ -85,15 +84,15 @@ export const TOPPED_DISHES: Record<string, Shape> = {
     },
     [
       {
-        foods: [{ shape: strip, coating: fresh, color: LETTUCE, count: 34, size: 0.3 }],
-        radiusX: 64,
-        radiusY: 64,
+        foods: [{ shape: strip, coating: fresh, color: LETTUCE, count: 44, size: 0.3 }],
+        radiusX: 74,
+        radiusY: 74,
         elevation: 22,
       },
       {
-        foods: [{ ...AVOCADO, count: 3, size: 0.46 }],
+        foods: [{ ...AVOCADO, count: 3, size: 0.6 }],
         radiusX: 16,
-        radiusY: 56,
+        radiusY: 62,
         elevation: 27,
         rotationLimit: 0.2,
       },
@@ -116,12 +115,10 @@ export const TOPPED_DISHES: Record<string, Shape> = {
     },
     [
       {
-        foods: [
-          { shape: ball, coating: crisp, color: PALETTES['deep-golden'], count: 34, size: 0.21 },
-        ],
+        foods: [{ shape: ball, coating: crisp, color: PALETTES.dough, count: 28, size: 0.25 }],
         radiusX: 76,
         radiusY: 36,
-        elevation: 50,
+        elevation: 55,
       },
       {
         foods: [
@@ -130,7 +127,7 @@ export const TOPPED_DISHES: Record<string, Shape> = {
         ],
         radiusX: 66,
         radiusY: 30,
-        elevation: 60,
+        elevation: 66,
       },
     ],
   ),
