@@ -21,6 +21,7 @@ export function TextField(props: TextFieldProps) {
   const { label, hidesLabel, error, icon, trailing, onFocus, onBlur, ...inputProps } = props;
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const isTextArea = inputProps.multiline && inputProps.submitBehavior !== 'submit';
   const idleBorderColor = error ? colors.danger : colors.line;
   const borderColor = isFocused ? colors.accent : idleBorderColor;
 
@@ -49,7 +50,7 @@ export function TextField(props: TextFieldProps) {
           style={[
             TEXT_STYLES.body,
             styles.input,
-            inputProps.multiline && styles.multiline,
+            isTextArea && styles.textArea,
             { color: colors.text },
           ]}
         />
@@ -76,9 +77,9 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: 48,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.md,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  textArea: { minHeight: 96, textAlignVertical: 'top' },
 });

@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { findActiveSession } from '../../state/cooking/cook-session';
 import { cancelTimer, setTimerSheetOpen, updateTimer } from '../../state/timers/timer-actions';
 import { useTimers } from '../../state/timers/use-timers';
+import { useActiveRun } from '../../state/together/active-run';
 import { useApp } from '../../state/use-app';
 import { IconButton } from '../../ui/button';
 import { FryerPanel } from '../../ui/fryer-panel';
@@ -19,16 +20,26 @@ import { Countdown, TimerStatus } from './countdown';
 import { TimerAlert } from './timer-alert';
 import { AddMinuteButton, TimerStateButton } from './timer-buttons';
 
-function TimerCard({ timer }: { timer: Timer }) {
+/** Opens the screen that started `timer`, if it has one. */
+function OpenSourceButton({ timer }: { timer: Timer }) {
   const app = useApp();
   const navigation = useAppNavigation();
+  const isTimeline = useActiveRun()?.timer.id === timer.id;
   const { recipeId } = timer;
+  if (recipeId === null && !isTimeline) return null;
 
-  function openSteps(id: string) {
+  function openSource() {
     setTimerSheetOpen(app, false);
-    navigation.navigate(findActiveSession(app, id) ? 'CookMode' : 'Steps', { recipeId: id });
+    if (recipeId === null) navigation.navigate('Together');
+    else navigation.navigate(findActiveSession(app, recipeId) ? 'CookMode' : 'Steps', { recipeId });
   }
 
+  const label = isTimeline ? 'Open timeline' : 'Open recipe';
+  return <IconButton variant="tonal" icon={BookOpen} label={label} onPress={openSource} />;
+}
+
+function TimerCard({ timer }: { timer: Timer }) {
+  const app = useApp();
   return (
     <FryerPanel role="group" aria-label={`${timer.name}: ${timer.label}`}>
       <Row wraps style={LAYOUT_STYLES.spaceBetween}>
@@ -56,14 +67,7 @@ function TimerCard({ timer }: { timer: Timer }) {
             onPress={() => cancelTimer(app, timer)}
           />
         )}
-        {recipeId !== null && (
-          <IconButton
-            variant="tonal"
-            icon={BookOpen}
-            label="Open recipe"
-            onPress={() => openSteps(recipeId)}
-          />
-        )}
+        <OpenSourceButton timer={timer} />
       </Row>
     </FryerPanel>
   );

@@ -14,6 +14,7 @@ test.each([
   ['a 6-by-8-inch rectangle', METRIC, 'a 15 by 20.5 cm rectangle'],
   ['about 6 oz each', US, 'about 6 oz each'],
   ['about 6 oz each', METRIC, 'about 170 g each'],
+  ['8 to 10 oz each', METRIC, '225 g to 285 g each'],
   ['a 1½-lb piece', METRIC, 'a 680 g piece'],
   ['¼ cup each', METRIC, '60 ml each'],
   ['1 tbsp each', METRIC, '1 tbsp each'],

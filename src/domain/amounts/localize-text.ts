@@ -18,7 +18,10 @@ const INCHES_REGEX = new RegExp(
   `(?:(${MIXED_NUMBER_PATTERN})([- ]+(?:to|by|x)[- ]|[x×–]))?(${MIXED_NUMBER_PATTERN})[- ]inch(?:es)?\\b`,
   'g',
 );
-const US_AMOUNT_REGEX = new RegExp(`(${MIXED_NUMBER_PATTERN})[- ](oz|lb|cup)s?\\b`, 'g');
+const US_AMOUNT_REGEX = new RegExp(
+  `(?:(${MIXED_NUMBER_PATTERN})(?: to |[-–]))?(${MIXED_NUMBER_PATTERN})[- ](oz|lb|cup)s?\\b`,
+  'g',
+);
 
 function formatProseTemperature(tempF: number, firstScale: TemperatureScale): string {
   const tempC =
@@ -48,8 +51,12 @@ function convertLengths(text: string): string {
 }
 
 function convertAmounts(text: string): string {
-  return text.replace(US_AMOUNT_REGEX, (_match, qtyText: string, unit: string) =>
-    formatAmount({ qty: parseMixedNumber(qtyText), unit }, 'metric'),
+  return text.replace(
+    US_AMOUNT_REGEX,
+    (_match, minText: string | undefined, maxText: string, unit: string) =>
+      (minText === undefined ? [maxText] : [minText, maxText])
+        .map((qtyText) => formatAmount({ qty: parseMixedNumber(qtyText), unit }, 'metric'))
+        .join(' to '),
   );
 }
 

@@ -1,15 +1,16 @@
-import { formatFryerTemperature, type TemperatureScale } from '../amounts/temperature';
+import type { TemperatureScale } from '../amounts/temperature';
 import type { Recipe, Step, Turn } from '../catalog/recipe';
+import type { CookSetting } from '../fryer/adjust-cook-setting';
+import { formatCookSetting, formatFryerEstimate } from '../fryer/format-cook-setting';
 import { formatDuration } from '../text/format-duration';
 import { capitalizeText, formatList } from '../text/format-text';
 import { type CookPlan, getFirstBatchSteps, type PlannedStep } from './cook-plan';
 
 type StepSetting = Pick<Step, 'tempF' | 'timerSec'>;
-type Stage = { tempF: number; durationSec: number };
 
 /** Merges consecutive steps that share a temperature. */
-function listStages(settings: StepSetting[]): Stage[] {
-  const stages: Stage[] = [];
+function listStages(settings: StepSetting[]): CookSetting[] {
+  const stages: CookSetting[] = [];
   for (const { tempF, timerSec } of settings) {
     if (tempF === null || timerSec === null) continue;
     const lastStage = stages.at(-1);
@@ -21,10 +22,7 @@ function listStages(settings: StepSetting[]): Stage[] {
 
 function formatStages(settings: StepSetting[], scale: TemperatureScale): string {
   return listStages(settings)
-    .map(
-      ({ tempF, durationSec }) =>
-        `${formatFryerTemperature(tempF, scale)} for ${formatDuration(durationSec)}`,
-    )
+    .map((stage) => formatCookSetting(stage, scale))
     .join(', then ');
 }
 
@@ -34,7 +32,7 @@ function formatAdjustment(steps: PlannedStep[], scale: TemperatureScale): string
     steps.map(({ step }) => step),
     scale,
   );
-  return adjustedText === originalText ? null : `On your fryer: ${adjustedText} (estimate)`;
+  return adjustedText === originalText ? null : formatFryerEstimate(adjustedText);
 }
 
 /** null when the user's fryer cooks the recipe as written. */

@@ -1,6 +1,7 @@
-import { formatFryerTemperature, type TemperatureScale } from '../amounts/temperature';
+import type { TemperatureScale } from '../amounts/temperature';
 import { formatDuration } from '../text/format-duration';
 import { COLD_START_EXTRA_SEC } from './adjust-cook-setting';
+import { formatCookSetting, formatFryerEstimate } from './format-cook-setting';
 import type { FryerProfile } from './fryer-profile';
 import type { QuickCook, QuickCookPlan } from './quick-cook';
 
@@ -13,12 +14,10 @@ export function formatTimeRange({ minMinutes, maxMinutes }: QuickCook): string {
 
 /** null when the user's fryer runs the cook as written. */
 export function formatQuickCookAdjustment(
-  { isAdjusted, tempF, durationSec }: QuickCookPlan,
+  plan: QuickCookPlan,
   tempFirst: TemperatureScale,
 ): string | null {
-  if (!isAdjusted) return null;
-  const temperatureText = formatFryerTemperature(tempF, tempFirst);
-  return `On your fryer: ${temperatureText} for ${formatDuration(durationSec)} (estimate)`;
+  return plan.isAdjusted ? formatFryerEstimate(formatCookSetting(plan, tempFirst)) : null;
 }
 
 export function formatPreheatAdvice({ usesPreheat }: FryerProfile): string {

@@ -62,6 +62,7 @@ export function PantryInput({ onSubmit }: { onSubmit(): void }) {
         error={error}
         // A single-line field would drop the line breaks of a pasted list.
         multiline
+        numberOfLines={1}
         submitBehavior="submit"
         enterKeyHint="done"
         autoCapitalize="none"
