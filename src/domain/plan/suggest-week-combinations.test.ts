@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readBuiltCatalog } from '../../../test/support/built-catalog';
 import { buildEntry, buildPlannerInput, START_DATE } from '../../../test/support/plan-builders';
@@ -67,8 +67,9 @@ function isOnTarget(recipes, targets) {
 }
 
 /**
- * Whether `pairCount` disjoint pairs can be drawn from `pairs`. Takes the item with the most pairs
- * and tries each of them. An item with enough partners always has one left over, so needs no search.
+ * Whether `pairCount` disjoint pairs can be drawn from `pairs`. Any item is part of some largest set
+ * of disjoint pairs, so trying each pair of one item is exhaustive. An item with more partners than
+ * the other pairs can use up needs no search.
  */
 function hasDisjointPairs(pairs, pairCount) {
   if (pairCount === 0) return true;

@@ -8,6 +8,9 @@ import { listEmptySlots } from './plan-entries';
 import { type PlannerInput, rankCandidates } from './rank-candidates';
 import { spreadCategories } from './spread-categories';
 
+/** Bounds the search for the closest recipe, which runs once for each slot. */
+const MAX_FALLBACK_CANDIDATES = 200;
+
 function listOpenDays({ weekEntries, startDate, recipesById }: PlannerInput): OpenDay[] {
   const slotsByDate = groupByKey(listEmptySlots(weekEntries, startDate), (slot) => slot.date);
   return [...slotsByDate].map(([date, emptySlots]) => {
@@ -29,7 +32,9 @@ function fillRemainingDays(days: OpenDay[], candidates: Recipe[], input: Planner
   const usedRecipes = new Set(days.flatMap((day) => day.recipes));
   const unusedRecipes = candidates.filter((recipe) => !usedRecipes.has(recipe));
   const favorites = unusedRecipes.filter(({ id }) => favoriteIds.has(id));
-  const otherRecipes = unusedRecipes.filter(({ id }) => !favoriteIds.has(id));
+  const otherRecipes = unusedRecipes
+    .filter(({ id }) => !favoriteIds.has(id))
+    .slice(0, MAX_FALLBACK_CANDIDATES);
 
   return days.map((day) => {
     const recipes = [...day.recipes];
