@@ -36,9 +36,7 @@ export function EntryCard({ entry, showsSlotName, trailing, style }: EntryCardPr
               {capitalizeText(entry.slot)}
             </Text>
           )}
-          <Text variant="captionStrong" numberOfLines={3}>
-            {recipe?.title ?? MISSING_RECIPE_TITLE}
-          </Text>
+          <Text variant="captionStrong">{recipe?.title ?? MISSING_RECIPE_TITLE}</Text>
           <Text variant="caption" color="muted">
             {formatItemCount(entry.servings, 'serving')}
           </Text>

@@ -1,5 +1,5 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { RenderItemParams } from 'react-native-draggable-flatlist';
 
 import type { PlanEntry, PlanSlot } from '../../domain/plan/plan';
@@ -32,16 +32,20 @@ type DraggableEntryProps = { entry: PlanEntry; isDragging: boolean; onDragStart(
 function DraggableEntry({ entry, isDragging, onDragStart }: DraggableEntryProps) {
   const colors = useColors();
   const title = useRecipesById().get(entry.recipeId)?.title ?? MISSING_RECIPE_TITLE;
+  // Not a Pressable: a browser delays onPressIn and also fires it for the Enter key.
   const handle = (
-    <Pressable
+    <View
+      accessible
+      tabIndex={-1}
       role="button"
       aria-label={`Drag ${title}`}
       accessibilityHint="To move it without dragging, open it in the plan and choose Move."
-      onPressIn={onDragStart}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={onDragStart}
       style={styles.handle}
     >
       <Icon icon={GripVertical} color="muted" />
-    </Pressable>
+    </View>
   );
   return (
     <EntryCard

@@ -14,6 +14,12 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { renderReorderRow } from './reorder-row';
 
+/** A drop is saved when its spring settles, so this one is stiffer than the default. */
+const DROP_SPRING = { mass: 0.5, stiffness: 800, damping: 40, energyThreshold: 0.001 };
+
+/** Confines the drag gesture to the column of handles, so that the rest of a row scrolls. */
+const DRAG_AREA = { right: 0, width: 90 };
+
 function useAndroidBack(onBack: () => void) {
   useFocusEffect(
     useCallback(() => {
@@ -48,16 +54,20 @@ export function ReorderView({ startDate, weekEntries, onClose }: ReorderViewProp
       headerActions={<Button variant="primary" label="Done" onPress={onClose} />}
     >
       <Text variant="caption" color="muted" style={styles.hint}>
-        Drag a dish by its handle and drop it under another meal.
+        Drag a dish by its handle to another meal.
       </Text>
       <DraggableFlatList
         data={rows}
         keyExtractor={(row) => row.key}
         renderItem={renderReorderRow}
         onDragEnd={saveDrop}
+        animationConfig={DROP_SPRING}
+        dragHitSlop={DRAG_AREA}
+        tabIndex={0}
         // A row is a drop target only once it has been measured.
         initialNumToRender={rows.length}
         containerStyle={LAYOUT_STYLES.fill}
+        style={Platform.OS === 'web' && styles.webScrollView}
         contentContainerStyle={styles.list}
       />
     </Screen>
@@ -66,5 +76,8 @@ export function ReorderView({ startDate, weekEntries, onClose }: ReorderViewProp
 
 const styles = StyleSheet.create({
   hint: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.sm },
+  // The library expects row offsets that ignore scrolling. A browser subtracts the scroll offset
+  // from them if the scroll view is positioned or transformed.
+  webScrollView: { position: 'static', transform: 'none' },
   list: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xxl },
 });

@@ -4,7 +4,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { PlanEntry } from '../../domain/plan/plan';
 import { useHasPlanAccess } from '../../state/plan/use-plan';
@@ -13,6 +13,7 @@ import { useApp } from '../../state/use-app';
 import { Button } from '../../ui/button';
 import type { IconComponent } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
+import { SPACING } from '../../ui/theme';
 import { TargetsSheet } from './targets-sheet';
 
 type ToolButtonProps = { icon: IconComponent; label: string; disabled?: boolean; onPress(): void };
@@ -56,7 +57,7 @@ export function WeekActions(props: WeekActionsProps) {
         />
       </Row>
       {isEditable && (
-        <Row wraps gap="xl" style={styles.toolbar}>
+        <View style={styles.toolbar}>
           <ToolButton icon={Target} label="Targets" onPress={() => setIsEditingTargets(true)} />
           <ToolButton
             icon={ArrowUpDown}
@@ -72,7 +73,7 @@ export function WeekActions(props: WeekActionsProps) {
           {onShowCurrentWeek && (
             <ToolButton icon={CalendarDays} label="Back to today" onPress={onShowCurrentWeek} />
           )}
-        </Row>
+        </View>
       )}
       {isEditingTargets && <TargetsSheet onClose={() => setIsEditingTargets(false)} />}
     </Column>
@@ -80,7 +81,7 @@ export function WeekActions(props: WeekActionsProps) {
 }
 
 const styles = StyleSheet.create({
-  mainButton: { flexGrow: 1 },
-  toolbar: { rowGap: 0 },
-  toolButton: { paddingHorizontal: 0 },
+  mainButton: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
+  toolButton: { gap: 6, paddingHorizontal: 0 },
 });
