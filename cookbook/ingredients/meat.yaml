@@ -47,7 +47,7 @@ hanger-steak: { plural: hanger steaks, synonyms: [onglet], parent: steak, substi
 flat-iron-steak: { plural: flat iron steaks, synonyms: [oyster blade steak], parent: steak, substitutes: [sirloin-steak], strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:6002, gramsPerPiece: 225 }
 t-bone-steak: { name: T-bone steak, plural: T-bone steaks, synonyms: [porterhouse steak], parent: steak, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: usda:23005, gramsPerPiece: 450, refusePercent: 18 }
 filet-mignon: { plural: filet mignons, synonyms: [fillet steak, tenderloin steak, eye fillet], parent: steak, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:6116, gramsPerPiece: 170 }
-beef-tenderloin: { plural: beef tenderloins, synonyms: [beef fillet, fillet of beef], parent: beef, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:6116 }
+beef-tenderloin: { plural: beef tenderloins, synonyms: [beef fillet, fillet of beef], parent: beef, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:6116, gramsPerPiece: 1800 }
 beef-roast: { plural: beef roasts, synonyms: [eye of round, top round, topside, silverside, rump roast, beef joint], parent: beef, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:6106, gramsPerPiece: 1100 }
 beef-chuck: { synonyms: [chuck roast, chuck steak, braising steak, beef chuck roast], parent: beef, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:6270 }
 stew-beef: { synonyms: [stewing beef, stewing steak, beef stew meat, stew meat], parent: beef, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:6231 }
@@ -116,7 +116,7 @@ black-pudding: { synonyms: [blood sausage], allergens: [gluten], strictestDiet: 
 lamb: { strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:21502 }
 lamb-chop: { plural: lamb chops, synonyms: [lamb loin chop, lamb cutlet, lamb rib chop], parent: lamb, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:21521, gramsPerPiece: 110, refusePercent: 25 }
 rack-of-lamb: { plural: racks of lamb, synonyms: [lamb rack], parent: lamb, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:21517, gramsPerPiece: 680, refusePercent: 27 }
-leg-of-lamb: { plural: legs of lamb, synonyms: [lamb leg, lamb leg steak], parent: lamb, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:21502 }
+leg-of-lamb: { plural: legs of lamb, synonyms: [lamb leg, lamb leg steak], parent: lamb, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:21502, gramsPerPiece: 1800 }
 lamb-shoulder: { synonyms: [shoulder of lamb], parent: lamb, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:21504 }
 lamb-shank: { plural: lamb shanks, parent: lamb, strictestDiet: omnivore, rawProtein: whole-meat }
 ground-lamb: { synonyms: [lamb mince, minced lamb], substitutes: [ground-beef], strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: usda:17224, gramsPerCup: 225 }

@@ -52,6 +52,8 @@ test.each([
   [3, 'cup', 'broccoli', '3 cups broccoli'],
   [2, 'lb', 'chicken-wing', '2 lb chicken wings'],
   [8, 'slice', 'baguette', '8 slices baguette'],
+  [8, 'oz', 'cabbage', '8 oz cabbage'],
+  [8, 'oz', 'carrot', '8 oz carrots'],
   [1, 'can', 'chickpea', '1 can chickpeas'],
   [1, 'pinch', 'salt', 'a pinch of salt'],
   [0, '', 'salt', 'salt'],
