@@ -12,7 +12,7 @@ import {
   readStoredState,
   test,
 } from './support/fixtures';
-import { dragElement, getCenter } from './support/gestures';
+import { dragBelowHeading } from './support/plan';
 
 const WINGS = 'Lemon Pepper Wings';
 const SALMON = 'Honey Garlic Salmon';
@@ -38,25 +38,6 @@ function getSlot(page, name) {
 
 function getEntryCards(scope) {
   return getButton(scope, /\d servings?/);
-}
-
-/** Drags a dish of the reorder list to directly below a slot heading and waits for the drop. */
-async function dragBelowHeading(page, title, headingName, input) {
-  const handle = getButton(page, `Drag ${title}`);
-  await handle.hover();
-  const start = await getCenter(handle);
-  const heading = await getCenter(page.getByRole('heading', { name: headingName }));
-  // A row passes a heading when its leading edge crosses the heading's center. It trails the
-  // pointer by the distance that activated the gesture.
-  const deltaY = heading.y - start.y + (heading.y > start.y ? 5 : 35);
-  const planBeforeDrag = await readStoredState(page, 'plan');
-  await dragElement(page, handle, {
-    deltaY,
-    input,
-    holdMs: 300,
-    beforeRelease: () => page.waitForTimeout(300),
-  });
-  await expect.poll(() => readStoredState(page, 'plan')).not.toEqual(planBeforeDrag);
 }
 
 test('acceptance 10: a lapsed subscriber sees a read-only plan and is offered the Paywall', async ({
