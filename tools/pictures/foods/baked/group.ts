@@ -1,8 +1,68 @@
+import { parseRamp } from '../../engine/color';
+import { createGrain } from '../general/garnishes/grains';
 import type { FoodGroup } from '../types';
+import { baklavaRolls } from './baklava';
+import { brownie, burntCheesecake, roundCake } from './cakes';
 import { cookie, cracked } from './cookie';
 import { doughnut } from './doughnut';
+import { bakedAppleHalf, glazedPineappleRing, openedFig, peachHalf, pressedBanana } from './fruits';
+import { slicedLoaf } from './loaf';
+import { churro, custardTart, palmier } from './pastries';
+import { crisscrossCookie, scoredCookie } from './pressed-cookies';
+import { lavaCake, saucedPudding } from './puddings';
+import { shallotHeap } from './shallot-heap';
+import { iceCreamScoop, profiterole, smore } from './stacked-sweets';
+import {
+  berryCrumble,
+  caramelizedBanana,
+  scorchedCustard,
+  sugarCrinkle,
+  toastedCoconut,
+} from './textures';
+
+const GOLDEN_RAISIN = {
+  halfLength: 15,
+  halfWidth: 10,
+  color: parseRamp('b4701c 7c4010'),
+  roughness: 0.6,
+  gloss: 0.85,
+};
 
 export const bakedGroup: FoodGroup = {
-  shapes: { cookie, doughnut },
-  coatings: { cracked },
+  shapes: {
+    'baked-apple-half': bakedAppleHalf,
+    'baklava-rolls': baklavaRolls,
+    brownie,
+    'burnt-cheesecake': burntCheesecake,
+    churro,
+    cookie,
+    'crisscross-cookie': crisscrossCookie,
+    'custard-tart': custardTart,
+    doughnut,
+    'glazed-pineapple-ring': glazedPineappleRing,
+    'ice-cream-scoop': iceCreamScoop,
+    'lava-cake': lavaCake,
+    'opened-fig': openedFig,
+    palmier,
+    'peach-half': peachHalf,
+    'pressed-banana': pressedBanana,
+    profiterole,
+    'round-cake': roundCake,
+    'sauced-pudding': saucedPudding,
+    'scored-cookie': scoredCookie,
+    'shallot-heap': shallotHeap,
+    'sliced-loaf': slicedLoaf,
+    smore,
+  },
+  coatings: {
+    'berry-crumble': berryCrumble,
+    cracked,
+    'scorched-custard': scorchedCustard,
+    'sugar-crinkle': sugarCrinkle,
+    'toasted-coconut': toastedCoconut,
+  },
+  toppings: { 'caramelized-banana': caramelizedBanana },
+  garnishes: {
+    'golden-raisins': { count: 50, createPiece: (random) => createGrain(random, GOLDEN_RAISIN) },
+  },
 };

@@ -1,14 +1,23 @@
 import { PALETTES } from '../general/palettes';
 import { createCarvedShape } from '../meat/carved-slices';
 import type { FoodGroup } from '../types';
+import { spatchcockedBird, wholeBird, wholeLeg } from './birds';
 import { bonelessThigh } from './boneless-thigh';
+import { slicedCutlet, stuffedBreast } from './breasts';
 import { cutlet } from './cutlet';
 import { drumstick } from './drumstick';
+import { POULTRY_GARNISHES } from './garnishes';
+import { bastilla, creamedChicken, pastryLid, quesadillaWedge } from './pies';
+import { cordonBleuSlice, taquito } from './rolls';
+import { cabbageShreds } from './sides';
 import { thigh } from './thigh';
+import { blackenedPatches, curedWrap, knifeSlashes } from './toppings';
+import { turkeyBurger } from './turkey-burger';
 import { wing } from './wing';
 
 export const poultryGroup: FoodGroup = {
   shapes: {
+    bastilla,
     'boneless-thigh': bonelessThigh,
     'carved-breast': createCarvedShape({
       color: PALETTES['roast-chicken'],
@@ -17,9 +26,27 @@ export const poultryGroup: FoodGroup = {
       halfLength: 82,
       halfWidth: 30,
     }),
+    'cordon-bleu-slice': cordonBleuSlice,
     cutlet,
     drumstick,
+    'pastry-lid': pastryLid,
+    'quesadilla-wedge': quesadillaWedge,
+    'sliced-cutlet': slicedCutlet,
+    'spatchcocked-bird': spatchcockedBird,
+    'stuffed-breast': stuffedBreast,
+    taquito,
     thigh,
+    'turkey-burger': turkeyBurger,
+    'whole-bird': wholeBird,
+    'whole-leg': wholeLeg,
     wing,
   },
+  coatings: { 'creamed-chicken': creamedChicken },
+  toppings: {
+    'blackened-patches': blackenedPatches,
+    'cured-wrap': curedWrap,
+    'knife-slashes': knifeSlashes,
+  },
+  sides: { 'cabbage-shreds': cabbageShreds },
+  garnishes: POULTRY_GARNISHES,
 };

@@ -1,0 +1,119 @@
+import { parseRamp, type Ramp } from '../../engine/color';
+import { blendDistances, getDomeProfile, getEllipseDistance } from '../../engine/distance';
+import { clampValue, getLength, smoothStep } from '../../engine/math';
+import type { Noise } from '../../engine/noise';
+import { createAssembly, createPose, type Piece } from '../../engine/piece';
+import { PALETTES } from '../general/palettes';
+import type { Shape } from '../types';
+import { createBlock, getSectorDistance } from './block';
+import { cracked } from './cookie';
+import { applySauceTexture, applySpongeTexture } from './textures';
+
+const RADIUS = 92;
+const WALL_HEIGHT = 66;
+const POOL_RADIUS_X = 132;
+const POOL_RADIUS_Y = 92;
+const MOLTEN_CHOCOLATE = parseRamp('54301c 381c10 24120a');
+
+function createPool(noise: Noise, ramp: Ramp): Piece {
+  return {
+    halfLength: POOL_RADIUS_X + 24,
+    halfWidth: POOL_RADIUS_Y + 16,
+    paintPoint(point) {
+      const { x, y } = point;
+      const distance =
+        getEllipseDistance(x, y, POOL_RADIUS_X, POOL_RADIUS_Y) + 12 * noise.sampleSmooth(x, y, 52);
+      if (distance > 0) return false;
+      point.height = 3 + 7 * getDomeProfile(distance, 14);
+      applySauceTexture(point, noise, ramp);
+      return true;
+    },
+  };
+}
+
+/** Sauce that slopes down toward positive y and spreads into a pool. */
+function createFlow(noise: Noise, ramp: Ramp): Piece {
+  return {
+    halfLength: 92,
+    halfWidth: 96,
+    paintPoint(point) {
+      const { x, y } = point;
+      const distance =
+        blendDistances(
+          getEllipseDistance(x, y + 4, 44, 36),
+          getEllipseDistance(x, y - 48, 74, 38),
+          30,
+        ) +
+        5 * noise.sampleSmooth(x, y, 44);
+      if (distance > 0) return false;
+      const slopeHeight = 30 * smoothStep(56, -30, y + 0.006 * x * x);
+      point.height = 3 + slopeHeight + 8 * getDomeProfile(distance, 16);
+      applySauceTexture(point, noise, ramp);
+      return true;
+    },
+  };
+}
+
+/** How far the sauce has run down the wall at `x`, as a share of the wall's height. */
+function getDripLength(x: number, noise: Noise): number {
+  const wave = Math.sin(x / 8 + 2 * noise.sampleSmooth(x, 0, 40));
+  return 0.16 + smoothStep(-1.1, 1.15, wave) * (0.36 + 0.5 * noise.sampleSmooth(x, 90, 70));
+}
+
+/** A small cake, cut open, with its center running onto the plate. `accent` colors the center. */
+export const lavaCake: Shape = {
+  coating: cracked,
+  color: parseRamp('8c5a3a 683c26 482616 2e180e'),
+  createPiece({ noise, color, accent = MOLTEN_CHOCOLATE, applyCoating }) {
+    const cake = createBlock({
+      halfSize: RADIUS + 4,
+      wallHeight: WALL_HEIGHT,
+      rotation: -1.95,
+      getDistance: (x, y) =>
+        getSectorDistance(x, y, RADIUS, Math.PI - 0.85) + 2 * noise.sampleFractal(x, y, 26),
+      paintTop(point, distance) {
+        point.height += 5 * getDomeProfile(distance, 16);
+        point.browning = -0.12;
+        applyCoating(point);
+      },
+      paintWall(point, { depth }) {
+        point.browning = 0.16 + 0.16 * depth;
+        applySpongeTexture(point, noise, color);
+      },
+    });
+    const parts = [
+      { piece: cake, pose: createPose(0, -26), elevation: 14 },
+      { piece: createFlow(noise, accent), pose: createPose(10, 8, -0.4), elevation: 12 },
+    ];
+    return { ...createAssembly(parts), isUpright: true };
+  },
+};
+
+/** A turned-out sponge under a sauce that runs down into a pool. `accent` colors the sauce. */
+export const saucedPudding: Shape = {
+  coating: { raggedness: 0.5, applyTexture: applySpongeTexture },
+  color: parseRamp('9c6030 74401c 4c2612'),
+  createPiece({ noise, accent = PALETTES.caramel, applyCoating }) {
+    const sponge = createBlock({
+      halfSize: RADIUS + 4,
+      wallHeight: WALL_HEIGHT,
+      getDistance: (x, y) => getLength(x, y) - RADIUS + 2 * noise.sampleSmooth(x, y, 50),
+      paintTop(point, distance) {
+        point.height +=
+          4 + 12 * clampValue(-distance / 50) ** 0.8 + noise.sampleSmooth(point.x, point.y, 14);
+        applySauceTexture(point, noise, accent);
+      },
+      paintWall(point, { x, depth }) {
+        const dripLength = getDripLength(x, noise);
+        if (depth > dripLength) return applyCoating(point);
+        point.height += 4 * getDomeProfile(depth - dripLength, 0.16);
+        applySauceTexture(point, noise, accent);
+      },
+    });
+    const parts = [
+      { piece: createPool(noise, accent), pose: createPose(0, 36), elevation: 12 },
+      { piece: sponge, pose: createPose(0, -14), elevation: 17 },
+    ];
+    return { ...createAssembly(parts), isUpright: true };
+  },
+};
