@@ -10,7 +10,7 @@ const MAXIMUM_STEP_COUNT = 40;
 const RIM_TOLERANCE = 0.05;
 
 /** `depth` runs from 0 at the top of the wall to 1 at its foot. `x` and `y` locate the rim above. */
-export type WallPosition = Vector & { depth: number };
+type WallPosition = Vector & { depth: number };
 
 type BlockOptions = {
   /** The radius of a circle around the top face. */
