@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { parseJson } from '../text/parse-json';
 import type { Ingredient } from './ingredient';
 import { normalizeRecipe, type ReferenceData } from './normalize-recipe';
-import type { Recipe } from './recipe';
+import { type Recipe, recipeSchema } from './recipe';
 import { ingredientRecordSchema, recipeRecordSchema } from './record-schemas';
 
 /** Returns no records for a body that is not a JSON array, such as HTML or a truncated file. */
@@ -26,11 +26,11 @@ export function parseIngredients(records: unknown[]): Ingredient[] {
   return filterValidRecords(ingredientRecordSchema, records);
 }
 
-/** Skips invalid records. */
+/** Skips invalid records. The rules between fields apply once the omitted ones are derived. */
 export function parseRecipes(records: unknown[], reference: ReferenceData): Recipe[] {
-  return filterValidRecords(recipeRecordSchema, records).map((record) =>
-    normalizeRecipe(record, reference),
-  );
+  return filterValidRecords(recipeRecordSchema, records)
+    .map((record) => normalizeRecipe(record, reference))
+    .filter((recipe) => v.is(recipeSchema, recipe));
 }
 
 /** Keeps the first item of each id. */

@@ -31,6 +31,8 @@ export function isSameDish(first: DishKey, second: DishKey): boolean {
   return first.source === second.source && first.id === second.id;
 }
 
-export function listTogetherRecipeIds({ dishes }: TogetherDraft): string[] {
-  return dishes.filter((dish) => dish.source === 'recipe').map((dish) => dish.id);
+export function listTogetherRecipeIds({ dishes, run }: TogetherDraft): string[] {
+  return [...dishes, ...(run?.dishes ?? [])]
+    .filter((dish) => dish.source === 'recipe')
+    .map((dish) => dish.id);
 }

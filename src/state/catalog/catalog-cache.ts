@@ -1,24 +1,32 @@
 import * as v from 'valibot';
 
-import type { Ingredient } from '../../domain/catalog/ingredient';
-import type { Recipe } from '../../domain/catalog/recipe';
+import { ingredientSchema } from '../../domain/catalog/ingredient';
+import { recipeSchema } from '../../domain/catalog/recipe';
 import { parseJson } from '../../domain/text/parse-json';
 import type { CatalogCachePort } from '../../ports/catalog';
 
-const CACHE_VERSION = 1;
+export const CACHE_VERSION = 1;
 
-function isNonEmptyArray(value: unknown): boolean {
-  return Array.isArray(value) && value.length > 0;
+/**
+ * Validates the first record, and only the id of the others. All were validated on download, and
+ * validating 3,000 again would dominate every launch.
+ */
+function createRecordsSchema<Item>(recordSchema: v.GenericSchema<unknown, Item>) {
+  return v.custom<Item[]>(
+    (records) =>
+      Array.isArray(records) &&
+      v.is(recordSchema, records[0]) &&
+      records.every((record) => typeof record?.id === 'string'),
+  );
 }
 
-// Records are validated on download. Validating 3,000 again would dominate every launch.
 const cacheEntrySchema = v.object({
   version: v.literal(CACHE_VERSION),
   /** The revision of the bundled catalog that the records came from. null after a download. */
   bundledRevision: v.nullable(v.string()),
   etags: v.object({ recipes: v.nullable(v.string()), ingredients: v.nullable(v.string()) }),
-  recipes: v.custom<Recipe[]>(isNonEmptyArray),
-  ingredients: v.custom<Ingredient[]>(isNonEmptyArray),
+  recipes: createRecordsSchema(recipeSchema),
+  ingredients: createRecordsSchema(ingredientSchema),
 });
 export type CacheEntry = Omit<v.InferOutput<typeof cacheEntrySchema>, 'version'>;
 

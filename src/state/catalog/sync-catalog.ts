@@ -5,7 +5,7 @@ import {
   parseRecordArray,
   removeDuplicateIds,
 } from '../../domain/catalog/parse-records';
-import { formatItemCount } from '../../domain/text/format-text';
+import { formatItemCount, formatList } from '../../domain/text/format-text';
 import type { CatalogServerPort, DownloadFailure, DownloadResult } from '../../ports/catalog';
 import type { AppContext } from '../app-context';
 import { showToast } from '../toast';
@@ -17,6 +17,8 @@ type FileContent<Item> = { items: Item[]; etag: string | null };
 type ParsedFile<Item> = (FileContent<Item> & { skippedCount: number }) | { failure: SyncFailure };
 
 const RECORDS_PER_SLICE = 25;
+/** 25 MB can hold millions of tiny invalid records, which would take many minutes to skip. */
+const MAX_RECORD_COUNT = 50_000;
 
 const MESSAGES_BY_FAILURE: Record<SyncFailure, string> = {
   unreachable: 'there is no connection',
@@ -35,6 +37,7 @@ async function parseDownload<Item extends { id: string }>(
   if (download.status === 'not-modified') return { ...current, skippedCount: 0 };
 
   const records = parseRecordArray(download.body);
+  if (records.length > MAX_RECORD_COUNT) return { failure: 'too-large' };
   const validItems: Item[] = [];
   for (let offset = 0; offset < records.length; offset += RECORDS_PER_SLICE) {
     await yieldToEventLoop();
@@ -43,6 +46,15 @@ async function parseDownload<Item extends { id: string }>(
   const items = removeDuplicateIds(validItems);
   if (items.length === 0) return { failure: 'unreadable' };
   return { items, etag: download.etag, skippedCount: records.length - items.length };
+}
+
+function reportSkippedRecords(app: AppContext, countsByNoun: Record<string, number>): void {
+  const countTexts = Object.entries(countsByNoun)
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatItemCount(count, noun));
+  if (countTexts.length > 0) {
+    showToast(app, `Recipes updated. ${formatList(countTexts)} couldn’t be read.`);
+  }
 }
 
 /** Replaces both files or neither, because recipes refer to the dictionary. */
@@ -76,10 +88,10 @@ async function updateRecords(
   );
   if ('failure' in recipeFile) return recipeFile.failure;
 
-  if (recipeFile.skippedCount > 0) {
-    const skippedText = formatItemCount(recipeFile.skippedCount, 'recipe');
-    showToast(app, `Recipes updated. ${skippedText} couldn’t be read.`);
-  }
+  reportSkippedRecords(app, {
+    recipe: recipeFile.skippedCount,
+    ingredient: ingredientFile.skippedCount,
+  });
   const entry = {
     recipes: recipeFile.items,
     ingredients: [...ingredientsById.values()],
