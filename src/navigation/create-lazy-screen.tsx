@@ -1,6 +1,16 @@
-import { type ComponentType, lazy, useState } from 'react';
+import { type ComponentType, lazy, Suspense, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { LAYOUT_STYLES } from '../ui/layout';
+import { useColors } from '../ui/theme';
 
 export type LazyScreen = ComponentType & { preload(): Promise<unknown> };
+
+export function LoadingFallback() {
+  return (
+    <ActivityIndicator aria-label="Loading" color={useColors().accent} style={LAYOUT_STYLES.fill} />
+  );
+}
 
 /**
  * Splits a screen out of the start-up bundle. React.lazy alone suspends even for a loaded module,
@@ -14,11 +24,15 @@ export function createLazyScreen(loadComponent: () => Promise<ComponentType>): L
     return { default: loadedComponent };
   }
 
-  const suspendingComponent = lazy(preload);
-
   function Screen() {
-    const [Component] = useState(() => loadedComponent ?? suspendingComponent);
-    return <Component />;
+    // React.lazy caches a rejection, so each mount gets its own and "Try again" loads again.
+    // Suspense is inside, because a component that suspends on mount loses its state.
+    const [Component] = useState(() => loadedComponent ?? lazy(preload));
+    return (
+      <Suspense fallback={<LoadingFallback />}>
+        <Component />
+      </Suspense>
+    );
   }
 
   return Object.assign(Screen, { preload });

@@ -1,36 +1,34 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, Suspense } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { ActivityIndicator } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Screen, ScreenScroll } from '../containers/screen';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { LAYOUT_STYLES } from '../ui/layout';
-import { useColors } from '../ui/theme';
+import { LoadingFallback } from './create-lazy-screen';
 import { useAppNavigation } from './routes';
 
 function ErrorFallback({ resetErrorBoundary }: FallbackProps) {
   const navigation = useAppNavigation();
-  return (
-    <Screen title="Sorry">
-      <ScreenScroll>
-        <EmptyState
-          icon={TriangleAlert}
-          title="This screen couldn’t open"
-          message="Your saved data and timers are not affected."
-        >
-          <Button variant="primary" label="Try again" onPress={resetErrorBoundary} />
-          {navigation.canGoBack() && <Button label="Go back" onPress={navigation.goBack} />}
-        </EmptyState>
-      </ScreenScroll>
-    </Screen>
+  const content = (
+    <ScreenScroll>
+      <EmptyState
+        icon={TriangleAlert}
+        title="This screen couldn’t open"
+        message="Your saved data and timers are not affected."
+      >
+        <Button variant="primary" label="Try again" onPress={resetErrorBoundary} />
+        {navigation.canGoBack() && <Button label="Go back" onPress={navigation.goBack} />}
+      </EmptyState>
+    </ScreenScroll>
   );
-}
-
-function LoadingFallback() {
+  // The error can come from Screen itself, which renders the timer tray.
   return (
-    <ActivityIndicator aria-label="Loading" color={useColors().accent} style={LAYOUT_STYLES.fill} />
+    <ErrorBoundary fallback={<SafeAreaView style={LAYOUT_STYLES.fill}>{content}</SafeAreaView>}>
+      <Screen title="Sorry">{content}</Screen>
+    </ErrorBoundary>
   );
 }
 

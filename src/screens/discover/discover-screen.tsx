@@ -25,8 +25,6 @@ async function loadCollectionGrid() {
   return { default: (await import('./collection-grid')).CollectionGrid };
 }
 
-const CollectionGrid = lazy(loadCollectionGrid);
-
 export function DiscoverScreen() {
   const navigation = useAppNavigation();
   const { recipes } = useCatalog();
@@ -36,6 +34,8 @@ export function DiscoverScreen() {
   const displayedCollection = useDeferredValue(selectedCollection);
   // Held here so that the cards keep their order while the user browses a category.
   const deck = useDeck();
+  // React.lazy caches a rejection, so each mount gets its own and "Try again" loads again.
+  const [CollectionGrid] = useState(() => lazy(loadCollectionGrid));
 
   useEffect(() => {
     // If the preload fails, the grid is loaded again when it is first shown.
