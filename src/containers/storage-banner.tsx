@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { formatList } from '../domain/text/format-text';
-import type { StorageProblem } from '../state/persistence/create-persistence';
+import { listUnreadableRecords } from '../state/backup/backup-data';
+import type { StorageProblem } from '../state/persistence/storage-problems';
 import { useApp } from '../state/use-app';
 import { Banner } from '../ui/banner';
 import { SPACING } from '../ui/theme';
@@ -15,16 +16,21 @@ function formatMessage(kind: StorageProblem['kind'], labels: string): string {
       return `A newer version of the app saved your ${labels}. Update the app to open that data. Until then, changes to it won’t be saved.`;
     case 'unsaved':
       return `Couldn’t save your ${labels}. Free up some storage before you close the app.`;
+    case 'missing-recipes':
+      return `This device is missing ${labels} that you saved. Your favorites and plan are kept, and anything still in the cookbook returns with the next recipe update.`;
   }
 }
 
 export function StorageBanner() {
-  const { storageProblems } = useApp().stores;
+  const app = useApp();
+  const { storageProblems } = app.stores;
   const { items } = useStore(storageProblems);
   const kind = items[0]?.kind;
   if (!kind) return null;
 
   const labels = items.filter((item) => item.kind === kind).map((item) => item.label);
+  const message = formatMessage(kind, formatList(labels));
+  const isExportable = kind === 'unreadable' && listUnreadableRecords(app).length > 0;
 
   function dismissProblems() {
     storageProblems.setState({ items: items.filter((item) => item.kind !== kind) });
@@ -33,7 +39,9 @@ export function StorageBanner() {
   return (
     <View style={styles.container}>
       <Banner
-        message={formatMessage(kind, formatList(labels))}
+        message={
+          isExportable ? `${message} To get the copy, export a backup in Settings.` : message
+        }
         action={{ label: 'Dismiss', onPress: dismissProblems }}
       />
     </View>

@@ -3,6 +3,7 @@ import { createAlarm } from './alarm';
 import { createAlerts } from './alerts';
 import { createCatalogCache } from './catalog-cache';
 import { createCatalogServer } from './catalog-server';
+import { createFiles } from './files';
 import { createPictures } from './pictures';
 import { createShare } from './share';
 import { createSpeech } from './speech';
@@ -32,6 +33,7 @@ export function createDevicePorts({ catalogUrl, bundledCatalog, bundledPictures 
     alerts: createAlerts(),
     alarm: createAlarm(),
     share: createShare(),
+    files: createFiles(),
     wakeLock: createWakeLock(system),
     speech: createSpeech(),
     speechRecognition: createSpeechRecognition(),

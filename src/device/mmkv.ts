@@ -9,10 +9,11 @@ export function openMmkv(id: string): MMKV {
   return createMMKV({ id, recoveryStrategy: 'recover-on-error' });
 }
 
-export function createMmkvAccessors(mmkv: MMKV): Pick<StoragePort, 'read' | 'write' | 'remove'> {
+export function createMmkvAccessors(mmkv: MMKV): Omit<StoragePort, 'subscribeToExternalWrites'> {
   return {
     read: (key) => mmkv.getString(key),
     remove: (key) => void mmkv.remove(key),
+    listKeys: () => mmkv.getAllKeys(),
     write(key, value) {
       try {
         mmkv.set(key, value);

@@ -6,6 +6,7 @@ import type {
   CatalogServerPort,
   PicturesPort,
 } from './catalog';
+import type { FilesPort } from './files';
 import type { SpeechPort, SpeechRecognitionPort, WakeLockPort } from './hands-free';
 import type { SharePort } from './share';
 import type { StoragePort } from './storage';
@@ -26,6 +27,7 @@ export type Ports = {
   alerts: AlertsPort;
   alarm: AlarmPort;
   share: SharePort;
+  files: FilesPort;
   wakeLock: WakeLockPort;
   speech: SpeechPort;
   /** null where recognition would send audio to a server. */

@@ -39,7 +39,7 @@ export type Toast = { message: string; action?: { label: string; onPress(): void
 
 /** Creates the stores. They hold data only; actions are functions that take the context. */
 export function createAppContext(ports: Ports) {
-  const { problems, createPersistentStore, retryFailedSaves } = createPersistence(ports);
+  const { problems, createPersistentStore, ...storageOperations } = createPersistence(ports);
   const stores = {
     settings: createPersistentStore(STORE_DEFINITIONS.settings),
     favorites: createPersistentStore(STORE_DEFINITIONS.favorites),
@@ -72,7 +72,7 @@ export function createAppContext(ports: Ports) {
     })),
     toast: createStore<{ current: Toast | null }>(() => ({ current: null })),
   };
-  return { ports, stores, retryFailedSaves };
+  return { ports, stores, ...storageOperations };
 }
 
 export type AppContext = ReturnType<typeof createAppContext>;

@@ -23,6 +23,7 @@ function createFakeStorage() {
     isFull: false,
     read: (key) => storage.values.get(key),
     remove: (key) => void storage.values.delete(key),
+    listKeys: () => [...storage.values.keys()],
     write(key, value) {
       if (storage.isFull) return 'failed';
       storage.values.set(key, value);
@@ -102,6 +103,10 @@ export function createFakePorts(overrides = {}) {
     alerts: createFakeAlerts(),
     alarm: { play: jest.fn(), stop: jest.fn() },
     share: { shareText: jest.fn(async () => 'shared') },
+    files: {
+      exportJsonFile: jest.fn(async () => 'shared'),
+      pickFile: jest.fn(async () => ({ status: 'cancelled' })),
+    },
     wakeLock: { acquire: jest.fn(() => jest.fn()) },
     speech: { speak: jest.fn(async () => 'ended'), stop: jest.fn() },
     speechRecognition: null,

@@ -15,6 +15,7 @@ import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { LinkRow } from '../../ui/link-row';
 import { ServingsStepper } from '../../ui/servings-stepper';
 import { Heading, Text } from '../../ui/text';
+import { BackupSection } from './backup-section';
 import { Credits } from './credits';
 import { DietSection } from './diet-section';
 import { PurchasesSection } from './purchases-section';
@@ -89,6 +90,7 @@ export function SettingsScreen() {
             <PurchasesSection />
           </Section>
           <Section title="Your data">
+            <BackupSection />
             <LinkRow
               icon={ShieldCheck}
               label="Privacy policy"

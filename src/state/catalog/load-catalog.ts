@@ -3,6 +3,7 @@ import type { AppContext } from '../app-context';
 import { showToast } from '../toast';
 import { readCacheEntry } from './catalog-cache';
 import { installCatalog, showCatalog } from './install-catalog';
+import { reportMissingRecipes } from './retain-recipes';
 import { syncCatalog } from './sync-catalog';
 
 async function installBundledCatalog(app: AppContext, previousRecipes: Recipe[]): Promise<void> {
@@ -44,6 +45,7 @@ export async function loadCatalog(app: AppContext): Promise<void> {
     else await installBundledCatalog(app, entry?.recipes ?? []);
     await loadChart(app);
     await syncCatalog(app);
+    if (!entry) reportMissingRecipes(app);
   } catch {
     reportLoadFailure(app);
   }
@@ -58,6 +60,7 @@ export async function retryFirstLoad(app: AppContext): Promise<void> {
 export async function acceptBundledCatalog(app: AppContext): Promise<void> {
   try {
     await installBundledCatalog(app, []);
+    reportMissingRecipes(app);
     await loadChart(app);
   } catch {
     reportLoadFailure(app);

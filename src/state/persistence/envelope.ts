@@ -23,6 +23,14 @@ export function decodeEnvelope<State>(
 ): DecodeResult<State> {
   if (envelope === null) return { status: 'unreadable' };
   if (envelope.version > definition.version) return { status: 'newer' };
-  const result = v.safeParse(definition.schema, envelope.state, { abortEarly: true });
+
+  let { state } = envelope;
+  for (let version = envelope.version; version < definition.version; version++) {
+    const migration = definition.migrationsByVersion?.[version];
+    const migrated = migration && v.safeParse(migration, state);
+    if (!migrated?.success) return { status: 'unreadable' };
+    state = migrated.output;
+  }
+  const result = v.safeParse(definition.schema, state, { abortEarly: true });
   return result.success ? { status: 'valid', state: result.output } : { status: 'unreadable' };
 }

@@ -22,6 +22,8 @@ export type StoreDefinition<State> = {
   version: number;
   schema: v.GenericSchema<unknown, State>;
   initialState: NoInfer<State>;
+  /** The schema under N validates a state of version N and transforms it to version N + 1. */
+  migrationsByVersion?: Record<number, v.GenericSchema>;
 };
 
 function defineStore<State>(definition: StoreDefinition<State>): StoreDefinition<State> {
