@@ -1,6 +1,8 @@
 import type { ScheduledAlert } from '../domain/timers/alert-schedule';
 import type { AlertPermission, AlertsPort } from '../ports/alerts';
 
+const NOTIFICATION_ICONS = { icon: '/icons/icon-192.png', badge: '/icons/notification-badge.png' };
+
 /** Safari on iOS defines Notification only in an installed web app. */
 function getBrowserPermission(): NotificationPermission {
   return 'Notification' in window ? Notification.permission : 'denied';
@@ -10,10 +12,24 @@ async function getPermission(): Promise<AlertPermission> {
   return getBrowserPermission() === 'granted' ? 'on-time' : 'off';
 }
 
-async function showNotification({ id, atMs, title, body }: ScheduledAlert): Promise<void> {
+/** The tag merges the notifications that several open tabs show for one alert. */
+function getTag({ id, atMs }: ScheduledAlert): string {
+  return `${id}@${atMs}`;
+}
+
+async function closeUnlistedNotifications(alerts: ScheduledAlert[]): Promise<void> {
   if (getBrowserPermission() !== 'granted') return;
-  // The tag merges the notifications that several open tabs show for one alert.
-  const options = { body, tag: `${id}@${atMs}`, requireInteraction: true };
+  const listedTags = new Set(alerts.map(getTag));
+  const registration = await navigator.serviceWorker.getRegistration();
+  for (const notification of (await registration?.getNotifications()) ?? []) {
+    if (!listedTags.has(notification.tag)) notification.close();
+  }
+}
+
+async function showNotification(alert: ScheduledAlert): Promise<void> {
+  if (getBrowserPermission() !== 'granted') return;
+  const { title, body } = alert;
+  const options = { ...NOTIFICATION_ICONS, body, tag: getTag(alert), requireInteraction: true };
   // Chrome on Android requires a service worker. The dev server has none.
   const registration = await navigator.serviceWorker.getRegistration();
   if (registration?.active) await registration.showNotification(title, options);
@@ -46,6 +62,7 @@ export function createAlerts(): AlertsPort {
         const timeout = window.setTimeout(() => void showNotification(alert), delayMs);
         pendingById.set(alert.id, { atMs: alert.atMs, timeout });
       }
+      await closeUnlistedNotifications(alerts);
       return 'scheduled';
     },
   };

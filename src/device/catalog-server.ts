@@ -1,33 +1,17 @@
 import type { CatalogServerPort, DownloadResult } from '../ports/catalog';
 import { resolveCatalogUrl } from './catalog-url';
+import { readBody } from './read-body';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
-const MAX_BODY_BYTES = 25_000_000;
-
-/** Returns null as soon as the body exceeds MAX_BODY_BYTES, whatever Content-Length declares. */
-async function readLimitedBody(response: Response): Promise<string | null> {
-  if (!response.body) return '';
-  const reader = response.body.getReader();
-  const decoder = new TextDecoder();
-  let text = '';
-  let byteCount = 0;
-  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-    byteCount += chunk.value.byteLength;
-    if (byteCount > MAX_BODY_BYTES) {
-      await reader.cancel();
-      return null;
-    }
-    text += decoder.decode(chunk.value, { stream: true });
-  }
-  return text + decoder.decode();
-}
 
 async function readResponse(response: Response): Promise<DownloadResult> {
   if (response.status === 304) return { status: 'not-modified' };
   if (!response.ok) return { status: 'failed', reason: 'server-error' };
 
-  const body = await readLimitedBody(response);
-  if (body === null) return { status: 'failed', reason: 'too-large' };
+  const bytes = await readBody(response);
+  if (bytes === null) return { status: 'failed', reason: 'too-large' };
+  // In one call, because Expo's TextDecoder skips its fast path in streaming mode.
+  const body = new TextDecoder().decode(bytes);
   return { status: 'downloaded', body, etag: response.headers.get('ETag') };
 }
 

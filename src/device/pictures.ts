@@ -2,9 +2,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { PicturesPort } from '../ports/catalog';
 import { resolveCatalogUrl } from './catalog-url';
+import { downloadPictures, type Picture } from './download-pictures';
 
-function getFileName(url: string): string {
-  return url.replace(/[^\w.-]/g, '_');
+function getFileName(absoluteUrl: string): string {
+  return absoluteUrl.replace(/[^\w.-]/g, '_');
 }
 
 /** Serves bundled assets and downloaded files. Displaying a picture never makes a request. */
@@ -16,30 +17,47 @@ export function createPictures(
   const directory = new Directory(Paths.cache, 'recipe-pictures');
   const downloadedNames = new Set(directory.exists ? directory.list().map(({ name }) => name) : []);
 
-  async function downloadPicture(absoluteUrl: string, fileName: string): Promise<void> {
-    directory.create({ idempotent: true });
-    // Android streams into the destination, so an interrupted download leaves a partial file.
+  function resolveUrl(url: string): string | null {
+    return catalogUrl && resolveCatalogUrl(catalogUrl, url);
+  }
+
+  function isDownloaded(absoluteUrl: string): boolean {
+    return downloadedNames.has(getFileName(absoluteUrl));
+  }
+
+  function getDownloadedSource(url: string) {
+    const absoluteUrl = resolveUrl(url);
+    if (!absoluteUrl || !isDownloaded(absoluteUrl)) return null;
+    return { uri: new File(directory, getFileName(absoluteUrl)).uri };
+  }
+
+  function savePicture({ url, bytes }: Picture): void {
+    const fileName = getFileName(url);
+    // An interrupted write must not leave a partial file under the final name.
     const temporaryFile = new File(directory, `${fileName}.partial`);
-    await File.downloadFileAsync(absoluteUrl, temporaryFile, { idempotent: true });
+    temporaryFile.create({ intermediates: true, overwrite: true });
+    temporaryFile.write(bytes);
     temporaryFile.rename(fileName);
     downloadedNames.add(fileName);
   }
 
-  function getSource(url: string) {
-    const fileName = getFileName(url);
-    if (downloadedNames.has(fileName)) return { uri: new File(directory, fileName).uri };
-    return bundledAssets.get(url) ?? null;
+  /** Leaves exactly the files of `absoluteUrls` in the directory. */
+  async function syncDirectory(absoluteUrls: string[]): Promise<void> {
+    const currentNames = new Set(absoluteUrls.map(getFileName));
+    for (const name of [...downloadedNames].filter((candidate) => !currentNames.has(candidate))) {
+      downloadedNames.delete(name);
+      new File(directory, name).delete();
+    }
+    const missingUrls = absoluteUrls.filter((url) => !isDownloaded(url));
+    await downloadPictures(missingUrls, savePicture);
   }
 
   return {
-    getSource,
-    async downloadMissing(urls) {
-      for (const url of urls) {
-        if (bundledAssets.has(url) || downloadedNames.has(getFileName(url))) continue;
-        const absoluteUrl = catalogUrl && resolveCatalogUrl(catalogUrl, url);
-        // A failed download leaves the placeholder in place, and the next sync retries it.
-        if (absoluteUrl) await downloadPicture(absoluteUrl, getFileName(url)).catch(() => {});
-      }
+    getSource: (url) => bundledAssets.get(url) ?? getDownloadedSource(url),
+    downloadMissing(urls) {
+      const remoteUrls = urls.filter((url) => !bundledAssets.has(url));
+      // Deleting throws if the system has just cleared the cache. The next launch lists it again.
+      return syncDirectory(remoteUrls.flatMap((url) => resolveUrl(url) ?? [])).catch(() => {});
     },
   };
 }

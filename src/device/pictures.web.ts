@@ -1,16 +1,24 @@
 import type { PicturesPort } from '../ports/catalog';
 import { resolveCatalogUrl } from './catalog-url';
+import { downloadPictures } from './download-pictures';
 
-/** The service worker answers picture requests from the cache of this name. */
+/** public/service-worker-events.js answers picture requests from the cache of this name. */
 const CACHE_NAME = 'recipe-pictures';
 
-async function fillCache(absoluteUrls: string[]): Promise<void> {
+/** Leaves exactly `absoluteUrls` in the cache. */
+async function syncCache(absoluteUrls: Set<string>): Promise<void> {
+  // The worker precaches the app first, so that working offline does not wait for the pictures.
+  await navigator.serviceWorker.ready;
   const cache = await caches.open(CACHE_NAME);
   const cachedUrls = new Set((await cache.keys()).map((request) => request.url));
-  for (const url of absoluteUrls.filter((candidate) => !cachedUrls.has(candidate))) {
-    const response = await fetch(url, { credentials: 'omit', referrerPolicy: 'no-referrer' });
-    if (response.ok) await cache.put(url, response);
+  for (const url of cachedUrls) {
+    if (!absoluteUrls.has(url)) await cache.delete(url);
   }
+  await downloadPictures(
+    [...absoluteUrls].filter((url) => !cachedUrls.has(url)),
+    ({ url, contentType, bytes }) =>
+      cache.put(url, new Response(bytes, { headers: { 'Content-Type': contentType } })),
+  );
 }
 
 export function createPictures(catalogUrl: string | null): PicturesPort {
@@ -23,8 +31,8 @@ export function createPictures(catalogUrl: string | null): PicturesPort {
       const uri = resolveUrl(url);
       return uri ? { uri } : null;
     },
-    // A failed download leaves the placeholder in place, and the next sync retries it.
+    // A browser that blocks site data rejects every use of the cache.
     downloadMissing: (urls) =>
-      fillCache(urls.flatMap((url) => resolveUrl(url) ?? [])).catch(() => {}),
+      syncCache(new Set(urls.flatMap((url) => resolveUrl(url) ?? []))).catch(() => {}),
   };
 }

@@ -19,15 +19,14 @@ const TRANSIENT_ERRORS: ExpoSpeechRecognitionErrorCode[] = [
 
 /** Returns an English locale that is recognized on the device, or null. */
 async function findOnDeviceLocale(): Promise<string | null> {
+  if (Platform.OS === 'android' && Platform.Version < MIN_ANDROID_API_LEVEL) return null;
   if (!Recognizer.supportsOnDeviceRecognition()) return null;
-  if (Platform.OS === 'android') {
-    if (Platform.Version < MIN_ANDROID_API_LEVEL) return null;
-    const { installedLocales } = await Recognizer.getSupportedLocales({});
-    return installedLocales.find((locale) => locale.startsWith('en')) ?? null;
-  }
-  // On iOS, supportsOnDeviceRecognition describes only the device's own locale.
-  const { locale } = new Intl.DateTimeFormat().resolvedOptions();
-  return locale.startsWith('en') ? locale : null;
+  const { installedLocales } = await Recognizer.getSupportedLocales({});
+  const englishLocales = installedLocales.filter((locale) => locale.startsWith('en'));
+  const deviceLocale = new Intl.DateTimeFormat().resolvedOptions().locale;
+  if (englishLocales.includes(deviceLocale)) return deviceLocale;
+  // iOS lists server-only locales too, and reports on-device support only for the device's own.
+  return Platform.OS === 'android' ? (englishLocales[0] ?? null) : null;
 }
 
 function startListening({ onTranscript, onFailure }: RecognitionListener) {
@@ -43,6 +42,12 @@ function startListening({ onTranscript, onFailure }: RecognitionListener) {
       // iOS delivers a final result only when a session ends. Android beeps at each start.
       continuous: Platform.OS === 'android',
       contextualStrings: [...VOICE_COMMANDS],
+      // The library's default mode, "measurement", lowers the volume of speech and alarms.
+      iosCategory: {
+        category: 'playAndRecord',
+        categoryOptions: ['defaultToSpeaker', 'allowBluetooth'],
+        mode: 'default',
+      },
     });
   }
 
@@ -75,10 +80,11 @@ function startListening({ onTranscript, onFailure }: RecognitionListener) {
   }
 
   async function initializeRecognizer() {
+    // Not the speech recognition permission: without it, iOS cannot fall back to its servers.
     const { granted } = await Recognizer.requestMicrophonePermissionsAsync();
+    if (!granted) return reportFailure('denied');
     locale = await findOnDeviceLocale();
-    if (!granted) reportFailure('denied');
-    else if (locale === null) reportFailure('unavailable');
+    if (locale === null) reportFailure('unavailable');
     else startRecognizer();
   }
 

@@ -16,9 +16,13 @@ async function findLocalVoice(): Promise<SpeechSynthesisVoice | undefined> {
 }
 
 export function createSpeech(): SpeechPort {
+  let stopCount = 0;
+
   return {
     async speak(text) {
+      const initialStopCount = stopCount;
       const voice = await findLocalVoice();
+      if (stopCount !== initialStopCount) return 'ended';
       if (!voice) return 'unavailable';
 
       speechSynthesis.cancel();
@@ -31,6 +35,9 @@ export function createSpeech(): SpeechPort {
         speechSynthesis.speak(utterance);
       });
     },
-    stop: () => speechSynthesis.cancel(),
+    stop() {
+      stopCount += 1;
+      speechSynthesis.cancel();
+    },
   };
 }
