@@ -21,9 +21,15 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: getChromiumLaunchOptions(),
   },
+  projects: [
+    // Needs `npm run build:e2e`.
+    { name: 'dev', testIgnore: '**/production/**' },
+    // Needs `npm run build:web`. Each test serves its own copy of dist/.
+    { name: 'production', testDir: 'test/e2e/production' },
+  ],
   webServer: {
     command: 'npx tsx dev/server/serve-export.ts',
     env: { PORT: port },
-    url: `http://127.0.0.1:${port}`,
+    url: `http://127.0.0.1:${port}/catalog/ingredients.json`,
   },
 });

@@ -3,13 +3,12 @@ import path from 'node:path';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 
-/** Runs the Expo CLI with no network access or telemetry, and returns its standard output. */
-export function runExpo(expoArguments: string[], variables: Record<string, string> = {}): string {
-  return execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
+/** Runs the Expo CLI with no network access or telemetry. Throws if it exits with an error. */
+export function runExpo(expoArguments: string[], variables: Record<string, string> = {}): void {
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     cwd: PROJECT_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...variables },
-    encoding: 'utf8',
-    maxBuffer: Infinity,
-    stdio: ['ignore', 'pipe', 'inherit'],
+    // Standard output lists every bundled picture.
+    stdio: ['ignore', 'ignore', 'inherit'],
   });
 }
