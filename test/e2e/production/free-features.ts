@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { getButton, getTimerTray, getToast, getVisibleText } from '../support/fixtures';
+import { getButton, getTimerTray, getToast } from '../support/fixtures';
 
 function getField(page, name) {
   return page.getByRole('textbox', { name, exact: true });

@@ -10,6 +10,7 @@ const BUILD_DIRECTORY = path.resolve(__dirname, '../../../dist');
 
 /** `host` serves a copy of dist/ from outside the checkout and records every request. */
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
   host: async ({}, provide) => {
     const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'air-fryer-web-'));
     fs.cpSync(BUILD_DIRECTORY, directory, { recursive: true });
