@@ -1,6 +1,7 @@
 import type { IngredientsById } from '../catalog/ingredient';
 import type { Recipe } from '../catalog/recipe';
-import { getRequiredLines, type LineMatcher } from './pantry-coverage';
+import { listIngredientUsages } from './ingredient-usage';
+import type { LineMatcher } from './pantry-coverage';
 import type { IngredientMatch } from './pantry-index';
 
 /** A required ingredient that the pantry lacks or only approximates. */
@@ -26,7 +27,7 @@ export function describeMatch(
   matchLine: LineMatcher,
   ingredientsById: IngredientsById,
 ): MatchDetail[] {
-  return getRequiredLines(recipe).flatMap((line) => {
+  return listIngredientUsages([recipe]).flatMap(({ line }) => {
     const match = matchLine(line);
     const kind = match?.kind ?? 'missing';
     if (kind === 'staple' || kind === 'stocked') return [];

@@ -1,8 +1,9 @@
 import type { Recipe } from '../catalog/recipe';
 import { meetsRestrictions } from '../catalog/restrictions';
+import { groupByKey } from '../group-by-key';
 import { createLineMatcher, type MatchOptions } from './line-matcher';
 import { getMatchGroup, getMatchPercent, type MatchGroup } from './match-group';
-import { computeCoverage } from './pantry-coverage';
+import { computeCoverages } from './pantry-coverage';
 import type { PantryIndex } from './pantry-index';
 
 export type RecipeMatch = {
@@ -13,16 +14,15 @@ export type RecipeMatch = {
   missingCount: number;
 };
 
-function compareByPercent(left: RecipeMatch, right: RecipeMatch): number {
-  return right.percent - left.percent;
+function compareByEffort(left: RecipeMatch, right: RecipeMatch): number {
+  return left.missingCount - right.missingCount || left.recipe.totalMin - right.recipe.totalMin;
 }
 
-function compareByRank(left: RecipeMatch, right: RecipeMatch): number {
-  return (
-    right.percent - left.percent ||
-    left.missingCount - right.missingCount ||
-    left.recipe.totalMin - right.recipe.totalMin
-  );
+/** A bucket sort, because thousands of matches share a few dozen percentages. */
+function sortMatches(matches: RecipeMatch[], isAdvanced: boolean): RecipeMatch[] {
+  return [...groupByKey(matches, (match) => match.percent)]
+    .sort(([leftPercent], [rightPercent]) => rightPercent - leftPercent)
+    .flatMap(([, bucket]) => (isAdvanced ? bucket.sort(compareByEffort) : bucket));
 }
 
 /** Basic and advanced matching. Both sort by percentage, so each group is contiguous. */
@@ -31,14 +31,14 @@ export function findMatches(
   pantryIndex: PantryIndex,
   options: MatchOptions,
 ): RecipeMatch[] {
-  const matchLine = createLineMatcher(pantryIndex, options);
+  const getCoverage = computeCoverages(recipes, createLineMatcher(pantryIndex, options));
   const matches: RecipeMatch[] = [];
-  for (const recipe of recipes) {
-    const coverage = computeCoverage(recipe, matchLine);
+  recipes.forEach((recipe, recipeIndex) => {
+    const coverage = getCoverage(recipeIndex);
     const group = getMatchGroup(coverage, options.isAdvanced);
-    if (!group || !meetsRestrictions(recipe, options.restrictions)) continue;
+    if (!group || !meetsRestrictions(recipe, options.restrictions)) return;
     const missingCount = coverage.requiredCount - coverage.haveCount;
     matches.push({ recipe, group, percent: getMatchPercent(coverage), missingCount });
-  }
-  return matches.sort(options.isAdvanced ? compareByRank : compareByPercent);
+  });
+  return sortMatches(matches, options.isAdvanced);
 }

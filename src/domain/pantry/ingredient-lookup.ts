@@ -31,7 +31,8 @@ export function createIngredientLookup(ingredients: readonly Ingredient[]): Ingr
       const query = parseQuery(text);
       if (query === null) return [];
       const resolved = resolveIngredientName(getNameIndex(), query);
-      const others = rankSuggestions(getWordIndex(), query).filter((other) => other !== resolved);
+      const source = { names: getNameIndex().names, getWordIndex };
+      const others = rankSuggestions(source, query).filter((other) => other !== resolved);
       return (resolved ? [resolved, ...others] : others).slice(0, limit);
     },
   };

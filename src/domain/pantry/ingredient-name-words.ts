@@ -46,10 +46,16 @@ export function removeAmounts(normalizedText: string): string {
 
 /** Splits `normalizedText` into comparison keys that ignore plurals and spelling variants. */
 export function tokenizeName(normalizedText: string): string[] {
-  return normalizedText
-    .replace(PHRASE_PATTERN, (phrase) => phrase.replace(/ /g, '-'))
-    .split(' ')
-    .map((word) => CANONICAL_WORDS.get(word) ?? stemWord(word));
+  if (!normalizedText.includes(' ')) return [getComparisonKey(normalizedText)];
+  return normalizedText.replace(PHRASE_PATTERN, hyphenatePhrase).split(' ').map(getComparisonKey);
+}
+
+function hyphenatePhrase(phrase: string): string {
+  return phrase.replace(/ /g, '-');
+}
+
+function getComparisonKey(word: string): string {
+  return CANONICAL_WORDS.get(word) ?? stemWord(word);
 }
 
 /** The result is never displayed: "cookie" and "cookies" both become "cooky". */

@@ -14,23 +14,30 @@ export type MatchOptions = {
   lookup: IngredientLookup;
 };
 
-export function createLineMatcher(pantryIndex: PantryIndex, options: MatchOptions): LineMatcher {
+function restrictPantryIndex(pantryIndex: PantryIndex, restrictions: Restrictions): PantryIndex {
   const { ingredients, ingredientsById } = pantryIndex;
-  const { isAdvanced, includesSubstitutes, restrictions, lookup } = options;
   const allowedIds = ingredients
     .filter((ingredient) => isIngredientAllowed(ingredient, restrictions))
     .map((ingredient) => ingredient.id);
+  if (allowedIds.length === ingredients.length) return pantryIndex;
+  return createPantryIndex(allowedIds, ingredientsById);
+}
+
+export function createLineMatcher(pantryIndex: PantryIndex, options: MatchOptions): LineMatcher {
+  const { ingredientsById } = pantryIndex;
+  const { isAdvanced, includesSubstitutes, restrictions, lookup } = options;
   const substituteIndex =
-    isAdvanced && includesSubstitutes ? createPantryIndex(allowedIds, ingredientsById) : null;
+    isAdvanced && includesSubstitutes ? restrictPantryIndex(pantryIndex, restrictions) : null;
 
   function matchIngredient({ id, substitutes }: Ingredient): IngredientMatch | null {
     const match = pantryIndex.matchesById.get(id);
     if (match) return match;
 
-    const [substitute] = substitutes.flatMap(
-      (substituteId) => substituteIndex?.matchesById.get(substituteId) ?? [],
-    );
-    return substitute ? { kind: 'substituted', source: substitute.source } : null;
+    for (const substituteId of substitutes) {
+      const substitute = substituteIndex?.matchesById.get(substituteId);
+      if (substitute) return { kind: 'substituted', source: substitute.source };
+    }
+    return null;
   }
 
   // Thousands of recipe lines share a few hundred ingredients.

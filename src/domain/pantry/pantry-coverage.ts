@@ -1,44 +1,39 @@
 import type { Recipe, RecipeIngredient } from '../catalog/recipe';
+import { listIngredientUsages } from './ingredient-usage';
 import type { IngredientMatch, PantryIndex } from './pantry-index';
 
 export type PantryCoverage = { haveCount: number; requiredCount: number; hasNonStapleHit: boolean };
 
 export type LineMatcher = (line: RecipeIngredient) => IngredientMatch | null;
 
-const requiredLinesByRecipe = new WeakMap<Recipe, RecipeIngredient[]>();
-
-/** One line per distinct non-optional ingredient. Cached, because matching visits every recipe. */
-export function getRequiredLines(recipe: Recipe): RecipeIngredient[] {
-  const cachedLines = requiredLinesByRecipe.get(recipe);
-  if (cachedLines) return cachedLines;
-
-  const linesById = new Map<string, RecipeIngredient>();
-  for (const line of recipe.ingredients) {
-    if (!line.optional) linesById.set(line.ingredientId, line);
-  }
-  const lines = [...linesById.values()];
-  requiredLinesByRecipe.set(recipe, lines);
-  return lines;
-}
-
 /** True for a staple, whatever the pantry contains. */
 export function hasIngredient(pantryIndex: PantryIndex, ingredientId: string): boolean {
   return pantryIndex.matchesById.has(ingredientId);
 }
 
-export function computeCoverage(recipe: Recipe, matchLine: LineMatcher): PantryCoverage {
-  const requiredLines = getRequiredLines(recipe);
-  let haveCount = 0;
-  let hasNonStapleHit = false;
-  for (const line of requiredLines) {
+function createEmptyCoverage(): PantryCoverage {
+  return { haveCount: 0, requiredCount: 0, hasNonStapleHit: false };
+}
+
+/** Computes the coverage of all `recipes` in one pass. Returns a lookup by recipe index. */
+export function computeCoverages(recipes: readonly Recipe[], matchLine: LineMatcher) {
+  const coverages = recipes.map(createEmptyCoverage);
+  for (const { line, recipeIndexes } of listIngredientUsages(recipes)) {
     const match = matchLine(line);
-    if (!match) continue;
-    haveCount += 1;
-    if (!match.source.isStaple) hasNonStapleHit = true;
+    const isNonStapleHit = match !== null && !match.source.isStaple;
+    for (const recipeIndex of recipeIndexes) {
+      const coverage = coverages[recipeIndex];
+      if (!coverage) continue;
+      coverage.requiredCount += 1;
+      if (match) coverage.haveCount += 1;
+      if (isNonStapleHit) coverage.hasNonStapleHit = true;
+    }
   }
-  return { haveCount, requiredCount: requiredLines.length, hasNonStapleHit };
+  return (recipeIndex: number) => coverages[recipeIndex] ?? createEmptyCoverage();
 }
 
 export function getPantryCoverage(recipe: Recipe, { matchesById }: PantryIndex): PantryCoverage {
-  return computeCoverage(recipe, (line) => matchesById.get(line.ingredientId) ?? null);
+  const matchLine: LineMatcher = (line) => matchesById.get(line.ingredientId) ?? null;
+  const getCoverage = computeCoverages([recipe], matchLine);
+  return getCoverage(0);
 }

@@ -46,11 +46,14 @@ export function createPantryIndex(
   const matchesById = new Map<string, IngredientMatch>();
 
   for (const ingredient of ingredientsById.values()) {
-    const ancestor = getAncestorIds(ingredient, ingredientsById)
-      .map((id) => pantryById.get(id))
-      .find((candidate) => candidate && !candidate.isStaple);
-    if (ingredient.isStaple) matchesById.set(ingredient.id, { kind: 'staple', source: ingredient });
-    else if (ancestor) matchesById.set(ingredient.id, { kind: 'assumed', source: ancestor });
+    if (ingredient.isStaple) {
+      matchesById.set(ingredient.id, { kind: 'staple', source: ingredient });
+    } else if (ingredient.parent !== null) {
+      const ancestor = getAncestorIds(ingredient, ingredientsById)
+        .map((id) => pantryById.get(id))
+        .find((candidate) => candidate && !candidate.isStaple);
+      if (ancestor) matchesById.set(ingredient.id, { kind: 'assumed', source: ancestor });
+    }
   }
 
   for (const source of ingredients) {

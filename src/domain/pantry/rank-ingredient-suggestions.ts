@@ -8,6 +8,9 @@ import { removeAmounts, tokenizeName } from './ingredient-name-words';
 /** A prefix tree from each word to the names that contain it. */
 export type WordIndex = SearchableMap<IndexedName[]>;
 
+/** Only a typo needs the word index, so the first keystroke does not wait for it to be built. */
+type SuggestionSource = { names: IndexedName[]; getWordIndex(): WordIndex };
+
 /** Foods that most kitchens have, which rank above rarer foods that match equally well. */
 const FREQUENT_INGREDIENT_IDS: ReadonlySet<string> = new Set(
   `all-purpose-flour almond apple asparagus avocado bacon baking-powder baking-soda banana basil
@@ -36,22 +39,21 @@ export function buildWordIndex(names: IndexedName[]): WordIndex {
 }
 
 /** Returns the ingredients that the normalized, possibly partial `query` could mean, best first. */
-export function rankSuggestions(wordIndex: WordIndex, query: string): Ingredient[] {
+export function rankSuggestions(source: SuggestionSource, query: string): Ingredient[] {
   const words = query.split(' ');
   const foodWords = removeAmounts(query)
     .split(' ')
     .filter((word) => word !== '' && !tokenizeName(word).every(isModifier));
+  const wordLists = foodWords.length === words.length ? [words] : [words, foodWords];
   // Each search is looser than the one before it. The last word is usually the noun.
   const searches = [
-    { words, findMatches: findPrefixMatches },
-    { words: foodWords, findMatches: findPrefixMatches },
-    { words, findMatches: findFuzzyMatches },
-    { words: foodWords, findMatches: findFuzzyMatches },
+    ...wordLists.map((wordList) => ({ words: wordList, findMatches: findPrefixMatches })),
+    ...wordLists.map((wordList) => ({ words: wordList, findMatches: findFuzzyMatches })),
     { words: foodWords.slice(-1), findMatches: findPrefixMatches },
     { words: foodWords.slice(0, 1), findMatches: findPrefixMatches },
   ];
   for (const search of searches) {
-    const matchesByWord = search.words.map((word) => search.findMatches(wordIndex, word));
+    const matchesByWord = search.words.map((word) => search.findMatches(source, word));
     const ingredients = rankIntersection(matchesByWord, search.words.join(' '));
     if (ingredients.length > 0) return ingredients;
   }
@@ -60,14 +62,16 @@ export function rankSuggestions(wordIndex: WordIndex, query: string): Ingredient
 
 type EditDistancesByName = Map<IndexedName, number>;
 
-function findPrefixMatches(wordIndex: WordIndex, word: string): EditDistancesByName {
-  const names = [...wordIndex.atPrefix(word).values()].flat();
-  return new Map(names.map((name) => [name, 0]));
+function findPrefixMatches({ names }: SuggestionSource, word: string): EditDistancesByName {
+  const spacedWord = ` ${word}`;
+  const matches = names.filter(({ text }) => text.startsWith(word) || text.includes(spacedWord));
+  return new Map(matches.map((name) => [name, 0]));
 }
 
-function findFuzzyMatches(wordIndex: WordIndex, word: string): EditDistancesByName {
-  const matches = findPrefixMatches(wordIndex, word);
-  for (const [names, distance] of wordIndex.fuzzyGet(word, getMaxEditDistance(word)).values()) {
+function findFuzzyMatches(source: SuggestionSource, word: string): EditDistancesByName {
+  const matches = findPrefixMatches(source, word);
+  const corrections = source.getWordIndex().fuzzyGet(word, getMaxEditDistance(word));
+  for (const [names, distance] of corrections.values()) {
     for (const name of names) matches.set(name, Math.min(distance, matches.get(name) ?? distance));
   }
   return matches;

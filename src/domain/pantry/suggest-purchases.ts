@@ -1,53 +1,15 @@
 import type { Ingredient } from '../catalog/ingredient';
-import type { Recipe, RecipeIngredient } from '../catalog/recipe';
+import type { Recipe } from '../catalog/recipe';
 import { meetsRestrictions } from '../catalog/restrictions';
-import { findMatches } from './find-matches';
+import { listIngredientUsages } from './ingredient-usage';
 import { createLineMatcher, type MatchOptions } from './line-matcher';
 import { getMatchGroup } from './match-group';
-import { computeCoverage, getRequiredLines } from './pantry-coverage';
+import { computeCoverages } from './pantry-coverage';
 import { createPantryIndex, type PantryIndex } from './pantry-index';
 
 export type PurchaseSuggestion = { ingredient: Ingredient; newMatchCount: number };
 
-type MissingIngredient = {
-  line: RecipeIngredient;
-  /** The unlisted recipes that lack the ingredient. */
-  recipes: Recipe[];
-  /** How many of `recipes` would be listed with one more hit. */
-  nearMatchCount: number;
-};
-
 const MAX_SUGGESTIONS = 3;
-
-function collectMissingIngredients(
-  recipes: readonly Recipe[],
-  pantryIndex: PantryIndex,
-  options: MatchOptions,
-): MissingIngredient[] {
-  const { isAdvanced, restrictions } = options;
-  const matchLine = createLineMatcher(pantryIndex, options);
-  const missingById = new Map<string, MissingIngredient>();
-  for (const recipe of recipes) {
-    const coverage = computeCoverage(recipe, matchLine);
-    if (getMatchGroup(coverage, isAdvanced)) continue;
-    const nextCoverage = { ...coverage, haveCount: coverage.haveCount + 1, hasNonStapleHit: true };
-    const isNearMatch =
-      getMatchGroup(nextCoverage, isAdvanced) !== null && meetsRestrictions(recipe, restrictions);
-
-    for (const line of getRequiredLines(recipe)) {
-      if (matchLine(line)) continue;
-      const missing = missingById.get(line.ingredientId) ?? {
-        line,
-        recipes: [],
-        nearMatchCount: 0,
-      };
-      missing.recipes.push(recipe);
-      if (isNearMatch) missing.nearMatchCount += 1;
-      missingById.set(line.ingredientId, missing);
-    }
-  }
-  return [...missingById.values()];
-}
 
 /** The few ingredients that would each add the most recipes to the matches. */
 export function suggestPurchases(
@@ -56,25 +18,49 @@ export function suggestPurchases(
   options: MatchOptions,
 ): PurchaseSuggestion[] {
   const { ingredients, ingredientsById } = pantryIndex;
-  const missingIngredients = collectMissingIngredients(recipes, pantryIndex, options);
+  const { isAdvanced, restrictions } = options;
+  const matchLine = createLineMatcher(pantryIndex, options);
+  const getCoverage = computeCoverages(recipes, matchLine);
+  const missingUsages = listIngredientUsages(recipes).filter(({ line }) => !matchLine(line));
+
+  /** A purchase is never a staple, because a staple is never missing. */
+  function isNewMatch(recipe: Recipe, recipeIndex: number, extraHitCount: number): boolean {
+    if (extraHitCount === 0) return false;
+    const coverage = getCoverage(recipeIndex);
+    const nextCoverage = {
+      haveCount: coverage.haveCount + extraHitCount,
+      requiredCount: coverage.requiredCount,
+      hasNonStapleHit: true,
+    };
+    return (
+      getMatchGroup(nextCoverage, isAdvanced) !== null &&
+      getMatchGroup(coverage, isAdvanced) === null &&
+      meetsRestrictions(recipe, restrictions)
+    );
+  }
 
   // Can exceed nearMatchCount, because a purchase also satisfies its family and acts as a substitute.
   function countNewMatches(purchase: Ingredient): number {
-    const nextIndex = createPantryIndex(
-      [...ingredients, purchase].map(({ id }) => id),
-      ingredientsById,
-    );
-    const matchLine = createLineMatcher(nextIndex, options);
-    const affectedRecipes = missingIngredients
-      .filter((missing) => matchLine(missing.line))
-      .flatMap((missing) => missing.recipes);
-    return findMatches([...new Set(affectedRecipes)], nextIndex, options).length;
+    const nextIds = [...ingredients, purchase].map(({ id }) => id);
+    const nextIndex = createPantryIndex(nextIds, ingredientsById);
+    const matchNextLine = createLineMatcher(nextIndex, options);
+    const hitCounts = new Uint16Array(recipes.length);
+    for (const { recipeIndexes } of missingUsages.filter(({ line }) => matchNextLine(line))) {
+      for (const index of recipeIndexes) hitCounts[index] = (hitCounts[index] ?? 0) + 1;
+    }
+    return recipes.filter((recipe, index) => isNewMatch(recipe, index, hitCounts[index] ?? 0))
+      .length;
   }
 
-  return missingIngredients
-    .filter((missing) => missing.nearMatchCount > 0)
+  const isNearMatchByIndex = recipes.map((recipe, index) => isNewMatch(recipe, index, 1));
+  return missingUsages
+    .map(({ line, recipeIndexes }) => ({
+      ingredientId: line.ingredientId,
+      nearMatchCount: recipeIndexes.filter((index) => isNearMatchByIndex[index]).length,
+    }))
+    .filter(({ nearMatchCount }) => nearMatchCount > 0)
     .sort((left, right) => right.nearMatchCount - left.nearMatchCount)
-    .flatMap((missing) => ingredientsById.get(missing.line.ingredientId) ?? [])
+    .flatMap(({ ingredientId }) => ingredientsById.get(ingredientId) ?? [])
     .slice(0, MAX_SUGGESTIONS)
     .map((ingredient) => ({ ingredient, newMatchCount: countNewMatches(ingredient) }))
     .sort((left, right) => right.newMatchCount - left.newMatchCount);

@@ -33,7 +33,8 @@ export function createComplementLookup(items: readonly Totals[], targets: Target
         if (meetsTargets(sum, targets)) indexes.push(member.index);
       }
     }
-    return indexes.sort((first, second) => first - second);
+    // A typed array sorts numerically with no comparator calls.
+    return Array.from(new Uint32Array(indexes).sort());
   }
 
   return function listComplements(index: number): number[] {

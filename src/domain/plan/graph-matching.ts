@@ -18,14 +18,17 @@ export function createMatching(listNeighbors: (vertex: number) => number[]) {
       if (pathsByState.has(state)) return null;
       pathsByState.set(state, path);
 
-      const neighbors = listNeighbors(lastVertex).filter(
-        (vertex) => !exhaustedVertices.has(vertex) && !path.includes(vertex),
+      const neighbors = listNeighbors(lastVertex);
+      const isAvailable = (vertex: number) =>
+        !exhaustedVertices.has(vertex) && !path.includes(vertex);
+      const unmatchedNeighbor = neighbors.find(
+        (vertex) => !matesByVertex.has(vertex) && isAvailable(vertex),
       );
-      const unmatchedNeighbor = neighbors.find((vertex) => !matesByVertex.has(vertex));
       if (unmatchedNeighbor !== undefined) return [...path, unmatchedNeighbor];
 
       for (const [vertex, mate] of matesByVertex) {
-        const fullPath = neighbors.includes(vertex) && extendPath([...path, vertex, mate], mate);
+        if (!isAvailable(vertex) || !neighbors.includes(vertex)) continue;
+        const fullPath = extendPath([...path, vertex, mate], mate);
         if (fullPath) return fullPath;
       }
       return null;

@@ -13,11 +13,15 @@ export type PlannerInput = Pick<Catalog, 'recipes' | 'recipesById' | 'ingredient
   getRandom(): number;
 };
 
+/** The inside-out Fisher-Yates shuffle. */
 function shuffleRecipes(recipes: readonly Recipe[], getRandom: () => number): Recipe[] {
-  return recipes
-    .map((recipe) => ({ recipe, sortKey: getRandom() }))
-    .sort((first, second) => first.sortKey - second.sortKey)
-    .map(({ recipe }) => recipe);
+  const shuffled: Recipe[] = [];
+  for (const recipe of recipes) {
+    const index = Math.floor(getRandom() * (shuffled.length + 1));
+    shuffled.push(shuffled[index] ?? recipe);
+    shuffled[index] = recipe;
+  }
+  return shuffled;
 }
 
 /** Orders `recipes` round-robin by key. Each planned recipe delays its key by one round. */
