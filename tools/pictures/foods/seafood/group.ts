@@ -1,8 +1,41 @@
 import type { FoodGroup } from '../types';
+import { CRUSTS, lumpMeat } from './crusts';
+import { dillFronds } from './dill';
+import { EXPOSED_FLAKES } from './exposed-flakes';
 import { fillet, flaked } from './fillet';
+import { fishSteak, quenelle, taperedFillet } from './fish-cuts';
+import { fishSkin, mackerelBars, skinSlashes } from './fish-skin';
+import { lobsterTail } from './lobster-tail';
+import { salmonEnCroute } from './salmon-en-croute';
+import { fishFingerSandwich, tunaMelt } from './sandwiches';
+import { baconScallop, seaScallop } from './scallops';
 import { shrimp } from './shrimp';
+import { TOPPED_FISH } from './topped-fish';
+import { wholeBass, wholeSardine } from './whole-fish';
 
 export const seafoodGroup: FoodGroup = {
-  shapes: { fillet, shrimp },
-  coatings: { flaked },
+  shapes: {
+    ...TOPPED_FISH,
+    'bacon-scallop': baconScallop,
+    fillet,
+    'fish-finger-sandwich': fishFingerSandwich,
+    'fish-steak': fishSteak,
+    'lobster-tail': lobsterTail,
+    quenelle,
+    'salmon-en-croute': salmonEnCroute,
+    'sea-scallop': seaScallop,
+    shrimp,
+    'tapered-fillet': taperedFillet,
+    'tuna-melt': tunaMelt,
+    'whole-bass': wholeBass,
+    'whole-sardine': wholeSardine,
+  },
+  coatings: { 'fish-skin': fishSkin, flaked, 'lump-meat': lumpMeat },
+  toppings: {
+    ...CRUSTS,
+    ...EXPOSED_FLAKES,
+    'mackerel-bars': mackerelBars,
+    'skin-slashes': skinSlashes,
+  },
+  garnishes: { 'dill-fronds': dillFronds },
 };
