@@ -107,6 +107,19 @@ async function shareList(page) {
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('[x] 680 g');
 }
 
+async function restoreBackup(page) {
+  await openTab(page, 'Discover');
+  await getButton(page, 'Settings').click();
+  const downloadEvent = page.waitForEvent('download');
+  await getButton(page, /Export backup/).click();
+  await page.getByRole('radio', { name: 'US', exact: true }).click();
+  const fileChooserEvent = page.waitForEvent('filechooser');
+  await getButton(page, /Import backup/).click();
+  await (await fileChooserEvent).setFiles(await (await downloadEvent).path());
+  await getButton(page, 'Replace my data').click();
+  await expect(page.getByRole('radio', { name: 'Metric' })).toBeChecked();
+}
+
 /** Uses every free feature once, starting on Discover and without a page load. */
 export async function runFreeFeatures(page) {
   for (const runFeature of [
@@ -120,6 +133,7 @@ export async function runFreeFeatures(page) {
     cookRecipe,
     matchPantry,
     shareList,
+    restoreBackup,
   ]) {
     await test.step(runFeature.name, () => runFeature(page));
   }
