@@ -25,7 +25,9 @@ export function createItemAction(storeName, field, action) {
   };
 }
 
+/** Favors one recipe, so that consecutive actions often concern the same one. */
 export function pickRecipe({ app, pickItem }) {
   const tier = getCurrentTier(app);
-  return pickItem(getCatalog(app).recipes.filter((recipe) => hasAccess(tier, recipe)));
+  const recipes = getCatalog(app).recipes.filter((recipe) => hasAccess(tier, recipe));
+  return pickItem([recipes[0], pickItem(recipes)]);
 }

@@ -53,7 +53,8 @@ export const COOKING_ACTIONS = {
     const plan = getCookPlan(walk, pickRecipe(walk));
     const planned = walk.pickItem(plan.steps.filter(({ timerSec }) => timerSec !== null));
     const timer = findStepTimer(walk.getState('timers').items, plan.recipe.id, planned);
-    if (!timer) startStepTimer(walk.app, plan, planned);
+    if (timer) cancelTimer(walk.app, timer);
+    startStepTimer(walk.app, plan, planned);
   },
   startPlainTimer: ({ app, pickItem }) =>
     startQuickTimer(app, createPlainTimerRequest(pickItem(TYPED_TEXTS), pickItem([5, 600]), [])),

@@ -1,7 +1,7 @@
 import type { Timer, TimerRequest } from '../../domain/timers/timer';
 import { advanceTimer, createTimer, type TimerTransition } from '../../domain/timers/transitions';
 import type { AppContext } from '../app-context';
-import { showUndoToast } from '../toast';
+import { showToast, showUndoToast } from '../toast';
 import { requestAlertPermission } from './alert-sync';
 
 function addTimer(app: AppContext, timer: Timer): void {
@@ -33,10 +33,25 @@ export function removeTimer(app: AppContext, timerId: string): void {
   if (app.stores.timers.getState().items.length === 0) setTimerSheetOpen(app, false);
 }
 
+/** A step has one timer, so an undo yields to one that was started after the cancellation. */
+function restoreTimer(app: AppContext, timer: Timer): void {
+  const hasReplacement = app.stores.timers
+    .getState()
+    .items.some(
+      ({ recipeId, stepIndex, batchIndex }) =>
+        recipeId !== null &&
+        recipeId === timer.recipeId &&
+        stepIndex === timer.stepIndex &&
+        batchIndex === timer.batchIndex,
+    );
+  if (hasReplacement) showToast(app, 'That step already has a new timer');
+  else addTimer(app, timer);
+}
+
 /** Removes `timer` and offers to undo that if it had not finished. */
 export function cancelTimer(app: AppContext, timer: Timer): void {
   removeTimer(app, timer.id);
-  if (timer.state !== 'done') showUndoToast(app, 'Timer canceled', () => addTimer(app, timer));
+  if (timer.state !== 'done') showUndoToast(app, 'Timer canceled', () => restoreTimer(app, timer));
 }
 
 export function setTimerSheetOpen(app: AppContext, isTimerSheetOpen: boolean): void {

@@ -126,6 +126,17 @@ test('undoing a cancellation keeps the original end', () => {
   expect(getCountdown()).toBe('21:55');
 });
 
+test('undoing a cancellation does not give a step a second timer', () => {
+  const request = { ...WINGS_REQUEST, recipeId: 'r-101', stepIndex: 3, batchIndex: 0 };
+  timerId = startTimer(app, request);
+  cancelTimer(app, getTimer());
+  startTimer(app, request);
+
+  app.stores.toast.getState().current.action.onPress();
+
+  expect(getTimer()).toBeUndefined();
+});
+
 test('a timer paused at 8:00 reopens at 8:00', () => {
   advanceMinutes(14);
   updateTimer(app, timerId, pauseTimer);
