@@ -66,6 +66,18 @@ test('more than 50,000 records are refused as too large', async () => {
   expect(getToastMessage(app)).toContain('too large');
 });
 
+test('a favorite that leaves the catalog while storage is full opens after a restart', async () => {
+  const ports = createFakePorts();
+  addFavorite(await launchApp(createServer([CORE_RECIPE_RECORD]), ports), 'r-9001');
+  const nextServer = createServer([{ ...CORE_RECIPE_RECORD, id: 'r-9002' }]);
+  ports.storage.isFull = true;
+  await launchApp(nextServer, ports);
+
+  const app = await launchApp(nextServer, ports);
+
+  expect(getRecipesById(app).has('r-9001')).toBe(true);
+});
+
 describe.each([
   ['lost', () => undefined],
   ['truncated', (text) => text.slice(0, 500)],

@@ -61,6 +61,10 @@ export function createPersistence(ports: Pick<Ports, 'storage' | 'system'>) {
     setProblem(problems, { label, kind: 'unsaved' }, !isSaved);
   }
 
+  function hasFailedSave(key: string): boolean {
+    return failedSavesByKey.has(key);
+  }
+
   function retryFailedSaves() {
     for (const retrySave of [...failedSavesByKey.values()]) retrySave();
   }
@@ -107,5 +111,12 @@ export function createPersistence(ports: Pick<Ports, 'storage' | 'system'>) {
   }
 
   storage.subscribeToExternalWrites(reloadStore);
-  return { problems, createPersistentStore, retryFailedSaves, replaceStores, listRejectedTexts };
+  return {
+    problems,
+    createPersistentStore,
+    hasFailedSave,
+    retryFailedSaves,
+    replaceStores,
+    listRejectedTexts,
+  };
 }
