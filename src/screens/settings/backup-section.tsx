@@ -54,7 +54,7 @@ export function BackupSection() {
         detail={
           listUnreadableRecords(app).length > 0
             ? 'Includes a copy of the data that couldn’t be read'
-            : 'Your data lives only on this device. Save a copy.'
+            : 'Only this device has your data'
         }
         onPress={() => void runExclusively(() => exportBackup(app))}
       />

@@ -17,7 +17,8 @@ export function ImportPreview({ fileName, backup }: { fileName: string; backup: 
           “{fileName}”, saved {dayjs(backup.exportedAt).format('MMMM D, YYYY [at] h:mm A')}
         </Text>
       </Column>
-      <Card gap="md">
+      {/* Focusable, so that a keyboard can scroll the sheet. */}
+      <Card gap="md" tabIndex={0}>
         {changes.length === 0 && <Text>This backup matches what you have now.</Text>}
         {changes.map(({ label, summary, removesData }) => (
           <Column key={label} accessible>

@@ -61,7 +61,7 @@ function listOtherSettings({ settings }: BackupData): unknown[] {
   return [settings.units, settings.tempFirst, settings.householdSize, settings.readsStepsAloud];
 }
 
-/** What replacing `current` with `next` changes. Data that stays the same is omitted. */
+/** What replacing `current` with `next` changes. Removals come first. */
 export function describeChanges(current: BackupData, next: BackupData): Change[] {
   return [
     compareItems('Favorites', current.favorites.items, next.favorites.items, 'recipeId'),
@@ -85,5 +85,7 @@ export function describeChanges(current: BackupData, next: BackupData): Change[]
     compareValues('Daily targets', current.plan.targets, next.plan.targets),
     compareValues('My fryer', current.settings.fryer, next.settings.fryer),
     compareValues('Other settings', listOtherSettings(current), listOtherSettings(next)),
-  ].filter((change) => change !== null);
+  ]
+    .filter((change) => change !== null)
+    .sort((a, b) => Number(b.removesData) - Number(a.removesData));
 }
