@@ -4,12 +4,12 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import type { Recipe } from '../../src/domain/catalog/recipe';
+import type { PictureSource } from './picture-source';
 
 type PictureFields = Pick<Recipe, 'photoUrl' | 'thumbnailUrl' | 'placeholderUri'>;
 type Picture = { fields: PictureFields; contentsByUrl: Map<string, Buffer> };
 type Size = { width: number; height: number };
 
-const PHOTO_EXTENSION_PATTERN = /^\.(jpe?g|png|webp)$/i;
 const HASH_LENGTH = 8;
 
 /** Included in each file name's hash, so that changing a value invalidates the built pictures. */
@@ -24,16 +24,7 @@ function encodeWebp(image: Buffer, { width, height }: Size, quality: number): Pr
   return sharp(image).autoOrient().resize(width, height).webp({ quality }).toBuffer();
 }
 
-/** True for an illustration, which would only lose quality if encoded again. */
-async function isPublishable(image: Buffer): Promise<boolean> {
-  const { format, width, height, exif, xmp } = await sharp(image).metadata();
-  const { photo } = ENCODING;
-  const hasPhotoSize = width === photo.width && height === photo.height;
-  return format === 'webp' && hasPhotoSize && image.length < photo.maxBytes && !exif && !xmp;
-}
-
 async function encodePhoto(image: Buffer): Promise<Buffer> {
-  if (await isPublishable(image)) return image;
   for (const quality of ENCODING.photo.qualities) {
     const photo = await encodeWebp(image, ENCODING.photo, quality);
     if (photo.length < ENCODING.photo.maxBytes) return photo;
@@ -41,23 +32,11 @@ async function encodePhoto(image: Buffer): Promise<Buffer> {
   throw new Error(`exceeds ${ENCODING.photo.maxBytes} bytes at the lowest quality`);
 }
 
-/** Returns the photo beside the recipe, or else its illustration, or else null. */
-export function findPicturePath(recipePath: string, cookbookDirectory: string): string | null {
-  const { dir: recipeDirectory, name: slug } = path.parse(recipePath);
-  const photoName = fs.readdirSync(recipeDirectory).find((fileName) => {
-    const { name, ext } = path.parse(fileName);
-    return name === slug && PHOTO_EXTENSION_PATTERN.test(ext);
-  });
-  if (photoName) return path.join(recipeDirectory, photoName);
-  const illustrationPath = path.join(cookbookDirectory, 'pictures', `${slug}.webp`);
-  return fs.existsSync(illustrationPath) ? illustrationPath : null;
-}
-
-/** Encodes the picture at `sourcePath`, reusing the files that `catalogDirectory` already has. */
-export async function buildPicture(sourcePath: string, catalogDirectory: string): Promise<Picture> {
-  const image = fs.readFileSync(sourcePath);
+/** Encodes `source`, reusing the files that `catalogDirectory` already has. */
+export async function buildPicture(source: PictureSource, catalogDirectory: string): Promise<Picture> {
+  const image = fs.readFileSync(source.filePath);
   const hash = createHash('sha256').update(JSON.stringify(ENCODING)).update(image).digest('hex');
-  const baseUrl = `pictures/${path.parse(sourcePath).name}.${hash.slice(0, HASH_LENGTH)}`;
+  const baseUrl = `pictures/${path.parse(source.filePath).name}.${hash.slice(0, HASH_LENGTH)}`;
   const photoUrl = `${baseUrl}.webp`;
   const thumbnailUrl = `${baseUrl}.thumb.webp`;
 
@@ -66,7 +45,8 @@ export async function buildPicture(sourcePath: string, catalogDirectory: string)
     return fs.existsSync(filePath) ? fs.readFileSync(filePath) : null;
   }
 
-  const photo = readBuiltFile(photoUrl) ?? (await encodePhoto(image));
+  // An illustration already has the final size and format, and would lose quality if encoded again.
+const photo = source.type === 'illustration' ? image : (readBuiltFile(photoUrl) ?? (await encodePhoto(image)));
   const thumbnail =
     readBuiltFile(thumbnailUrl) ??
     (await encodeWebp(image, ENCODING.thumbnail, ENCODING.thumbnail.quality));

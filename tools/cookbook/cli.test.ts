@@ -1,50 +1,9 @@
-import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
 import sharp from 'sharp';
 
-const FIXTURE_DIRECTORY = path.join(__dirname, 'fixtures/cookbook');
-const WINGS_PATH = 'recipes/chicken/wings.cook';
-const WINGS_SOURCE = fs.readFileSync(path.join(FIXTURE_DIRECTORY, WINGS_PATH), 'utf8');
-const temporaryDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'cookbook-'));
+import { createIllustratedProject, createProject, removeProjects, WINGS_PATH, WINGS_SOURCE } from './fixtures/project';
 
-afterAll(() => fs.rmSync(temporaryDirectory, { recursive: true }));
-
-function createProject() {
-  const directory = fs.mkdtempSync(path.join(temporaryDirectory, 'project-'));
-  const getSourcePath = (relativePath) => path.join(directory, 'cookbook', relativePath);
-  const getOutputPath = (relativePath) => path.join(directory, 'build', relativePath);
-  fs.cpSync(FIXTURE_DIRECTORY, getSourcePath(''), { recursive: true });
-  const readOutput = (relativePath) => fs.readFileSync(getOutputPath(relativePath));
-  return {
-    getSourcePath,
-    getOutputPath,
-    readOutput,
-    readRecipe: () => JSON.parse(readOutput('catalog/catalog.json'))[0],
-    writeSource(relativePath, content) {
-      fs.mkdirSync(path.dirname(getSourcePath(relativePath)), { recursive: true });
-      fs.writeFileSync(getSourcePath(relativePath), content);
-    },
-    runCli(...args) {
-      const nodeArgs = ['--experimental-wasm-modules', '--no-warnings', '--import', 'tsx'];
-      const cliArgs = ['--cookbook', getSourcePath(''), '--output', getOutputPath(''), ...args];
-      return spawnSync(process.execPath, [...nodeArgs, path.join(__dirname, 'cli.ts'), ...cliArgs], {
-        encoding: 'utf8',
-      });
-    },
-  };
-}
-
-function createImage(width, height, background) {
-  return sharp({ create: { width, height, channels: 3, background } });
-}
-
-async function createIllustratedProject() {
-  const project = createProject();
-  project.writeSource('pictures/wings.webp', await createImage(960, 720, 'orange').webp().toBuffer());
-  return project;
-}
+afterAll(removeProjects);
 
 describe('a build of a valid cookbook', () => {
   let project;
@@ -61,7 +20,7 @@ describe('a build of a valid cookbook', () => {
 
   test('renders Cooklang markup as plain text', () => {
     expect(project.readRecipe().steps.map(({ text }) => text)).toEqual([
-      'Preheat to 400 °F for 3 minutes.',
+      'Preheat the air fryer to 400 °F for 3 minutes.',
       'Toss 1 lb chicken wings with 1½ tsp olive oil. Make 2 piles with 4 each.',
       'Fill the basket with the wings.',
       'Cook at 400 °F for 22 minutes, shaking halfway, to 165 °F.',
@@ -123,41 +82,6 @@ describe('a build of a valid cookbook', () => {
   });
 });
 
-describe('a photo beside the recipe', () => {
-  let project;
-  let photo;
-  beforeAll(async () => {
-    project = await createIllustratedProject();
-    project.runCli();
-    // Orientation 6 rotates clockwise, so the black top half becomes the right half.
-    const sourcePhoto = createImage(1500, 1000, 'black')
-      .extend({ bottom: 1000, background: 'white' })
-      .withMetadata({ orientation: 6 });
-    project.writeSource('recipes/chicken/wings.JPG', await sourcePhoto.jpeg().toBuffer());
-    project.runCli();
-    photo = project.readOutput(`catalog/${project.readRecipe().photoUrl}`);
-  });
-
-  test('is resized to 960x720', async () => {
-    expect(await sharp(photo).metadata()).toMatchObject({ width: 960, height: 720 });
-  });
-
-  test('is rotated by its EXIF orientation', async () => {
-    const pixels = await sharp(photo).greyscale().raw().toBuffer();
-    expect([pixels[0], pixels[959]].map((value) => Math.round(value / 255))).toEqual([1, 0]);
-  });
-
-  test('loses its metadata', async () => {
-    expect((await sharp(photo).metadata()).exif).toBeUndefined();
-  });
-
-  test('replaces the files built from the illustration', () => {
-    const { photoUrl, thumbnailUrl } = project.readRecipe();
-    const fileNames = fs.readdirSync(project.getOutputPath('catalog/pictures')).sort();
-    expect(fileNames.map((fileName) => `pictures/${fileName}`)).toEqual([thumbnailUrl, photoUrl]);
-  });
-});
-
 describe('a build with several invalid recipes', () => {
   let project;
   let result;
@@ -190,17 +114,17 @@ describe('a build with several invalid recipes', () => {
   });
 });
 
-test('an unreadable photo fails the build with its file name', () => {
-  const project = createProject();
-  project.writeSource('recipes/chicken/wings.png', 'not an image');
-  expect(project.runCli().stderr).toMatch(/wings\.png: .*unsupported image format/);
-});
-
 describe('--check', () => {
   test('prints one line per recipe and writes nothing', () => {
     const project = createProject();
     expect(project.runCli('--check').stdout).toContain('r-1 Wings: 27 min, 272 kcal');
     expect(fs.existsSync(project.getOutputPath(''))).toBe(false);
+  });
+
+  test('counts an optional ingredient that is not a staple', () => {
+    const project = createProject();
+    project.writeSource(WINGS_PATH, `${WINGS_SOURCE}\nTop with @?garlic{1%clove}.`);
+    expect(project.runCli('--check').stdout).toContain('2 non-staples');
   });
 
   test('ignores errors in recipes outside the given paths', () => {

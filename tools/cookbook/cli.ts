@@ -5,13 +5,26 @@ import { parseArgs } from 'node:util';
 import { formatRecipeLine, formatSummary } from './format-summary';
 import { loadCookbook, type Cookbook } from './load-cookbook';
 import type { RecipeFile } from './load-recipes';
+import { findPictureErrors } from './validate-picture';
 import { buildCatalog, writeOutputs } from './write-outputs';
 
+function formatErrors({ directory }: Cookbook, { filePath }: RecipeFile, causes: string[]): string[] {
+  return causes.map((cause) => `${path.relative(directory, filePath)}: ${cause}`);
+}
+
 function listErrors(cookbook: Cookbook, recipeFiles: RecipeFile[]): string[] {
-  const recipeErrors = recipeFiles.flatMap(({ filePath, causes }) =>
-    causes.map((cause) => `${path.relative(cookbook.directory, filePath)}: ${cause}`),
-  );
+  const recipeErrors = recipeFiles.flatMap((file) => formatErrors(cookbook, file, file.causes));
   return [...cookbook.errors, ...recipeErrors];
+}
+
+/** Skips the files that did not compile, whose picture description may be unreadable. */
+async function listPictureErrors(cookbook: Cookbook): Promise<string[]> {
+  const errorsByFile = await Promise.all(
+    cookbook.recipeFiles
+      .filter(({ recipe }) => recipe !== null)
+      .map(async (file) => formatErrors(cookbook, file, await findPictureErrors(file))),
+  );
+  return errorsByFile.flat();
 }
 
 function isWithinPath({ filePath }: RecipeFile, selectedPath: string): boolean {
@@ -36,7 +49,7 @@ function checkCookbook(cookbook: Cookbook, selectedPaths: string[]): string[] {
 
 /** Returns the errors, and writes the outputs only if there are none. */
 async function buildCookbook(cookbook: Cookbook, outputDirectory: string): Promise<string[]> {
-  const errors = listErrors(cookbook, cookbook.recipeFiles);
+  const errors = [...listErrors(cookbook, cookbook.recipeFiles), ...(await listPictureErrors(cookbook))];
   if (errors.length > 0) return errors;
   const catalog = await buildCatalog(cookbook, outputDirectory);
   if (catalog.errors.length > 0) return catalog.errors;
@@ -45,7 +58,6 @@ async function buildCookbook(cookbook: Cookbook, outputDirectory: string): Promi
   const { data, chartFoods } = cookbook;
   const estimateCount = chartFoods.filter(({ source }) => source === null).length;
   console.log(formatSummary(catalog.recipes, data.ingredientsById));
-  console.log(`Without a picture: ${catalog.recipes.filter(({ photoUrl }) => !photoUrl).length}`);
   console.log(`Dictionary ingredients: ${data.ingredientsById.size}`);
   console.log(`Chart foods: ${chartFoods.length} (${estimateCount} estimates)`);
   return [];

@@ -33,7 +33,7 @@ const FRONT_MATTER = {
   tip: 'Dry them well.',
   storage: 'Refrigerate.',
 };
-const PREHEAT = ['Preheat to 400 °F for ', createTimer('preheat', 3)];
+const PREHEAT = ['Preheat the air fryer to 400 °F for ', createTimer('preheat', 3), '.'];
 const PREP = ['Dry ', createIngredient('chicken wings', 1, 'lb')];
 const LOAD = ['Fill the ', { type: 'cookware', name: 'basket' }];
 const COOK = ['Cook to 165 °F at 400 °F for ', createTimer('cook', 22)];
@@ -153,6 +153,31 @@ test.each([
   ['raw egg is added after the last cook step', [...STEPS, [createIngredient('egg', 1)]]],
 ])('reports "%s"', (expectedCause, steps) => {
   expect(compileSteps(steps).errorText).toContain(expectedCause);
+});
+
+describe('the preheat step, which the app omits for some fryers', () => {
+  test.each([
+    ['a sentence after it', [...PREHEAT, ' Thread the skewers.']],
+    ['a sentence before it', ['Thread the skewers. ', ...PREHEAT]],
+    ['a second clause', [...PREHEAT.slice(0, -1), ', and thread the skewers.']],
+  ])('is refused with %s', (_label, preheatStep) => {
+    expect(compileSteps([preheatStep, PREP, LOAD, COOK]).errorText).toContain(
+      'step 1: a preheat step holds only',
+    );
+  });
+
+  test.each(['Meanwhile, ', 'While it heats, ', 'Once preheated, ', 'Over the hot basket, '])(
+    'cannot be followed by "%s"',
+    (opening) => {
+      expect(compileSteps([PREHEAT, [opening, ...PREP], LOAD, COOK]).errorText).toContain(
+        'step 2: the text depends on the preheat step',
+      );
+    },
+  );
+
+  test('does not prevent "Meanwhile" after another timer', () => {
+    expect(compileSteps([...STEPS, ['Meanwhile, set the table.']]).errorText).toBe('');
+  });
 });
 
 describe('food safety', () => {

@@ -6,10 +6,10 @@ const QUICK_MAX_TOTAL_MIN = 15;
 const SHORT_LIST_MAX_INGREDIENTS = 5;
 const MAJOR_CUISINE_MIN_RECIPES = 5;
 
-/** Counts distinct required ingredients, as pantry matching does. */
+/** Counts distinct ingredients, optional ones included. */
 function countNonStaples({ ingredients }: Recipe, ingredientsById: IngredientsById): number {
   const ingredientIds = ingredients
-    .filter(({ ingredientId, optional }) => !optional && !ingredientsById.get(ingredientId)?.isStaple)
+    .filter(({ ingredientId }) =>  !ingredientsById.get(ingredientId)?.isStaple)
     .map(({ ingredientId }) => ingredientId);
   return new Set(ingredientIds).size;
 }
@@ -67,7 +67,7 @@ export function formatSummary(recipes: Recipe[], ingredientsById: IngredientsByI
     `Mains by diet: ${formatBreakdown(mains, DIET_TAGS, ({ dietTags }) => dietTags)}`,
     `${QUICK_MAX_TOTAL_MIN} minutes or less: ${formatCount(recipes.filter(isQuick))}`,
     `Mains of ${QUICK_MAX_TOTAL_MIN} minutes or less: ${formatCount(mains.filter(isQuick))}`,
-    `${SHORT_LIST_MAX_INGREDIENTS} non-staple ingredients or fewer: ${formatCount(shortListRecipes)}`,
+    `${SHORT_LIST_MAX_INGREDIENTS} ingredients or fewer besides staples: ${formatCount(shortListRecipes)}`,
     `With an unknown nutrient: ${recipes.filter(hasUnknownNutrient).length}`,
   ].join('\n');
 }

@@ -6,10 +6,11 @@ import type { Recipe } from '../../src/domain/catalog/recipe';
 import { normalizeText } from '../../src/domain/text/normalize-text';
 import { compileRecipe } from './compile-recipe';
 import { createRecipeParser, type ParseRecipe } from './parse-cooklang';
+import { resolvePictureSource, type PictureSource } from './picture-source';
 import type { ReportError } from './recipe-source';
 import type { ReferenceData } from './reference-data';
 
-export type RecipeFile = { filePath: string; slug: string; recipe: Recipe | null; causes: string[] };
+export type RecipeFile = { filePath: string; slug: string; recipe: Recipe | null; picture: PictureSource; causes: string[] };
 
 const SLUG_PATTERN = /^[a-z0-9]+(-[a-z0-9]+)*$/;
 
@@ -30,7 +31,8 @@ function loadRecipeFile(
   const filePath = path.join(recipesDirectory, relativePath);
   const source = parseRecipe(fs.readFileSync(filePath, 'utf8'), reportError);
   const recipe = source && category ? compileRecipe(source, category, data, reportError) : null;
-  return { filePath, slug, recipe, causes };
+  const picture = resolvePictureSource(filePath, source?.frontMatter, path.dirname(recipesDirectory));
+return { filePath, slug, recipe, picture, causes };
 }
 
 function listUniqueKeys({ slug, recipe }: RecipeFile): string[] {

@@ -5,6 +5,10 @@ import { findFryerRangeErrors, findFryerTemperatures } from './temperatures';
 const TURN_WORD_PATTERN = /\b(shak|flip|turn|toss|stir|rotat)/i;
 const TURN_INSTRUCTION_PATTERN = /(?<!without )\b(shaking|flipping)\b|\bhalfway\b/i;
 const HALFWAY_TOLERANCE_SEC = 60;
+const PREHEAT_STEP_PATTERN = /^Preheat the (empty )?air fryer to \d+ °F for \d+ minutes?\.$/;
+const PREHEAT_REFERENCE_PATTERN =
+  /preheat|\b(while|as) (it|the (air )?fryer) (heats|warms)|\bhot (basket|drawer|(air )?fryer)/i;
+const CONCURRENT_STEP_PATTERN = /^(meanwhile|in the meantime)\b/i;
 
 function findTemperatureErrors({ text, timer }: CompiledStep): string[] {
   if (timer?.name !== 'preheat' && timer?.name !== 'cook') return [];
@@ -56,7 +60,21 @@ function findOrderErrors(step: CompiledStep, previousSteps: CompiledStep[]): str
   }
 }
 
-function findPreheatErrors(steps: CompiledStep[]): string[] {
+/** The app omits the preheat step for a fryer that needs none, so no other work may depend on it. */
+function findPreheatTextErrors({ text, timer }: CompiledStep, previousStep?: CompiledStep): string[] {
+  if (timer?.name === 'preheat') {
+    return PREHEAT_STEP_PATTERN.test(text)
+      ? []
+      : ['a preheat step holds only "Preheat the air fryer to 400 °F for ~preheat{3%min}."'];
+  }
+  const isConcurrentWithPreheat =
+    previousStep?.timer?.name === 'preheat' && CONCURRENT_STEP_PATTERN.test(text);
+  return isConcurrentWithPreheat || PREHEAT_REFERENCE_PATTERN.test(text)
+    ? ['the text depends on the preheat step, which some fryers omit']
+    : [];
+}
+
+function findPreheatTemperatureErrors(steps: CompiledStep[]): string[] {
   const preheatStep = steps.find(({ timer }) => timer?.name === 'preheat');
   const [preheatTempF] = findFryerTemperatures(preheatStep?.text ?? '');
   const [cookTempF] = findFryerTemperatures(steps.find(isCookStep)?.text ?? '');
@@ -69,11 +87,12 @@ export function findStepErrors(steps: CompiledStep[]): string[] {
     [
       ...findTemperatureErrors(step),
       ...findTurnErrors(step),
+...findPreheatTextErrors(step, steps[index - 1]),
       ...findOrderErrors(step, steps.slice(0, index)),
     ].map((cause) => `step ${index + 1}: ${cause}`),
   );
   if (!steps.some(isCookStep)) causes.push('no step has a ~cook timer');
-  return [...causes, ...findPreheatErrors(steps)];
+  return [...causes, ...findPreheatTemperatureErrors(steps)];
 }
 
 export function findTimeErrors(steps: CompiledStep[], { prepMin, cookMin }: FrontMatter): string[] {

@@ -3,8 +3,9 @@ import path from 'node:path';
 import * as v from 'valibot';
 
 import { recipeSchema, type Recipe } from '../../src/domain/catalog/recipe';
-import { buildPicture, findPicturePath } from './build-picture';
+import { buildPicture } from './build-picture';
 import type { Cookbook } from './load-cookbook';
+import type { PictureSource } from './picture-source';
 import { syncDirectory } from './sync-directory';
 
 type Catalog = { recipes: Recipe[]; picturesByUrl: Map<string, Buffer>; errors: string[] };
@@ -29,22 +30,20 @@ export async function buildCatalog(cookbook: Cookbook, outputDirectory: string):
   const picturesByUrl = new Map<string, Buffer>();
   const errors: string[] = [];
 
-  async function attachPicture(recipe: Recipe, recipePath: string): Promise<Recipe> {
-    const picturePath = findPicturePath(recipePath, cookbook.directory);
-    if (picturePath === null) return recipe;
-    try {
-      const picture = await buildPicture(picturePath, path.join(outputDirectory, 'catalog'));
+  async function attachPicture(recipe: Recipe, source: PictureSource): Promise<Recipe> {
+try {
+      const picture = await buildPicture(source, path.join(outputDirectory, 'catalog'));
       picture.contentsByUrl.forEach((content, url) => picturesByUrl.set(url, content));
       return { ...recipe, ...picture.fields };
     } catch (error) {
-      errors.push(`${path.relative(cookbook.directory, picturePath)}: ${String(error)}`);
+      errors.push(`${path.relative(cookbook.directory, source.filePath)}: ${String(error)}`);
       return recipe;
     }
   }
 
   const recipes = await Promise.all(
-    cookbook.recipeFiles.flatMap(({ recipe, filePath }) =>
-      recipe ? attachPicture(recipe, filePath) : [],
+    cookbook.recipeFiles.flatMap(({ recipe, picture }) =>
+      recipe ? attachPicture(recipe, picture) : [],
     ),
   );
   recipes.sort((first, second) => first.id.localeCompare(second.id, 'en', { numeric: true }));

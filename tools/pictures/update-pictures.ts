@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { encodePicture, hasCacheKey } from './files/picture-file';
-import { hasPhoto, isSelectedBy, listRecipePaths, loadRecipePicture } from './files/recipe-files';
+import { findPhotoPath, getIllustrationPath } from './files/picture-paths';
+import { isSelectedBy, listRecipePaths, loadRecipePicture } from './files/recipe-files';
 import { renderPicture } from './render-picture';
 
 type UpdateOptions = {
@@ -19,7 +20,6 @@ type UpdateResult = { picturePaths: string[]; errors: string[] };
 /** Renders the selected recipes' outdated pictures. An invalid recipe does not stop the others. */
 export async function updatePictures(options: UpdateOptions): Promise<UpdateResult> {
   const { cookbookDirectory, selectors, isForced, samplesPerPixel, onRendered } = options;
-  const outputDirectory = path.join(cookbookDirectory, 'pictures');
   const recipePaths = listRecipePaths(path.join(cookbookDirectory, 'recipes'));
   const selectedPaths = recipePaths.filter(
     (recipePath) =>
@@ -30,18 +30,18 @@ export async function updatePictures(options: UpdateOptions): Promise<UpdateResu
     .map((selector) => `No recipe matches "${selector}"`);
   const picturePaths: string[] = [];
 
-  fs.mkdirSync(outputDirectory, { recursive: true });
   for (const recipePath of selectedPaths) {
-    if (hasPhoto(recipePath)) continue;
+    if (findPhotoPath(recipePath)) continue;
     const result = loadRecipePicture(recipePath);
     if (result.status === 'invalid') {
       errors.push(...result.errors);
       continue;
     }
     const { slug, description, cacheKey } = result.picture;
-    const picturePath = path.join(outputDirectory, `${slug}.webp`);
+    const picturePath = getIllustrationPath(cookbookDirectory, slug);
     picturePaths.push(picturePath);
     if (!isForced && (await hasCacheKey(picturePath, cacheKey))) continue;
+    fs.mkdirSync(path.dirname(picturePath), { recursive: true });
     fs.writeFileSync(
       picturePath,
       await encodePicture(renderPicture(description, slug, samplesPerPixel), cacheKey),

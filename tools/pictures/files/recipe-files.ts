@@ -5,7 +5,6 @@ import { parseDescription, type Description } from '../description/schema';
 import { computeCacheKey } from './cache-key';
 
 const RECIPE_EXTENSION = '.cook';
-const PHOTO_EXTENSION_PATTERN = /^\.(jpe?g|png|webp)$/i;
 const FRONT_MATTER_PATTERN = /^\uFEFF?---\r?\n(.*?)\r?\n---/s;
 
 type RecipePicture = { slug: string; description: Description; cacheKey: string };
@@ -29,13 +28,6 @@ export function listRecipePaths(recipesDirectory: string): string[] {
 export function isSelectedBy(recipePath: string, selector: string): boolean {
   const names = [getSlug(recipePath), path.basename(path.dirname(recipePath))];
   return names.includes(selector) || !path.relative(selector, recipePath).startsWith('..');
-}
-
-export function hasPhoto(recipePath: string): boolean {
-  return fs
-    .readdirSync(path.dirname(recipePath))
-    .map((fileName) => path.parse(fileName))
-    .some(({ name, ext }) => name === getSlug(recipePath) && PHOTO_EXTENSION_PATTERN.test(ext));
 }
 
 export function loadRecipePicture(recipePath: string): LoadResult {
