@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { parseColor, parseRamp, type Color } from '../engine/color';
+import { parseColor, parseRamp } from '../engine/color';
 import { createFoodSide } from '../foods/food-side';
 import { COATINGS, GARNISHES, NAMED_PALETTES, SHAPES, SIDES, TOPPINGS } from '../foods/registry';
 import { LAYOUTS } from '../layouts/registry';
@@ -17,7 +17,6 @@ import {
 } from './fields';
 
 const MAXIMUM_PIECE_COUNT = 400;
-const CLOTHS: Readonly<Record<string, Color | 'none'>> = { ...CLOTH_COLORS, none: 'none' };
 const HEX_COLOR = {
   pattern: HEX_COLOR_PATTERN,
   label: 'a hex color such as "38626a"',
@@ -34,7 +33,7 @@ export const NAMES_BY_FIELD = {
   vessel: VESSELS,
   vesselColor: CERAMIC_COLORS,
   table: TABLES,
-  cloth: CLOTHS,
+  cloth: CLOTH_COLORS,
   layout: LAYOUTS,
   shape: SHAPES,
   coating: COATINGS,
@@ -88,7 +87,7 @@ const descriptionSchema = v.pipe(
     vessel: createNameSchema(VESSELS),
     vesselColor: v.optional(createNameSchema(CERAMIC_COLORS, HEX_COLOR)),
     table: v.optional(createNameSchema(TABLES)),
-    cloth: v.optional(createNameSchema(CLOTHS, HEX_COLOR)),
+    cloth: v.optional(createNameSchema(CLOTH_COLORS, HEX_COLOR)),
     foods: v.optional(v.array(foodSchema), []),
     layout: layoutSchema,
     filling: v.optional(fillingSchema),

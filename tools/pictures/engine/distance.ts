@@ -1,6 +1,8 @@
 // Signed distances to outlines centered on the origin: negative inside, positive outside.
 import { clampValue, getLength } from './math';
 
+const TRIANGLE_CORNER_RADIUS = 12;
+
 export function getBoxDistance(
   x: number,
   y: number,
@@ -29,4 +31,23 @@ export function blendDistances(first: number, second: number, radius: number): n
 export function getDomeProfile(distance: number, bevel: number): number {
   const remainder = 1 - clampValue(-distance / bevel);
   return Math.sqrt(1 - remainder * remainder);
+}
+
+/** The signed distance to a circular sector that opens from the origin toward positive x. */
+export function getSectorDistance(x: number, y: number, radius: number, halfAngle: number): number {
+  const sideDistance = Math.abs(y) * Math.cos(halfAngle) - x * Math.sin(halfAngle);
+  return Math.max(getLength(x, y) - radius, sideDistance);
+}
+
+/** The signed distance to an isosceles triangle with rounded corners and its apex toward -y. */
+export function getTriangleDistance(
+  x: number,
+  y: number,
+  halfBase: number,
+  halfHeight: number,
+): number {
+  const sideDepth =
+    ((y + halfHeight) * halfBase - 2 * halfHeight * getLength(x, TRIANGLE_CORNER_RADIUS / 2)) /
+    getLength(halfBase, 2 * halfHeight);
+  return -blendDistances(halfHeight - y, sideDepth, TRIANGLE_CORNER_RADIUS);
 }

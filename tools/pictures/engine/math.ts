@@ -34,3 +34,13 @@ export function getStripeDistance(value: number, spacing: number): number {
 export function sumValues(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
+
+/** The distance to the nearest of `spokeCount` lines that radiate from the origin. */
+export function getSpokeDistance({ x, y }: Vector, spokeCount: number): number {
+  return getLength(x, y) * getStripeDistance(Math.atan2(y, x), FULL_TURN / spokeCount);
+}
+
+/** The offset from the nearest line of a diagonal lattice. */
+export function getLatticeDistance(x: number, y: number, spacing: number): number {
+  return Math.min(getStripeDistance(x + y, spacing), getStripeDistance(x - y, spacing));
+}

@@ -86,3 +86,7 @@ export function createAssembly(parts: readonly Part[]): Piece {
     paintPoint: () => false,
   };
 }
+
+export function createUprightAssembly(parts: readonly Part[]): Piece {
+  return { ...createAssembly(parts), isUpright: true };
+}

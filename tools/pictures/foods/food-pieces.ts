@@ -37,15 +37,22 @@ export function createShapeContext(
   };
 }
 
+export function createFoodPiece(
+  food: Omit<Food, 'count' | 'size'>,
+  random: Random,
+  pieceIndex = 0,
+): Piece {
+  const { shape, coating = shape.coating, color = shape.color } = food;
+  return shape.createPiece(createShapeContext({ ...food, coating, color }, pieceIndex, random));
+}
+
 /** Creates every piece of `foods`, interleaved so that each food is spread through the list. */
 export function createFoodPieces(foods: readonly Food[], random: Random): SizedPiece[] {
   return foods
     .flatMap((food, foodIndex) => {
-      const { shape, count, size = 1, coating = shape.coating, color = shape.color } = food;
+      const { count, size = 1 } = food;
       return Array.from({ length: count }, (_, pieceIndex) => ({
-        piece: shape.createPiece(
-          createShapeContext({ ...food, coating, color }, pieceIndex, random),
-        ),
+        piece: createFoodPiece(food, random, pieceIndex),
         size,
         foodIndex,
         sortKey: (pieceIndex + (foodIndex + 0.5) / foods.length) / count,

@@ -1,8 +1,8 @@
-import { arrangeSkewers, arrangeTacos } from './carriers';
 import { arrangePile, arrangeSpread, arrangeToss } from './heaps';
 import type { Layout } from './region';
 import { arrangeRow, arrangeSingle } from './rows';
 import { arrangeSections } from './sections';
+import { arrangeSkewers } from './skewers';
 
 export const LAYOUTS: Readonly<Record<string, Layout>> = {
   pile: arrangePile,
@@ -12,5 +12,4 @@ export const LAYOUTS: Readonly<Record<string, Layout>> = {
   row: arrangeRow,
   single: arrangeSingle,
   skewers: arrangeSkewers,
-  tacos: arrangeTacos,
 };

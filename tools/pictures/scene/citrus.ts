@@ -11,7 +11,6 @@ type Citrus = { pulp: Ramp; rind: Ramp };
 export const CITRUS_FRUITS: Readonly<Record<string, Citrus>> = {
   lemon: { pulp: parseRamp('f4e498 e6c850 c49c24'), rind: parseRamp('f2c81c dc9c0c') },
   lime: { pulp: parseRamp('dce49c b4c860 84a038'), rind: parseRamp('74a02c 3e701c') },
-  orange: { pulp: parseRamp('fcc060 f49c28 d87414'), rind: parseRamp('f49420 d86c10') },
 };
 
 /** The radius of the area that the two wedges take. */

@@ -4,7 +4,7 @@ import { createPose } from '../engine/piece';
 import type { Random } from '../engine/random';
 import { stampPiece } from '../engine/stamp';
 import { createShapeContext, type Finish } from '../foods/food-pieces';
-import { createSolid } from '../foods/solid';
+import { createSolid } from '../foods/builders/solid';
 import { FULL_FRAME } from '../layouts/region';
 import type { Compartment } from './vessels/vessel';
 

@@ -52,9 +52,8 @@ export function drawSetting(canvas: Canvas, description: Description, seed: stri
     [vesselColor, table.dominantColor],
     random,
   );
-  const cloth =
-    description.cloth ?? (random.getFloat() < CLOTH_PROBABILITY ? defaultCloth : 'none');
-  if (cloth !== 'none') {
+  const cloth = description.cloth ?? (random.getFloat() < CLOTH_PROBABILITY ? defaultCloth : null);
+  if (cloth) {
     const signX = random.getSign();
     const signY = random.getSign();
     const pose = createPose(

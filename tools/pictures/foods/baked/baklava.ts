@@ -1,10 +1,10 @@
 import { getBoxDistance, getDomeProfile, getEllipseDistance } from '../../engine/distance';
 import { Noise } from '../../engine/noise';
 import { createAssembly, createPose, type Piece } from '../../engine/piece';
+import { paintChunks } from '../builders/chunks';
+import { createSolid } from '../builders/solid';
 import { PALETTES } from '../general/palettes';
-import { paintChunks } from '../snacks/chopped';
 import { phyllo } from '../snacks/wrappers';
-import { createSolid } from '../solid';
 import type { Shape, ShapeContext } from '../types';
 import { PISTACHIO } from './textures';
 

@@ -1,11 +1,11 @@
 import { mixRamp, parseRamp, type Ramp } from '../../engine/color';
-import { getBoxDistance, getDomeProfile } from '../../engine/distance';
+import { getBoxDistance, getDomeProfile, getSectorDistance } from '../../engine/distance';
 import { clampValue, getLength, smoothStep } from '../../engine/math';
-import { createAssembly, createPose } from '../../engine/piece';
+import { createPose, createUprightAssembly } from '../../engine/piece';
+import { createBlock } from '../builders/block';
 import { baked } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
 import type { Shape, Texture } from '../types';
-import { createBlock, getSectorDistance } from './block';
 import { cracked } from './cookie';
 import { applySpongeTexture, scorchedCustard } from './textures';
 
@@ -59,7 +59,7 @@ function createCakeShape(
         },
         { piece: createPortion(SLICE_HALF_ANGLE, 0.1), pose: createPose(4, 76), elevation: 14 },
       ];
-      return { ...createAssembly(parts), isUpright: true };
+      return createUprightAssembly(parts);
     },
   };
 }
@@ -76,11 +76,11 @@ export const burntCheesecake = createCakeShape(
   baked.applyTexture,
 );
 
-/** A square with a crackled top and fudgy sides. `accent` colors the sides. */
+/** A square with a crackled top and fudgy sides. */
 export const brownie: Shape = {
   coating: cracked,
   color: parseRamp('94623e 70422a 502c1a 341b11'),
-  createPiece: ({ random, noise, accent = PALETTES.chocolate, applyCoating }) =>
+  createPiece: ({ random, noise, applyCoating }) =>
     createBlock({
       halfSize: 92,
       wallHeight: 46,
@@ -91,7 +91,7 @@ export const brownie: Shape = {
         point.gloss = 0.55;
       },
       paintWall(point) {
-        applySpongeTexture(point, noise, accent);
+        applySpongeTexture(point, noise, PALETTES.chocolate);
         point.height += 1.6 * noise.sampleSmooth(point.x, point.y, 14);
         point.gloss = 0.7;
       },

@@ -1,10 +1,10 @@
 import { mixRamp } from '../../engine/color';
 import { getBoxDistance, getDomeProfile } from '../../engine/distance';
-import { getLength, GOLDEN_ANGLE, smoothStep } from '../../engine/math';
+import { GOLDEN_ANGLE, smoothStep } from '../../engine/math';
 import { setFinish } from '../../engine/piece';
-import type { Random } from '../../engine/random';
+import { Random } from '../../engine/random';
+import { createRound } from '../builders/round';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Coating, Shape } from '../types';
 
 const RADIUS = 106;
@@ -49,20 +49,18 @@ function createChips(random: Random) {
   });
 }
 
-/** A drop cookie. `accent` colors the chips. */
+/** A drop cookie. */
 export const cookie: Shape = {
   coating: cracked,
   color: PALETTES.dough,
   createPiece(context) {
-    const { random, noise, color, accent = PALETTES.chocolate } = context;
+    const { random, noise, color } = context;
     const chips = createChips(random);
-    return createSolid(context, {
-      halfLength: RADIUS,
-      halfWidth: RADIUS,
+    return createRound(context, {
+      radius: RADIUS,
       thickness: 14,
       bevel: 22,
       wobble: 4,
-      getDistance: (x, y) => getLength(x, y) - RADIUS,
       addRelief(point, distance) {
         const ripple =
           Math.sin(distance / 5.2 + 5 * noise.sampleSmooth(point.x, point.y, 48)) *
@@ -94,7 +92,7 @@ export const cookie: Shape = {
         mixRamp(point, color, 1, 0.45 * hollow);
         if (chipDistance > 0) return;
         point.height = point.bareHeight + (2.5 + 1.5 * melt) * getDomeProfile(chipDistance, 4);
-        mixRamp(point, accent, 0.52 + 0.25 * melt);
+        mixRamp(point, PALETTES.chocolate, 0.52 + 0.25 * melt);
         setFinish(point, 0.68, 0.1);
       },
     });

@@ -1,7 +1,7 @@
 import { getLength } from '../../engine/math';
+import { createSolid } from '../builders/solid';
 import { baked } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 
 const RING_RADIUS = 62;

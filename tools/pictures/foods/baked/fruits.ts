@@ -1,12 +1,12 @@
 import { mixRamp, parseRamp, type Ramp } from '../../engine/color';
 import { getBoxDistance, getDomeProfile, getEllipseDistance } from '../../engine/distance';
 import { getLength, getStripeDistance, smoothStep } from '../../engine/math';
-import type { Noise } from '../../engine/noise';
+import { Noise } from '../../engine/noise';
 import { setFinish, type SurfacePoint } from '../../engine/piece';
+import { createSolid } from '../builders/solid';
 import { glaze } from '../general/coatings/glaze';
 import { roasted } from '../general/coatings/roasted';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 
 const HALF_RADIUS = 84;

@@ -1,5 +1,5 @@
 import { parseRamp } from '../../engine/color';
-import { createGrain } from '../general/garnishes/grains';
+import { createGrainGarnish } from '../general/garnishes/grains';
 import type { FoodGroup } from '../types';
 import { baklavaRolls } from './baklava';
 import { brownie, burntCheesecake, roundCake } from './cakes';
@@ -63,6 +63,6 @@ export const bakedGroup: FoodGroup = {
   },
   toppings: { 'caramelized-banana': caramelizedBanana },
   garnishes: {
-    'golden-raisins': { count: 50, createPiece: (random) => createGrain(random, GOLDEN_RAISIN) },
+    'golden-raisins': createGrainGarnish(50, GOLDEN_RAISIN),
   },
 };

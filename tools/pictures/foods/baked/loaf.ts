@@ -1,11 +1,11 @@
-import { mixRamp, parseRamp, type Ramp } from '../../engine/color';
+import { mixRamp, parseRamp } from '../../engine/color';
 import { blendDistances, getBoxDistance, getEllipseDistance } from '../../engine/distance';
 import { smoothStep } from '../../engine/math';
 import { Noise } from '../../engine/noise';
 import { createAssembly, createPose, type Piece, type SurfacePoint } from '../../engine/piece';
+import { createSolid } from '../builders/solid';
 import { crisp } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape, ShapeContext } from '../types';
 import { applySpongeTexture } from './textures';
 
@@ -25,7 +25,7 @@ function paintWalnuts(point: SurfacePoint, noise: Noise): void {
   mixRamp(point, WALNUT, 0.2 + radial ** 2);
 }
 
-function createUncutLoaf(context: ShapeContext, interior: Ramp): Piece {
+function createUncutLoaf(context: ShapeContext): Piece {
   const { noise } = context;
   return createSolid(context, {
     halfLength: LOAF_HALF_LENGTH,
@@ -45,7 +45,7 @@ function createUncutLoaf(context: ShapeContext, interior: Ramp): Piece {
       if (splitDistance < 0) {
         point.height -= 5 * smoothStep(0, -5, splitDistance);
         point.browning = 0.05;
-        applySpongeTexture(point, noise, interior);
+        applySpongeTexture(point, noise, BANANA_CRUMB);
       }
       paintWalnuts(point, noise);
     },
@@ -53,7 +53,7 @@ function createUncutLoaf(context: ShapeContext, interior: Ramp): Piece {
 }
 
 /** A slice lying on its side, with its domed top toward negative x. */
-function createLoafSlice(context: ShapeContext, interior: Ramp): Piece {
+function createLoafSlice(context: ShapeContext): Piece {
   const noise = new Noise(context.random);
   return createSolid(context, {
     halfLength: SLICE_HALF_HEIGHT + 14,
@@ -74,25 +74,24 @@ function createLoafSlice(context: ShapeContext, interior: Ramp): Piece {
     addDetail(point, distance) {
       if (distance > -5) return;
       point.browning = 0.4 * smoothStep(-16, -4, distance);
-      applySpongeTexture(point, noise, interior);
+      applySpongeTexture(point, noise, BANANA_CRUMB);
       paintWalnuts(point, noise);
     },
   });
 }
 
-/** A nut loaf with a split top and slices fallen from one end. `accent` colors the crumb. */
+/** A nut loaf with a split top and slices fallen from one end. */
 export const slicedLoaf: Shape = {
   coating: crisp,
   color: PALETTES['deep-golden'],
   createPiece(context) {
-    const { accent = BANANA_CRUMB } = context;
     const slices = Array.from({ length: SLICE_COUNT }, (_, index) => ({
-      piece: createLoafSlice(context, accent),
+      piece: createLoafSlice(context),
       pose: createPose(52 + 50 * index, 9 * index ** 2, 0.14 * index),
       elevation: 4 + 3 * index,
     }));
     return createAssembly([
-      { piece: createUncutLoaf(context, accent), pose: createPose(-122, 0), elevation: 2 },
+      { piece: createUncutLoaf(context), pose: createPose(-122, 0), elevation: 2 },
       ...slices,
     ]);
   },

@@ -2,11 +2,11 @@ import { mixRamp, parseRamp } from '../../engine/color';
 import { getBoxDistance, getDomeProfile } from '../../engine/distance';
 import { clampValue, FULL_TURN, getLength, getStripeDistance } from '../../engine/math';
 import { setFinish } from '../../engine/piece';
+import { createRound } from '../builders/round';
+import { createSolid } from '../builders/solid';
 import { crisp } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
-import { createRound } from './round';
 import { scorchedCustard } from './textures';
 
 const CHURRO_HALF_LENGTH = 120;
@@ -77,7 +77,7 @@ export const palmier: Shape = {
     }),
 };
 
-/** A custard tart in a flaky shell. The coating is the custard, and `accent` colors the pastry. */
+/** A custard tart in a flaky shell. The coating is the custard. */
 export const custardTart: Shape = {
   coating: scorchedCustard,
   color: parseRamp('fce47c f8cc48 eca830 b86418 5c280e 2c140a'),
@@ -88,12 +88,12 @@ export const custardTart: Shape = {
       bevel: 10,
       addDetail(point, distance) {
         if (distance < -TART_RIM_WIDTH) return;
-        const { noise, accent = PALETTES.golden } = context;
+        const { noise } = context;
         const grain = noise.sampleFractal(point.x, point.y, 20, 3);
         const layer = Math.sin(1.1 * distance + 4 * grain);
         const rim = getDomeProfile(Math.abs(distance + TART_RIM_WIDTH / 2) - TART_RIM_WIDTH / 2, 8);
         point.height = point.bareHeight + 8 * rim + layer;
-        mixRamp(point, accent, 0.42 + 0.16 * layer + 0.2 * grain);
+        mixRamp(point, PALETTES.golden, 0.42 + 0.16 * layer + 0.2 * grain);
         setFinish(point, 0.45, 0.6);
       },
     }),

@@ -1,11 +1,11 @@
 import { getStripeDistance, smoothStep } from '../../engine/math';
 import { setFinish } from '../../engine/piece';
+import { paintChunks } from '../builders/chunks';
+import { createRound } from '../builders/round';
 import { crisp } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { paintChunks } from '../snacks/chopped';
 import type { Shape } from '../types';
 import { cracked } from './cookie';
-import { createRound } from './round';
 import { PISTACHIO } from './textures';
 
 const TINE_SPACING = 21;
@@ -43,7 +43,7 @@ export const crisscrossCookie: Shape = {
     }),
 };
 
-/** A domed shortbread with a scored cross and chopped nuts. `accent` lists the nuts' colors. */
+/** A domed shortbread with a scored cross and chopped nuts. */
 export const scoredCookie: Shape = {
   coating: cracked,
   color: PALETTES['pale-golden'],
@@ -59,10 +59,10 @@ export const scoredCookie: Shape = {
         point.browning += 0.16 * (1 - point.centrality);
       },
       addDetail(point) {
-        const { noise, accent = PISTACHIO } = context;
+        const { noise } = context;
         if (point.centrality + 0.34 * noise.sampleSmooth(point.x, point.y, 9) < 0.74) return;
         point.height = point.bareHeight + 5;
-        paintChunks(point, noise, accent, 9);
+        paintChunks(point, noise, PISTACHIO, 9);
       },
     }),
 };

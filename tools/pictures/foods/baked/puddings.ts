@@ -1,11 +1,16 @@
 import { parseRamp, type Ramp } from '../../engine/color';
-import { blendDistances, getDomeProfile, getEllipseDistance } from '../../engine/distance';
+import {
+  blendDistances,
+  getDomeProfile,
+  getEllipseDistance,
+  getSectorDistance,
+} from '../../engine/distance';
 import { clampValue, getLength, smoothStep } from '../../engine/math';
-import type { Noise } from '../../engine/noise';
-import { createAssembly, createPose, type Piece } from '../../engine/piece';
+import { Noise } from '../../engine/noise';
+import { createPose, createUprightAssembly, type Piece } from '../../engine/piece';
+import { createBlock } from '../builders/block';
 import { PALETTES } from '../general/palettes';
 import type { Shape } from '../types';
-import { createBlock, getSectorDistance } from './block';
 import { cracked } from './cookie';
 import { applySauceTexture, applySpongeTexture } from './textures';
 
@@ -60,11 +65,11 @@ function getDripLength(x: number, noise: Noise): number {
   return 0.16 + smoothStep(-1.1, 1.15, wave) * (0.36 + 0.5 * noise.sampleSmooth(x, 90, 70));
 }
 
-/** A small cake, cut open, with its center running onto the plate. `accent` colors the center. */
+/** A small cake, cut open, with its center running onto the plate. */
 export const lavaCake: Shape = {
   coating: cracked,
   color: parseRamp('8c5a3a 683c26 482616 2e180e'),
-  createPiece({ noise, color, accent = MOLTEN_CHOCOLATE, applyCoating }) {
+  createPiece({ noise, color, applyCoating }) {
     const cake = createBlock({
       halfSize: RADIUS + 4,
       wallHeight: WALL_HEIGHT,
@@ -83,9 +88,9 @@ export const lavaCake: Shape = {
     });
     const parts = [
       { piece: cake, pose: createPose(0, -26), elevation: 14 },
-      { piece: createFlow(noise, accent), pose: createPose(10, 8, -0.4), elevation: 12 },
+      { piece: createFlow(noise, MOLTEN_CHOCOLATE), pose: createPose(10, 8, -0.4), elevation: 12 },
     ];
-    return { ...createAssembly(parts), isUpright: true };
+    return createUprightAssembly(parts);
   },
 };
 
@@ -114,6 +119,6 @@ export const saucedPudding: Shape = {
       { piece: createPool(noise, accent), pose: createPose(0, 36), elevation: 12 },
       { piece: sponge, pose: createPose(0, -14), elevation: 17 },
     ];
-    return { ...createAssembly(parts), isUpright: true };
+    return createUprightAssembly(parts);
   },
 };

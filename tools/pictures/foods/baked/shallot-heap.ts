@@ -1,9 +1,9 @@
 import { createAssembly } from '../../engine/piece';
+import { createLayerParts } from '../builders/layers';
 import { crisp } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
 import { ring } from '../general/shapes/ring';
 import type { Shape } from '../types';
-import { createLayerParts } from '../vegetables/food-parts';
 
 /** A pinch of fried shallot rings. */
 export const shallotHeap: Shape = {

@@ -2,19 +2,19 @@ import { mixRamp, parseRamp } from '../../engine/color';
 import { getBoxDistance, getDomeProfile, getEllipseDistance } from '../../engine/distance';
 import { getLength, getStripeDistance, smoothStep } from '../../engine/math';
 import {
-  createAssembly,
   createPose,
+  createUprightAssembly,
   setFinish,
   type Piece,
   type SurfacePoint,
 } from '../../engine/piece';
+import { createBlock } from '../builders/block';
+import { createRound } from '../builders/round';
+import { createSolid } from '../builders/solid';
 import { createShapeContext } from '../food-pieces';
 import { crisp } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape, ShapeContext } from '../types';
-import { createBlock } from './block';
-import { createRound } from './round';
 import { applySauceTexture } from './textures';
 
 const CRACKER_HALF_SIZE = 70;
@@ -75,7 +75,7 @@ export const profiterole: Shape = {
         elevation: 36,
       },
     ];
-    return { ...createAssembly(parts), isUpright: true };
+    return createUprightAssembly(parts);
   },
 };
 
@@ -137,6 +137,6 @@ export const smore: Shape = {
       { piece: chocolate, pose: createPose(0, -16), elevation: 37 },
       { piece: cracker, pose: createPose(0, -29), elevation: 48 },
     ];
-    return { ...createAssembly(parts), isUpright: true };
+    return createUprightAssembly(parts);
   },
 };

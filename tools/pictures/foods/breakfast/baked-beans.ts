@@ -1,9 +1,9 @@
 import { parseRamp } from '../../engine/color';
-import { getLength, GOLDEN_ANGLE } from '../../engine/math';
+import { GOLDEN_ANGLE } from '../../engine/math';
 import { createPose } from '../../engine/piece';
+import { createRound } from '../builders/round';
 import { fresh } from '../general/coatings/smooth';
 import { createGrain } from '../general/garnishes/grains';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 
 const POOL_RADIUS = 88;
@@ -16,13 +16,11 @@ export const bakedBeans: Shape = {
   color: parseRamp('dc6c28 c44c1a a03412'),
   createPiece(context) {
     const { random } = context;
-    const pool = createSolid(context, {
-      halfLength: POOL_RADIUS,
-      halfWidth: POOL_RADIUS,
+    const pool = createRound(context, {
+      radius: POOL_RADIUS,
       thickness: 4,
       bevel: 8,
       wobble: 7,
-      getDistance: (x, y) => getLength(x, y) - POOL_RADIUS,
     });
     const parts = Array.from({ length: BEAN_COUNT }, (_, index) => {
       const reach = 0.87 * POOL_RADIUS * Math.sqrt(index / BEAN_COUNT);

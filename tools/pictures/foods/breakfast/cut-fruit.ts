@@ -1,9 +1,9 @@
 import { mixRamp, parseRamp } from '../../engine/color';
-import { FULL_TURN, getLength, getStripeDistance, smoothStep } from '../../engine/math';
+import { getLength, getSpokeDistance, smoothStep } from '../../engine/math';
 import type { SurfacePoint } from '../../engine/piece';
+import { createRound } from '../builders/round';
 import { fresh } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape, ShapeContext } from '../types';
 
 const GRAPEFRUIT_RIND = parseRamp('faecd0 f8dca8 f4ac48 ec8c2c');
@@ -16,23 +16,16 @@ type CutFruitOptions = {
   paintFace: (point: SurfacePoint, distance: number, context: ShapeContext) => void;
 };
 
-/** The distance to the nearest of `spokeCount` lines that radiate from the origin. */
-function getSpokeDistance({ x, y }: SurfacePoint, spokeCount: number): number {
-  return getLength(x, y) * getStripeDistance(Math.atan2(y, x), FULL_TURN / spokeCount);
-}
-
 function createCutFruitShape({ radius, thickness, color, paintFace }: CutFruitOptions): Shape {
   return {
     coating: fresh,
     color,
     createPiece: (context) =>
-      createSolid(context, {
-        halfLength: radius,
-        halfWidth: radius,
+      createRound(context, {
+        radius,
         thickness,
         bevel: 7,
         wobble: 1.5,
-        getDistance: (x, y) => getLength(x, y) - radius,
         addDetail: (point, distance) => paintFace(point, distance, context),
       }),
   };

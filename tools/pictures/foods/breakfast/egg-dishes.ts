@@ -1,12 +1,12 @@
 import { parseRamp } from '../../engine/color';
 import { createAssembly, createPose, type Pose } from '../../engine/piece';
+import { createFoodPiece } from '../food-pieces';
 import { baked, crisp } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
 import { puck } from '../general/shapes/puck';
 import { sausage } from '../meat/sausage';
 import { broiledCheese } from '../snacks/pooled';
 import type { Food, Shape } from '../types';
-import { createFoodPiece } from '../vegetables/food-parts';
 import { mushroomHalf } from '../vegetables/mushroom-half';
 import { bacon } from './bacon';
 import { bakedBeans } from './baked-beans';

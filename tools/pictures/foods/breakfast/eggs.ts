@@ -1,13 +1,14 @@
 import { mixRamp, parseRamp } from '../../engine/color';
 import { getDomeProfile, getEllipseDistance } from '../../engine/distance';
 import { getLength, smoothStep } from '../../engine/math';
-import type { Noise } from '../../engine/noise';
+import { Noise } from '../../engine/noise';
 import { setFinish, type SurfacePoint } from '../../engine/piece';
+import { paintChunks } from '../builders/chunks';
+import { createRound } from '../builders/round';
+import { createSolid } from '../builders/solid';
 import { crumb } from '../general/coatings/crumb';
 import { fresh } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { paintChunks } from '../snacks/chopped';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 
 const HALF_LENGTH = 60;
@@ -105,13 +106,11 @@ export const friedEgg: Shape = {
   createPiece(context) {
     const { random, noise, accent = PALETTES.golden } = context;
     const yolkX = random.getOffset(12);
-    return createSolid(context, {
-      halfLength: FRIED_RADIUS,
-      halfWidth: FRIED_RADIUS,
+    return createRound(context, {
+      radius: FRIED_RADIUS,
       thickness: 4,
       bevel: 10,
       wobble: 9,
-      getDistance: (x, y) => getLength(x, y) - FRIED_RADIUS,
       addDetail(point, distance) {
         const { x, y } = point;
         const lace = noise.sampleFractal(x, y, 13);

@@ -1,8 +1,8 @@
 import { mixRamp, parseRamp } from '../../engine/color';
 import { getBoxDistance } from '../../engine/distance';
 import { smoothStep } from '../../engine/math';
+import { createPrism } from '../builders/prism';
 import type { Shape } from '../types';
-import { createPrism } from '../vegetables/cuts/prism';
 import { toasted } from './toast';
 
 const HALF_LENGTH = 100;

@@ -1,13 +1,13 @@
 import { mixRamp, parseRamp } from '../../engine/color';
 import { getEllipseDistance } from '../../engine/distance';
 import { smoothStep } from '../../engine/math';
-import type { Noise } from '../../engine/noise';
+import { Noise } from '../../engine/noise';
 import { createPose, type SurfacePoint } from '../../engine/piece';
+import { createPrism } from '../builders/prism';
+import { createFoodPiece } from '../food-pieces';
 import { crisp } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
 import type { Shape } from '../types';
-import { createPrism } from '../vegetables/cuts/prism';
-import { createFoodPiece } from '../vegetables/food-parts';
 import { roastedTomatoHalf } from './cut-fruit';
 
 const RADIUS_X = 170;

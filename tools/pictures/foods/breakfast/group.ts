@@ -1,6 +1,6 @@
 import type { FoodGroup } from '../types';
 import { bacon } from './bacon';
-import { bananaCoin, roastedTomatoHalf, sugaredGrapefruit } from './cut-fruit';
+import { bananaCoin, sugaredGrapefruit } from './cut-fruit';
 import { eggBread, englishBreakfast } from './egg-dishes';
 import { eggHalf, friedEgg, scotchEggHalf, wholeEgg } from './eggs';
 import { frenchToastStick } from './french-toast';
@@ -29,7 +29,6 @@ export const breakfastGroup: FoodGroup = {
     muffin,
     'oat-cluster': oatCluster,
     'oat-flake': oatFlake,
-    'roasted-tomato-half': roastedTomatoHalf,
     'scotch-egg-half': scotchEggHalf,
     spiral,
     'sugared-grapefruit': sugaredGrapefruit,

@@ -1,10 +1,10 @@
 import { mixRamp, parseRamp, type Ramp } from '../../engine/color';
 import { getDomeProfile, getEllipseDistance } from '../../engine/distance';
 import { smoothStep } from '../../engine/math';
-import { createAssembly, createPose, setFinish, type Piece } from '../../engine/piece';
+import { createPose, createUprightAssembly, setFinish, type Piece } from '../../engine/piece';
+import { createSolid } from '../builders/solid';
 import { crisp } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape, ShapeContext } from '../types';
 
 const TOP_RADIUS = 84;
@@ -32,7 +32,7 @@ function createFlutedBase(color: Ramp): Piece {
 }
 
 function createDomedTop(context: ShapeContext): Piece {
-  const { noise, accent = BLUEBERRY } = context;
+  const { noise } = context;
   return createSolid(context, {
     halfLength: TOP_RADIUS,
     halfWidth: 72,
@@ -51,25 +51,23 @@ function createDomedTop(context: ShapeContext): Piece {
       const { centerDistance, value } = noise.sampleCells(point.x + warp, point.y - warp, 33, 29);
       if (value < 0.2) return;
       const fruitDistance = centerDistance - 0.2 - 0.13 * value;
-      mixRamp(point, accent, 0.1, 0.85 * smoothStep(0.12, 0, fruitDistance));
+      mixRamp(point, BLUEBERRY, 0.1, 0.85 * smoothStep(0.12, 0, fruitDistance));
       if (fruitDistance > 0) return;
       const dome = getDomeProfile(fruitDistance, 0.3);
       point.height = point.bareHeight - 1 + 5 * dome;
-      mixRamp(point, accent, 0.3 + 0.35 * dome);
+      mixRamp(point, BLUEBERRY, 0.3 + 0.35 * dome);
       setFinish(point, 0.8, 0.2);
     },
   });
 }
 
-/** A muffin seen obliquely. `accent` colors its berries or chips. */
+/** A muffin seen obliquely. */
 export const muffin: Shape = {
   coating: crisp,
   color: PALETTES['pale-golden'],
-  createPiece: (context) => ({
-    ...createAssembly([
+  createPiece: (context) =>
+    createUprightAssembly([
       { piece: createFlutedBase(context.color), pose: createPose(0, 40), elevation: 14 },
       { piece: createDomedTop(context), pose: createPose(0, -18), elevation: 30 },
     ]),
-    isUpright: true,
-  }),
 };

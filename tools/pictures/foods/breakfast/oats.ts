@@ -2,9 +2,9 @@ import { mixRamp } from '../../engine/color';
 import { getEllipseDistance } from '../../engine/distance';
 import { smoothStep } from '../../engine/math';
 import { createAssembly, createPose, type Piece } from '../../engine/piece';
+import { createSolid } from '../builders/solid';
 import { crisp } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape, ShapeContext } from '../types';
 
 const FLAKE_SPACING = 8.5;

@@ -1,11 +1,12 @@
 import { mixRamp, parseRamp, type Ramp } from '../../engine/color';
 import { getBoxDistance } from '../../engine/distance';
-import { getLength, smoothStep } from '../../engine/math';
+import { smoothStep } from '../../engine/math';
 import { createAssembly, createPose, type Part, type Piece } from '../../engine/piece';
+import { createRound } from '../builders/round';
+import { createSolid } from '../builders/solid';
 import { createShapeContext } from '../food-pieces';
 import { baked, crisp, fresh } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape, ShapeContext } from '../types';
 
 const CRESCENT_RADIUS = 128;
@@ -107,14 +108,12 @@ export const flatbread: Shape = {
   coating: crisp,
   color: PALETTES['pale-golden'],
   createPiece: (context) =>
-    createSolid(context, {
-      halfLength: 170,
-      halfWidth: 170,
+    createRound(context, {
+      radius: 170,
       thickness: 15,
       bevel: 16,
       wobble: 5,
       coreDepth: 100,
-      getDistance: (x, y) => getLength(x, y) - 170,
       addRelief(point, distance) {
         const bubble = context.noise.sampleSmooth(point.x, point.y, 40);
         point.height += 3 * bubble - 7 * smoothStep(-14, -34, distance);

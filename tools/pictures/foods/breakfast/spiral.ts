@@ -1,9 +1,9 @@
 import { mixRamp, parseRamp } from '../../engine/color';
 import { getDomeProfile } from '../../engine/distance';
 import { FULL_TURN, getLength, getStripeDistance, smoothStep } from '../../engine/math';
+import { createSolid } from '../builders/solid';
 import { baked } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 
 const RADIUS = 88;

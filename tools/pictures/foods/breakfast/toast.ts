@@ -1,10 +1,14 @@
 import { mixRamp } from '../../engine/color';
-import { blendDistances, getBoxDistance, getEllipseDistance } from '../../engine/distance';
+import {
+  blendDistances,
+  getBoxDistance,
+  getEllipseDistance,
+  getTriangleDistance,
+} from '../../engine/distance';
 import { smoothStep } from '../../engine/math';
 import { setFinish } from '../../engine/piece';
+import { createSolid } from '../builders/solid';
 import { PALETTES } from '../general/palettes';
-import { getTriangleDistance } from '../snacks/triangle';
-import { createSolid } from '../solid';
 import type { Coating, Shape } from '../types';
 
 const CRUST_WIDTH = 9;
@@ -66,12 +70,6 @@ export const TOASTS = {
     halfWidth: 58,
     coreDepth: 40,
     getDistance: (x, y) => getTriangleDistance(x, y, 108, 56),
-  }),
-  'toast-finger': createToastShape({
-    halfLength: 108,
-    halfWidth: 34,
-    coreDepth: 22,
-    getDistance: (x, y) => getBoxDistance(x, y, 108, 33, 9),
   }),
   'split-roll': createToastShape({
     halfLength: 124,

@@ -1,5 +1,5 @@
 import { parseRamp } from '../../engine/color';
-import { arrangePile, arrangeToss } from '../../layouts/heaps';
+import { arrangeToss } from '../../layouts/heaps';
 import { createFoodSide } from '../food-side';
 import type { FoodGroup } from '../types';
 import { batter } from './coatings/batter';
@@ -9,7 +9,7 @@ import { roasted } from './coatings/roasted';
 import { roastedSkin } from './coatings/roasted-skin';
 import { rub } from './coatings/rub';
 import { seared } from './coatings/seared';
-import { baked, crisp, fresh } from './coatings/smooth';
+import { crisp, fresh } from './coatings/smooth';
 import { GRAIN_GARNISHES } from './garnishes/grains';
 import { HERB_GARNISHES } from './garnishes/herbs';
 import { RING_GARNISHES } from './garnishes/rings';
@@ -24,20 +24,18 @@ import { ring } from './shapes/ring';
 import { slice } from './shapes/slice';
 import { tender } from './shapes/tender';
 import { wedge } from './shapes/wedge';
-import { GRAIN_BEDS } from './sides/grain-bed';
 import { greens } from './sides/greens';
 import { createMound } from './sides/mound';
-import { noodles, slaw } from './sides/strands';
+import { rice } from './sides/rice';
+import { slaw } from './sides/strands';
 import { tortilla } from './sides/tortilla';
 import { herbFlecks, powderedSugar, sugar } from './toppings/dusted';
-import { grillMarks } from './toppings/grill-marks';
 import { meltedCheese } from './toppings/melted-cheese';
 import { icing, sauce } from './toppings/poured';
 
 export const generalGroup: FoodGroup = {
   shapes: { ball, baton, cube, cylinder, lump, puck, ring, slice, tender, tot, wedge },
   coatings: {
-    baked,
     batter,
     crisp,
     crumb,
@@ -49,7 +47,6 @@ export const generalGroup: FoodGroup = {
     seared,
   },
   toppings: {
-    'grill-marks': grillMarks,
     herbs: herbFlecks,
     icing,
     'melted-cheese': meltedCheese,
@@ -58,7 +55,6 @@ export const generalGroup: FoodGroup = {
     sugar,
   },
   sides: {
-    ...GRAIN_BEDS,
     fries: createFoodSide({ shape: baton, count: 30 }, arrangeToss),
     greens,
     mash: createMound({
@@ -67,8 +63,7 @@ export const generalGroup: FoodGroup = {
       grainHeight: 0.6,
       gloss: 0.55,
     }),
-    noodles,
-    potatoes: createFoodSide({ shape: cube, count: 18, toppings: [herbFlecks] }, arrangePile),
+    rice,
     slaw,
     tortilla,
   },

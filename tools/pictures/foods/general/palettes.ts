@@ -46,7 +46,6 @@ export const PALETTES = {
   'sweet-chili': parseRamp('e8742a d04c14 a02a0c'),
   mustard: parseRamp('ecc454 dca830 bc8420'),
   soy: parseRamp('62300f 3c1a0a 200e08'),
-  gravy: parseRamp('b88450 986234 70421e'),
   tahini: parseRamp('ecdab4 dec494 c4a470'),
   pesto: parseRamp('a4b04c 74902c 4e6c1e 324816 22300e'),
   guacamole: parseRamp('c4cc6c a0b44c 74903a'),

@@ -4,17 +4,16 @@ import { Noise } from '../../engine/noise';
 import { setFinish, type Piece } from '../../engine/piece';
 import { Random } from '../../engine/random';
 import { arrangeSpread } from '../../layouts/heaps';
+import { createFoodPiece } from '../food-pieces';
 import { createFoodSide } from '../food-side';
-import { createGrain } from '../general/garnishes/grains';
+import { createGrainGarnish } from '../general/garnishes/grains';
 import { createLeaf } from '../general/garnishes/leaf';
 import { PALETTES } from '../general/palettes';
+import { fineShred } from '../general/shapes/fine-cuts';
 import { wedge } from '../general/shapes/wedge';
 import { createMound } from '../general/sides/mound';
 import { createScatteredSide } from '../general/sides/scattered';
 import type { Garnish, Side } from '../types';
-import { createFoodPiece } from '../vegetables/food-parts';
-import { MEAT_PALETTES } from './palettes';
-import { fineShred } from './small-cuts';
 
 export const SAUERKRAUT = parseRamp('f6ecc0 e8d694 d0b468');
 const MELTED_BUTTER = parseRamp('f8dc84 f0c85c dca034');
@@ -73,7 +72,7 @@ export const MEAT_SIDES: Record<string, Side> = {
     },
   },
   'butter-pool': createMound({ color: MELTED_BUTTER, thickness: 2, grainHeight: 0.1, gloss: 1 }),
-  'fine-cabbage': createShredHeap(MEAT_PALETTES['pale-cabbage']),
+  'fine-cabbage': createShredHeap(fineShred.color),
   'peppery-greens': createScatteredSide({
     color: PALETTES.leaf,
     spacing: 36,
@@ -91,6 +90,6 @@ export const MEAT_SIDES: Record<string, Side> = {
 };
 
 export const MEAT_GARNISHES: Record<string, Garnish> = {
-  'brined-capers': { count: 60, createPiece: (random) => createGrain(random, CAPER) },
+  'brined-capers': createGrainGarnish(60, CAPER),
   'parmesan-curls': { count: 9, createPiece: createShaving },
 };

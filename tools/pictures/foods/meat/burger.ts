@@ -1,39 +1,21 @@
 import { GOLDEN_ANGLE } from '../../engine/math';
-import { createAssembly, createPose, type Part, type Piece } from '../../engine/piece';
-import type { Random } from '../../engine/random';
-import { rub } from '../general/coatings/rub';
-import { createGrain, SESAME_SEED } from '../general/garnishes/grains';
-import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
-import type { Shape, ShapeContext } from '../types';
+import { createPose, createUprightAssembly, type Part, type Piece } from '../../engine/piece';
+import { Random } from '../../engine/random';
 import {
-  BUN_RADIUS,
   createBunCrown,
   createBunHeel,
   createCheeseSlice,
   createLettuce,
+  createPatty,
   createTomato,
-  FORESHORTENING,
-  getDiskDistance,
-} from './burger-layers';
+} from '../builders/burger-layers';
+import { rub } from '../general/coatings/rub';
+import { createGrain, SESAME_SEED } from '../general/garnishes/grains';
+import { PALETTES } from '../general/palettes';
+import type { Shape } from '../types';
 
-const PATTY_RADIUS = BUN_RADIUS + 6;
 const PATTY_HALF_THICKNESS = 22;
 const SEED_COUNT = 56;
-
-function createPatty(context: ShapeContext): Piece {
-  return createSolid(context, {
-    halfLength: PATTY_RADIUS,
-    halfWidth: FORESHORTENING * PATTY_RADIUS + PATTY_HALF_THICKNESS,
-    thickness: 10,
-    bevel: 18,
-    wobble: 4,
-    getDistance: (x, y) => getDiskDistance(x, y, PATTY_RADIUS, PATTY_HALF_THICKNESS),
-    addRelief(point) {
-      point.browning = 0.04;
-    },
-  });
-}
 
 function createSeeds(random: Random): Part[] {
   return Array.from({ length: SEED_COUNT }, (_, index) => {
@@ -56,7 +38,7 @@ function createBurgerShape(hasCheese: boolean): Shape {
     coating: rub,
     color: PALETTES.beef,
     createPiece(context) {
-      const { random, noise, accent = PALETTES.cheddar } = context;
+      const { random, noise } = context;
       const createLayer = (piece: Piece, y: number, elevation: number): Part => ({
         piece,
         pose: createPose(random.getOffset(3), y),
@@ -64,17 +46,17 @@ function createBurgerShape(hasCheese: boolean): Shape {
       });
       const parts = [
         createLayer(createBunHeel(noise), 68, 16),
-        createLayer(createPatty(context), 38, 13),
-        ...(hasCheese ? [createLayer(createCheeseSlice(noise, accent), 26, 37)] : []),
+        createLayer(createPatty(context, PATTY_HALF_THICKNESS), 38, 13),
+        ...(hasCheese ? [createLayer(createCheeseSlice(noise, PALETTES.cheddar), 26, 37)] : []),
         createLayer(createTomato(noise), 12, 33),
         createLayer(createLettuce(noise), -2, 40),
         createLayer({ ...createBunCrown(noise), parts: createSeeds(random) }, -20, 52),
       ];
-      return { ...createAssembly(parts), isUpright: true };
+      return createUprightAssembly(parts);
     },
   };
 }
 
-/** The description's coating and color apply to the patty, and `accent` to the cheese. */
+/** The description's coating and color apply to the patty. */
 export const burger = createBurgerShape(false);
 export const cheeseburger = createBurgerShape(true);

@@ -6,9 +6,9 @@ import {
   getEllipseDistance,
 } from '../../engine/distance';
 import { smoothStep } from '../../engine/math';
+import { createSolid } from '../builders/solid';
 import { seared } from '../general/coatings/seared';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 
 const BONE = parseRamp('ecdab4 d0ac74 94602c 502a12');

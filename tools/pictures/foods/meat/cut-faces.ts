@@ -3,8 +3,8 @@ import { getEllipseDistance } from '../../engine/distance';
 import { FULL_TURN, getStripeDistance, smoothStep } from '../../engine/math';
 import { Noise } from '../../engine/noise';
 import { setFinish, type SurfacePoint } from '../../engine/piece';
+import type { FacePainter } from '../builders/joint';
 import { PALETTES } from '../general/palettes';
-import type { FacePainter } from './joint';
 import { MEAT_PALETTES } from './palettes';
 
 const FAT = parseRamp('e8d0a8 d4b07c b08044');

@@ -7,15 +7,21 @@ import {
 } from '../../engine/distance';
 import { smoothStep } from '../../engine/math';
 import { Noise } from '../../engine/noise';
-import { createAssembly, createPose, setFinish, type Part, type Piece } from '../../engine/piece';
+import {
+  createPose,
+  createUprightAssembly,
+  setFinish,
+  type Part,
+  type Piece,
+} from '../../engine/piece';
 import { Random } from '../../engine/random';
 import { toasted } from '../breakfast/toast';
+import { createLayerParts } from '../builders/layers';
+import { createPrism } from '../builders/prism';
 import { PALETTES } from '../general/palettes';
+import { fineShred } from '../general/shapes/fine-cuts';
 import type { Shape, ShapeContext } from '../types';
-import { createPrism } from '../vegetables/cuts/prism';
-import { createLayerParts } from '../vegetables/food-parts';
 import { SAUERKRAUT } from './accompaniments';
-import { fineShred } from './small-cuts';
 
 const CUT_Y = 40;
 const BREAD_THICKNESS = 20;
@@ -60,8 +66,8 @@ export function createDeliSandwich(
   return {
     coating: toasted,
     color: PALETTES.cream,
-    createPiece: (context) => ({
-      ...createAssembly([
+    createPiece: (context) =>
+      createUprightAssembly([
         {
           piece: createBreadHalf(context, getCrustDistance),
           pose: createPose(0, bottomY),
@@ -74,8 +80,6 @@ export function createDeliSandwich(
           elevation: 36,
         },
       ]),
-      isUpright: true,
-    }),
   };
 }
 

@@ -2,16 +2,16 @@ import { BASE_TONE, mixRamp, parseRamp } from '../../engine/color';
 import { getBoxDistance, getDomeProfile } from '../../engine/distance';
 import { getLength, smoothStep } from '../../engine/math';
 import { createAssembly, createPose, setFinish } from '../../engine/piece';
+import { createLayeredShape } from '../builders/layers';
+import { createSolid } from '../builders/solid';
+import { createFoodPiece } from '../food-pieces';
 import { roastedSkin } from '../general/coatings/roasted-skin';
 import { baked } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
 import { createCylinder } from '../general/shapes/cylinder';
-import { createSolid } from '../solid';
+import { fineDice } from '../general/shapes/fine-cuts';
 import type { Shape, Topping } from '../types';
-import { createFoodPiece } from '../vegetables/food-parts';
 import { strip } from '../vegetables/strip';
-import { createLayeredShape } from './layered-shape';
-import { fineDice } from './small-cuts';
 
 const ROLL_HALF_LENGTH = 128;
 

@@ -1,9 +1,9 @@
 import { parseRamp } from '../../engine/color';
+import { createCarvedShape } from '../builders/carved-slices';
 import { PALETTES } from '../general/palettes';
 import type { FoodGroup } from '../types';
 import { MEAT_GARNISHES, MEAT_SIDES } from './accompaniments';
 import { burger, cheeseburger } from './burger';
-import { createCarvedShape } from './carved-slices';
 import { chop } from './chop';
 import { reubenHalf } from './deli-sandwich';
 import { hotDog, mustardZigzag, sausageHero } from './filled-rolls';

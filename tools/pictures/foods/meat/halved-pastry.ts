@@ -1,13 +1,13 @@
 import { mixRamp, parseRamp } from '../../engine/color';
 import { smoothStep } from '../../engine/math';
 import { Noise } from '../../engine/noise';
-import { createAssembly, createPose, setFinish } from '../../engine/piece';
+import { createPose, createUprightAssembly, setFinish } from '../../engine/piece';
+import { paintChunks } from '../builders/chunks';
+import { createJoint, type FacePainter } from '../builders/joint';
 import { baked } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { paintChunks } from '../snacks/chopped';
 import type { Shape } from '../types';
 import { paintMuscle } from './cut-faces';
-import { createJoint, type FacePainter } from './joint';
 import { MEAT_PALETTES } from './palettes';
 import { addDiamondScores } from './roasts';
 
@@ -43,7 +43,7 @@ export function createHalvedPastry(squareness: number, paintFilling: FacePainter
         pose: createPose(94 * side, 44 * side, Math.PI / 2 - 0.2 * side),
         elevation: 2,
       }));
-      return { ...createAssembly(halves), isUpright: true };
+      return createUprightAssembly(halves);
     },
   };
 }

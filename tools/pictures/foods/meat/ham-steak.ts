@@ -1,37 +1,12 @@
 import { parseRamp } from '../../engine/color';
 import { getEllipseDistance } from '../../engine/distance';
-import { getLength, smoothStep } from '../../engine/math';
+import { smoothStep } from '../../engine/math';
 import { createPose } from '../../engine/piece';
-import { roasted } from '../general/coatings/roasted';
+import { glazedPineappleRing } from '../baked/fruits';
+import { createSolid } from '../builders/solid';
+import { createFoodPiece } from '../food-pieces';
 import { seared } from '../general/coatings/seared';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
-import { createFoodPiece } from '../vegetables/food-parts';
-import { MEAT_PALETTES } from './palettes';
-
-const pineappleRing: Shape = {
-  coating: roasted,
-  color: MEAT_PALETTES['roasted-pineapple'],
-  createPiece: (context) =>
-    createSolid(context, {
-      halfLength: 60,
-      halfWidth: 60,
-      thickness: 6,
-      bevel: 6,
-      wobble: 1.5,
-      getDistance: (x, y) => Math.abs(getLength(x, y) - 39) - 20,
-      addRelief(point) {
-        const fiber = context.noise.sampleSmooth(
-          Math.atan2(point.y, point.x),
-          getLength(point.x, point.y),
-          0.09,
-          40,
-        );
-        point.height += 0.9 * fiber;
-        point.browning += 0.14 * fiber - 0.02;
-      },
-    }),
-};
 
 /** An oval slice of ham with a browned rind, under two pineapple rings. */
 export const hamSteak: Shape = {
@@ -58,8 +33,8 @@ export const hamSteak: Shape = {
       },
     });
     const rings = [-1, 1].map((side) => ({
-      piece: createFoodPiece({ shape: pineappleRing }, random),
-      pose: createPose(54 * side, 12 * side, random.getAngle()),
+      piece: createFoodPiece({ shape: glazedPineappleRing }, random),
+      pose: createPose(54 * side, 12 * side, random.getAngle(), 0.66),
       elevation: 18 + 4 * side,
     }));
     return { ...ham, parts: rings };

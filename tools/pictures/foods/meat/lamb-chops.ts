@@ -7,10 +7,10 @@ import {
 } from '../../engine/distance';
 import { smoothStep } from '../../engine/math';
 import { createPose } from '../../engine/piece';
+import { createSolid } from '../builders/solid';
 import { crumb } from '../general/coatings/crumb';
 import { seared } from '../general/coatings/seared';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 import { paintMuscle } from './cut-faces';
 import { MEAT_PALETTES } from './palettes';

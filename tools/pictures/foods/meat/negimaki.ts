@@ -1,9 +1,9 @@
 import { mixRamp, parseRamp } from '../../engine/color';
 import { FULL_TURN, getLength, getStripeDistance, smoothStep } from '../../engine/math';
+import { createPrism } from '../builders/prism';
 import { glaze } from '../general/coatings/glaze';
 import { PALETTES } from '../general/palettes';
 import type { Shape } from '../types';
-import { createPrism } from '../vegetables/cuts/prism';
 import { paintMuscle } from './cut-faces';
 
 const RADIUS = 48;

@@ -1,12 +1,12 @@
 import { getEllipseDistance } from '../../engine/distance';
 import { smoothStep } from '../../engine/math';
+import { createLayeredShape } from '../builders/layers';
+import { createSolid } from '../builders/solid';
 import { seared } from '../general/coatings/seared';
 import { crisp } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 import { strip } from '../vegetables/strip';
-import { createLayeredShape } from './layered-shape';
 
 /** A boneless loin chop: an oval of lean meat with a rim of fat along one side. */
 const loinChop: Shape = {

@@ -6,5 +6,4 @@ export const MEAT_PALETTES = {
   'pork-interior': parseRamp('e8c0ac e6c8ac d8b894 bc9468'),
   'seared-beef': parseRamp('c88c54 a46434 7e4222 5a2a14 38180c 1c0d08'),
   'roasted-pineapple': parseRamp('fcec94 f8d858 eebc34 d09020 8c5014'),
-  'pale-cabbage': parseRamp('f4f4d8 dce6a8 b4cc70'),
 };

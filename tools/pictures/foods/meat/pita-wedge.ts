@@ -1,12 +1,12 @@
 import { mixRamp, parseRamp } from '../../engine/color';
 import { blendDistances, getEllipseDistance } from '../../engine/distance';
 import { getLength, smoothStep } from '../../engine/math';
-import { createAssembly, createPose } from '../../engine/piece';
+import { createPose, createUprightAssembly } from '../../engine/piece';
+import { paintChunks } from '../builders/chunks';
+import { createPrism } from '../builders/prism';
 import { crisp } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { paintChunks } from '../snacks/chopped';
 import type { Shape } from '../types';
-import { createPrism } from '../vegetables/cuts/prism';
 
 const SPICED_LAMB = parseRamp('ac7448 8c5430 744024 5c301a 84502c 56702c');
 
@@ -30,6 +30,6 @@ export const stuffedPitaWedge: Shape = {
       },
     });
     const pose = createPose(0, 0, context.random.getOffset(0.6));
-    return { ...createAssembly([{ piece, pose, elevation: 0 }]), isUpright: true };
+    return createUprightAssembly([{ piece, pose, elevation: 0 }]);
   },
 };

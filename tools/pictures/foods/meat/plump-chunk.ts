@@ -1,8 +1,8 @@
 import { mixRamp, parseRamp } from '../../engine/color';
 import { getBoxDistance } from '../../engine/distance';
 import { getStripeDistance, smoothStep } from '../../engine/math';
+import { createSolid } from '../builders/solid';
 import { seared } from '../general/coatings/seared';
-import { createSolid } from '../solid';
 import type { Shape, Topping } from '../types';
 import { MEAT_PALETTES } from './palettes';
 

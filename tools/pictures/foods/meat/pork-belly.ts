@@ -1,9 +1,9 @@
 import { mixRamp, parseRamp } from '../../engine/color';
 import { clampValue } from '../../engine/math';
 import { setFinish } from '../../engine/piece';
+import { createSolid } from '../builders/solid';
 import { crumb } from '../general/coatings/crumb';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 
 const TOP_Y = -28;

@@ -3,9 +3,9 @@ import { getBoxDistance, getDomeProfile } from '../../engine/distance';
 import { FULL_TURN, smoothStep } from '../../engine/math';
 import { Noise } from '../../engine/noise';
 import { createAssembly, createPose, setFinish, type Piece } from '../../engine/piece';
+import { createSolid } from '../builders/solid';
 import { glaze } from '../general/coatings/glaze';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape, ShapeContext } from '../types';
 import { paintMuscle } from './cut-faces';
 

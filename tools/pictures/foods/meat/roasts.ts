@@ -1,12 +1,12 @@
-import { getStripeDistance, smoothStep } from '../../engine/math';
+import { getLatticeDistance, getStripeDistance, smoothStep } from '../../engine/math';
 import type { SurfacePoint } from '../../engine/piece';
+import { createCarvedJoint } from '../builders/joint';
 import { roastedSkin } from '../general/coatings/roasted-skin';
 import { rub } from '../general/coatings/rub';
 import { seared } from '../general/coatings/seared';
 import { PALETTES } from '../general/palettes';
 import type { Shape } from '../types';
 import { paintBeefFace, paintHerbedPorkFace, paintLambFace, paintMeatloafFace } from './cut-faces';
-import { createCarvedJoint } from './joint';
 import { MEAT_PALETTES } from './palettes';
 
 /** The grooves that the string leaves, which curve around the joint. */
@@ -18,10 +18,7 @@ function addStringMarks(point: SurfacePoint): void {
 
 export function addDiamondScores(point: SurfacePoint): void {
   const along = point.x - 0.003 * point.y ** 2;
-  const scoreDistance = Math.min(
-    getStripeDistance(along + point.y, 48),
-    getStripeDistance(along - point.y, 48),
-  );
+  const scoreDistance = getLatticeDistance(along, point.y, 48);
   const score = smoothStep(6, 1, scoreDistance) * smoothStep(0.05, 0.3, point.centrality);
   point.height -= 3 * score;
   point.browning = 0.2 * smoothStep(0, 0.4, point.centrality) - 0.36 * score - 0.04;

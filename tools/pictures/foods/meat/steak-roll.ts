@@ -2,22 +2,22 @@ import { mixRamp } from '../../engine/color';
 import { getEllipseDistance } from '../../engine/distance';
 import { smoothStep } from '../../engine/math';
 import { Noise } from '../../engine/noise';
-import { createAssembly, createPose, type Piece } from '../../engine/piece';
-import { seared } from '../general/coatings/seared';
-import { PALETTES } from '../general/palettes';
-import { powderedSugar } from '../general/toppings/dusted';
-import { createSolid } from '../solid';
-import type { Shape, ShapeContext } from '../types';
-import { createLayerParts } from '../vegetables/food-parts';
+import { createPose, createUprightAssembly, type Piece } from '../../engine/piece';
 import {
   BUN_RADIUS,
   createBunCrown,
   createBunHeel,
   FORESHORTENING,
   getDiskDistance,
-} from './burger-layers';
+} from '../builders/burger-layers';
+import { createLayerParts } from '../builders/layers';
+import { createSolid } from '../builders/solid';
+import { seared } from '../general/coatings/seared';
+import { PALETTES } from '../general/palettes';
+import { toastedSliver } from '../general/shapes/fine-cuts';
+import { powderedSugar } from '../general/toppings/dusted';
+import type { Shape, ShapeContext } from '../types';
 import { MEAT_PALETTES } from './palettes';
-import { toastedSliver } from './small-cuts';
 
 const STEAK_RADIUS = BUN_RADIUS + 20;
 
@@ -75,6 +75,6 @@ export const steakRoll: Shape = {
       ...createLayerParts(garlic, random),
       { piece: createFlouryCrown(noise), pose: createPose(0, -22), elevation: 56 },
     ];
-    return { ...createAssembly(parts), isUpright: true };
+    return createUprightAssembly(parts);
   },
 };

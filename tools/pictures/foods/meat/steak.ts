@@ -1,9 +1,9 @@
 import { mixRamp } from '../../engine/color';
 import { getBoxDistance } from '../../engine/distance';
 import { smoothStep } from '../../engine/math';
+import { createSolid } from '../builders/solid';
 import { seared } from '../general/coatings/seared';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 
 /** A thick boneless steak, with seams between its muscles and a strip of fat along one side. */

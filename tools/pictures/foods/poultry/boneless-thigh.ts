@@ -1,8 +1,8 @@
 import { blendDistances, getEllipseDistance } from '../../engine/distance';
 import { smoothStep } from '../../engine/math';
+import { createSolid } from '../builders/solid';
 import { seared } from '../general/coatings/seared';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 
 /** A skinless thigh opened flat: two uneven lobes with creases between the muscles. */

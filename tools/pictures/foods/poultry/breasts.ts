@@ -2,10 +2,10 @@ import { mixRamp, parseRamp } from '../../engine/color';
 import { getDomeProfile, getEllipseDistance } from '../../engine/distance';
 import { smoothStep } from '../../engine/math';
 import { createAssembly, createPose, setFinish, type Piece } from '../../engine/piece';
+import { paintChunks } from '../builders/chunks';
+import { createSolid } from '../builders/solid';
 import { crumb } from '../general/coatings/crumb';
 import { PALETTES } from '../general/palettes';
-import { paintChunks } from '../snacks/chopped';
-import { createSolid } from '../solid';
 import type { Shape, ShapeContext } from '../types';
 import { cutlet } from './cutlet';
 
@@ -65,11 +65,11 @@ export const slicedCutlet: Shape = {
     ),
 };
 
-/** A breast with an open pocket. `accent` lists the colors of the stuffing. */
+/** A breast with an open pocket. */
 export const stuffedBreast: Shape = {
   ...cutlet,
   createPiece(context) {
-    const { noise, accent = SPINACH_AND_FETA } = context;
+    const { noise } = context;
     return cutlet.createPiece({
       ...context,
       applyCoating(point) {
@@ -80,7 +80,7 @@ export const stuffedBreast: Shape = {
           3 * noise.sampleSmooth(x, y, 18);
         point.height += 5 * smoothStep(18, 2, Math.abs(pocketDistance - 3));
         mixRamp(point, PALETTES['white-meat'], 0.3, smoothStep(6, 3, pocketDistance));
-        if (pocketDistance < 0) paintChunks(point, noise, accent, 11);
+        if (pocketDistance < 0) paintChunks(point, noise, SPINACH_AND_FETA, 11);
       },
     });
   },

@@ -1,5 +1,5 @@
 import { parseRamp } from '../../engine/color';
-import { createGrain } from '../general/garnishes/grains';
+import { createGrainGarnish } from '../general/garnishes/grains';
 import { createLeaf } from '../general/garnishes/leaf';
 import type { Garnish } from '../types';
 
@@ -20,6 +20,6 @@ const PEANUT = { halfLength: 15, halfWidth: 10, color: parseRamp('ecc888 d09c50'
 
 export const POULTRY_GARNISHES: Record<string, Garnish> = {
   'fried-curry-leaves': { count: 16, createPiece: (random) => createLeaf(random, CURRY_LEAF) },
-  'whole-dried-chilies': { count: 16, createPiece: (random) => createGrain(random, DRIED_CHILI) },
-  'whole-peanuts': { count: 60, createPiece: (random) => createGrain(random, PEANUT) },
+  'whole-dried-chilies': createGrainGarnish(16, DRIED_CHILI),
+  'whole-peanuts': createGrainGarnish(60, PEANUT),
 };

@@ -1,5 +1,5 @@
+import { createCarvedShape } from '../builders/carved-slices';
 import { PALETTES } from '../general/palettes';
-import { createCarvedShape } from '../meat/carved-slices';
 import type { FoodGroup } from '../types';
 import { spatchcockedBird, wholeBird, wholeLeg } from './birds';
 import { bonelessThigh } from './boneless-thigh';
@@ -9,7 +9,6 @@ import { drumstick } from './drumstick';
 import { POULTRY_GARNISHES } from './garnishes';
 import { bastilla, creamedChicken, pastryLid, quesadillaWedge } from './pies';
 import { cordonBleuSlice, taquito } from './rolls';
-import { cabbageShreds } from './sides';
 import { thigh } from './thigh';
 import { blackenedPatches, curedWrap, knifeSlashes } from './toppings';
 import { turkeyBurger } from './turkey-burger';
@@ -47,6 +46,6 @@ export const poultryGroup: FoodGroup = {
     'cured-wrap': curedWrap,
     'knife-slashes': knifeSlashes,
   },
-  sides: { 'cabbage-shreds': cabbageShreds },
+
   garnishes: POULTRY_GARNISHES,
 };

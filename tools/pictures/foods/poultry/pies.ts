@@ -1,12 +1,12 @@
 import { mixRamp, parseRamp } from '../../engine/color';
-import { getBoxDistance, getDomeProfile } from '../../engine/distance';
-import { getStripeDistance, GOLDEN_ANGLE, smoothStep, type Vector } from '../../engine/math';
+import { getBoxDistance, getDomeProfile, getSectorDistance } from '../../engine/distance';
+import { getLatticeDistance, GOLDEN_ANGLE, smoothStep } from '../../engine/math';
 import { setFinish } from '../../engine/piece';
-import { createBlock, getSectorDistance } from '../baked/block';
-import { createRound } from '../baked/round';
+import { createBlock } from '../builders/block';
+import { paintChunks } from '../builders/chunks';
+import { createRound } from '../builders/round';
 import { baked } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { paintChunks } from '../snacks/chopped';
 import { bubbled, phyllo } from '../snacks/wrappers';
 import type { Coating, Shape } from '../types';
 
@@ -15,10 +15,6 @@ const BASTILLA_RADIUS = 108;
 const QUESADILLA_RADIUS = 170;
 const CHICKEN_AND_LEEK = parseRamp('e8c898 d4a468 ecd4a8 dcb47c a8bc54 78983c');
 const CHICKEN_AND_CHEESE = parseRamp('fae4a0 f4c860 d47434 b8441c f8dc90 e09c58');
-
-function getLatticeDistance({ x, y }: Vector, spacing: number): number {
-  return Math.min(getStripeDistance(x + y, spacing), getStripeDistance(x - y, spacing));
-}
 
 /** Pieces of chicken and leek, half sunk in a sauce of the coating's color. */
 export const creamedChicken: Coating = {
@@ -48,7 +44,7 @@ export const pastryLid: Shape = {
       getDistance: (x, y) =>
         getBoxDistance(x, y, LID_HALF_SIZE, LID_HALF_SIZE, 14) + 2 * noise.sampleSmooth(x, y, 40),
       paintTop(point, distance) {
-        const puff = getDomeProfile(-getLatticeDistance(point, 52), 12);
+        const puff = getDomeProfile(-getLatticeDistance(point.x, point.y, 52), 12);
         point.height += 3.5 * puff + 8 * getDomeProfile(distance, 50);
         point.browning = 0.5 * puff ** 2 - 0.3;
         applyCoating(point);
@@ -80,7 +76,7 @@ export const bastilla: Shape = {
         const speckle = context.noise.sampleSmooth(point.x, point.y, 1.8);
         const drift = context.noise.sampleFractal(point.x, point.y, 26);
         const dusting = smoothStep(-20, -44, distance + 12 * speckle + 6 * drift);
-        const line = smoothStep(7, 2, getLatticeDistance(point, 58) + 3.5 * speckle);
+        const line = smoothStep(7, 2, getLatticeDistance(point.x, point.y, 58) + 3.5 * speckle);
         mixRamp(point, PALETTES.white, 0, dusting * (0.76 + 0.14 * drift));
         mixRamp(point, PALETTES.cinnamon, 0.88, line * smoothStep(-20, -28, distance));
         point.gloss *= 1 - dusting;
@@ -88,11 +84,11 @@ export const bastilla: Shape = {
     }),
 };
 
-/** A toasted wedge whose filling shows along the cut. `accent` lists the filling's colors. */
+/** A toasted wedge whose filling shows along the cut. */
 export const quesadillaWedge: Shape = {
   coating: bubbled,
   color: PALETTES['pale-golden'],
-  createPiece: ({ noise, color, pieceIndex, accent = CHICKEN_AND_CHEESE, applyCoating }) =>
+  createPiece: ({ noise, color, pieceIndex, applyCoating }) =>
     createBlock({
       halfSize: 0.8 * QUESADILLA_RADIUS,
       wallHeight: 30,
@@ -107,7 +103,7 @@ export const quesadillaWedge: Shape = {
         applyCoating(point);
       },
       paintWall(point, { depth }) {
-        paintChunks(point, noise, accent, 13);
+        paintChunks(point, noise, CHICKEN_AND_CHEESE, 13);
         mixRamp(point, color, 0.25, smoothStep(0.33, 0.38, Math.abs(depth - 0.5)));
       },
     }),

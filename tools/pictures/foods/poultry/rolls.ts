@@ -2,12 +2,12 @@ import { mixRamp, parseRamp } from '../../engine/color';
 import { getBoxDistance, getDomeProfile, getEllipseDistance } from '../../engine/distance';
 import { FULL_TURN, getLength, getStripeDistance, smoothStep } from '../../engine/math';
 import { setFinish } from '../../engine/piece';
-import { createBlock } from '../baked/block';
+import { createBlock } from '../builders/block';
+import { paintChunks } from '../builders/chunks';
+import { createSolid } from '../builders/solid';
 import { crumb } from '../general/coatings/crumb';
 import { PALETTES } from '../general/palettes';
-import { paintChunks } from '../snacks/chopped';
 import { bubbled } from '../snacks/wrappers';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 
 const FACE_RADIUS = 62;
@@ -51,12 +51,12 @@ export const cordonBleuSlice: Shape = {
   },
 };
 
-/** A tightly rolled tortilla with open ends. `accent` lists the colors of the filling. */
+/** A tightly rolled tortilla with open ends. */
 export const taquito: Shape = {
   coating: bubbled,
   color: PALETTES.golden,
   createPiece(context) {
-    const { noise, accent = SHREDDED_CHICKEN } = context;
+    const { noise } = context;
     return createSolid(context, {
       halfLength: TAQUITO_HALF_LENGTH,
       halfWidth: TAQUITO_RADIUS,
@@ -82,7 +82,7 @@ export const taquito: Shape = {
         );
         if (openingDistance > 0 || distance > -3) return;
         point.height -= 7;
-        paintChunks(point, noise, accent, 9);
+        paintChunks(point, noise, SHREDDED_CHICKEN, 9);
       },
     });
   },

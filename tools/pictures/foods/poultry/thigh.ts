@@ -5,9 +5,9 @@ import {
   getEllipseDistance,
 } from '../../engine/distance';
 import { smoothStep } from '../../engine/math';
+import { createSolid } from '../builders/solid';
 import { roastedSkin } from '../general/coatings/roasted-skin';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 
 /** A plump trapezoid whose skin has shrunk back from one side, showing paler meat. */

@@ -2,8 +2,8 @@ import { mixRamp } from '../../engine/color';
 import { getBoxDistance } from '../../engine/distance';
 import { getFraction, smoothStep } from '../../engine/math';
 import { setFinish } from '../../engine/piece';
+import { createSolid } from '../builders/solid';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Coating, Shape } from '../types';
 
 const HALF_LENGTH = 160;
@@ -36,12 +36,12 @@ export const flaked: Coating = {
   },
 };
 
-/** A portion of salmon or white fish. `accent` colors the bare sides under a glaze or crust. */
+/** A portion of salmon or white fish. */
 export const fillet: Shape = {
   coating: flaked,
   color: PALETTES.salmon,
   createPiece(context) {
-    const { random, noise, accent } = context;
+    const { random } = context;
     const endSlant = random.getFloat(0.05, 0.22);
     return createSolid(context, {
       halfLength: HALF_LENGTH + 10,
@@ -57,11 +57,6 @@ export const fillet: Shape = {
         point.height +=
           9 * (1 - (point.y / 76) ** 2) - 0.03 * point.x * Math.min(1, 4 * point.centrality);
         point.browning = 0.1 * shoulder + 0.1 * smoothStep(90, HALF_LENGTH, Math.abs(point.x));
-      },
-      addDetail(point, distance) {
-        if (!accent) return;
-        const streak = noise.sampleSmooth(point.x, point.y, 9, 22);
-        mixRamp(point, accent, 0.2 + 0.1 * streak, smoothStep(-17, -6, distance + 7 * streak) ** 2);
       },
     });
   },

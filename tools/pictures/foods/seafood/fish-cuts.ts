@@ -1,10 +1,10 @@
 import { mixRamp, parseRamp } from '../../engine/color';
 import { blendDistances, getBoxDistance, getEllipseDistance } from '../../engine/distance';
 import { getLength, getStripeDistance, smoothStep } from '../../engine/math';
+import { createSolid } from '../builders/solid';
 import { crumb } from '../general/coatings/crumb';
 import { seared } from '../general/coatings/seared';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 import { flaked } from './fillet';
 

@@ -2,12 +2,12 @@ import { mixRamp, parseRamp } from '../../engine/color';
 import { getBoxDistance, getEllipseDistance } from '../../engine/distance';
 import { getFraction, smoothStep } from '../../engine/math';
 import { combinePoses, createAssembly, createPose, type Piece } from '../../engine/piece';
+import { createSolid } from '../builders/solid';
+import { createFoodPiece } from '../food-pieces';
 import { seared } from '../general/coatings/seared';
 import { fresh } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape, ShapeContext } from '../types';
-import { createFoodPiece } from '../vegetables/food-parts';
 
 const SHELL = parseRamp('f0a060 dc6030 b83818 84200e 4c140c');
 const SEGMENT_LENGTH = 36;

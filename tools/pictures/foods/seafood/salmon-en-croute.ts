@@ -1,9 +1,9 @@
 import { mixRamp, parseRamp } from '../../engine/color';
 import { getFraction, getLength, smoothStep } from '../../engine/math';
 import { setFinish } from '../../engine/piece';
+import { paintChunks } from '../builders/chunks';
 import { PALETTES } from '../general/palettes';
 import { createHalvedPastry } from '../meat/halved-pastry';
-import { paintChunks } from '../snacks/chopped';
 
 const CREAMED_SPINACH = parseRamp('d8dcb0 6c8c3c 3c5c20 2c4818');
 

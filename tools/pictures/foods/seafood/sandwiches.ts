@@ -3,17 +3,18 @@ import { getBoxDistance } from '../../engine/distance';
 import { getFraction, getLength } from '../../engine/math';
 import { createPose, setFinish } from '../../engine/piece';
 import { TOASTS } from '../breakfast/toast';
+import { createLayerParts } from '../builders/layers';
+import { createSolid } from '../builders/solid';
+import { createFoodPiece } from '../food-pieces';
 import { crumb } from '../general/coatings/crumb';
 import { roasted } from '../general/coatings/roasted';
 import { PALETTES } from '../general/palettes';
+import { fineShred } from '../general/shapes/fine-cuts';
 import { puck } from '../general/shapes/puck';
 import { herbFlecks } from '../general/toppings/dusted';
 import { createDeliSandwich, FILLING_Y } from '../meat/deli-sandwich';
-import { fineShred } from '../meat/small-cuts';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 import { tomatoSlice } from '../vegetables/cuts/slices';
-import { createFoodPiece, createLayerParts } from '../vegetables/food-parts';
 import { lumpMeat } from './crusts';
 
 /** The cut end of a fish finger: white flakes in a ring of crumbs. */

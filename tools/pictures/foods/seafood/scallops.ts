@@ -1,11 +1,11 @@
 import { mixRamp, parseRamp } from '../../engine/color';
 import { getLength, smoothStep } from '../../engine/math';
 import { createPose, setFinish } from '../../engine/piece';
+import { createPrism } from '../builders/prism';
+import { createSolid } from '../builders/solid';
 import { seared } from '../general/coatings/seared';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
-import { createPrism } from '../vegetables/cuts/prism';
 
 const RADIUS = 46;
 const BACON_BANDS = parseRamp('68260e 943c1c a84c24 dca864 8c3418 a04420 d09450 702a10');

@@ -1,9 +1,9 @@
 import { mixRamp, parseRamp } from '../../engine/color';
 import { clampValue, getFraction, getLength, smoothStep } from '../../engine/math';
-import type { Noise } from '../../engine/noise';
+import { Noise } from '../../engine/noise';
 import { combinePoses, createPose, setFinish, type Piece } from '../../engine/piece';
+import { createSolid } from '../builders/solid';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Coating, Shape } from '../types';
 
 const SHELL = parseRamp('f6c49c ec9460 d4602e 9c3416 4e1e0e');

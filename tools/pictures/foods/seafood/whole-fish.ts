@@ -3,7 +3,7 @@ import { getBoxDistance } from '../../engine/distance';
 import { clampValue, getLength, smoothStep } from '../../engine/math';
 import { Noise } from '../../engine/noise';
 import { createPose, setFinish, type Piece, type SurfacePoint } from '../../engine/piece';
-import { createSolid } from '../solid';
+import { createSolid } from '../builders/solid';
 import type { Shape } from '../types';
 import { fishSkin } from './fish-skin';
 

@@ -1,14 +1,14 @@
 import { mixRamp, parseRamp } from '../../engine/color';
 import { getDomeProfile } from '../../engine/distance';
 import { getLength } from '../../engine/math';
-import type { Noise } from '../../engine/noise';
+import { Noise } from '../../engine/noise';
 import { createAssembly, createPose, setFinish, type Piece } from '../../engine/piece';
+import { paintChunks } from '../builders/chunks';
+import { createRound } from '../builders/round';
 import { crumb } from '../general/coatings/crumb';
 import { PALETTES } from '../general/palettes';
 import { createCylinder } from '../general/shapes/cylinder';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
-import { paintChunks } from './chopped';
 
 const BALL_RADIUS = 46;
 const CRUST_THICKNESS = 8;
@@ -52,13 +52,11 @@ export const riceBallHalf: Shape = {
   coating: crumb,
   color: PALETTES.golden,
   createPiece: (context) =>
-    createSolid(context, {
-      halfLength: BALL_RADIUS,
-      halfWidth: BALL_RADIUS,
+    createRound(context, {
+      radius: BALL_RADIUS,
       thickness: 26,
       bevel: CRUST_THICKNESS,
       wobble: 2,
-      getDistance: (x, y) => getLength(x, y) - BALL_RADIUS,
       addDetail(point, distance) {
         if (distance > -CRUST_THICKNESS) return;
         const flow = context.noise.sampleSmooth(point.x, point.y, 18);

@@ -1,13 +1,12 @@
 import { mixRamp, parseRamp } from '../../engine/color';
-import { getEllipseDistance } from '../../engine/distance';
+import { getEllipseDistance, getTriangleDistance } from '../../engine/distance';
 import { getLength, getStripeDistance, smoothStep } from '../../engine/math';
 import { setFinish } from '../../engine/piece';
+import { createSolid } from '../builders/solid';
 import { crumb } from '../general/coatings/crumb';
 import { crisp } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
-import { getTriangleDistance } from './triangle';
 
 const PICKLE = parseRamp('c8c060 98a038 62782a 3c5420');
 

@@ -2,9 +2,9 @@ import { mixRamp, parseRamp } from '../../engine/color';
 import { getBoxDistance, getEllipseDistance } from '../../engine/distance';
 import { FULL_TURN, smoothStep } from '../../engine/math';
 import { createAssembly, createPose, type Piece } from '../../engine/piece';
+import { createSolid } from '../builders/solid';
 import { baked, fresh } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape, ShapeContext } from '../types';
 
 const LOOP_COUNT = 3;

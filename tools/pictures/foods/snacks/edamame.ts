@@ -1,8 +1,8 @@
 import { parseRamp } from '../../engine/color';
 import { blendDistances, getEllipseDistance } from '../../engine/distance';
 import { getLength, smoothStep } from '../../engine/math';
+import { createSolid } from '../builders/solid';
 import { roasted } from '../general/coatings/roasted';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 
 const BEAN_SPACING = 36;

@@ -2,10 +2,10 @@ import { parseRamp } from '../../engine/color';
 import { getBoxDistance } from '../../engine/distance';
 import { getLength, smoothStep } from '../../engine/math';
 import { createAssembly, createPose, type Piece } from '../../engine/piece';
+import { createSolid } from '../builders/solid';
 import { crisp } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
 import { lump } from '../general/shapes/lump';
-import { createSolid } from '../solid';
 import type { Shape, ShapeContext } from '../types';
 
 const STRAND_COUNT = 30;

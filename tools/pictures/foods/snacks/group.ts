@@ -11,7 +11,6 @@ import { crimpedParcel, dumpling } from './half-moon';
 import { pecanHalf, roastedChestnut, roastedChickpea, wholeAlmond, wholeCashew } from './nuts';
 import { cutParcel, samosa, squareParcel, triangleParcel, wonton } from './parcels';
 import { broiledCheese, meltedIcing, tomatoPulp } from './pooled';
-import { sandwich } from './sandwich';
 import { sausageRoll } from './sausage-roll';
 import { SEED_TOPPINGS } from './seeds';
 import { baconWrappedDate, pigInBlanket } from './wrapped-bites';
@@ -39,7 +38,6 @@ export const snacksGroup: FoodGroup = {
     'roasted-chestnut': roastedChestnut,
     'roasted-chickpea': roastedChickpea,
     samosa,
-    sandwich,
     'sausage-roll': sausageRoll,
     'square-parcel': squareParcel,
     toston,

@@ -2,9 +2,9 @@ import { mixRamp } from '../../engine/color';
 import { blendDistances, getDomeProfile, getEllipseDistance } from '../../engine/distance';
 import { getLength, getStripeDistance, smoothStep } from '../../engine/math';
 import type { Piece, SurfacePoint } from '../../engine/piece';
+import { createSolid } from '../builders/solid';
 import { baked } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape, ShapeContext } from '../types';
 import { bubbled } from './wrappers';
 

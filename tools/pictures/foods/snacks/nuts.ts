@@ -2,10 +2,10 @@ import { mixRamp, parseRamp } from '../../engine/color';
 import { blendDistances, getEllipseDistance } from '../../engine/distance';
 import { clampValue, getLength, smoothStep } from '../../engine/math';
 import { setFinish } from '../../engine/piece';
+import { createSolid } from '../builders/solid';
 import { rub } from '../general/coatings/rub';
 import { baked } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 
 const CASHEW_ARC_RADIUS = 25;

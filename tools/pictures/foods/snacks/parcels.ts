@@ -1,11 +1,15 @@
 import { mixRamp, parseRamp } from '../../engine/color';
-import { getBoxDistance, getDomeProfile, getEllipseDistance } from '../../engine/distance';
+import {
+  getBoxDistance,
+  getDomeProfile,
+  getEllipseDistance,
+  getTriangleDistance,
+} from '../../engine/distance';
 import { getLength, smoothStep } from '../../engine/math';
+import { paintChunks } from '../builders/chunks';
+import { createSolid } from '../builders/solid';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
-import { paintChunks } from './chopped';
-import { getTriangleDistance } from './triangle';
 import { bubbled, phyllo } from './wrappers';
 
 /** A plump cone with a seam down its face and a pinched base. */

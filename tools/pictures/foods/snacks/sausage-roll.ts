@@ -2,11 +2,11 @@ import { mixRamp, parseRamp } from '../../engine/color';
 import { getBoxDistance, getDomeProfile, getEllipseDistance } from '../../engine/distance';
 import { getStripeDistance, smoothStep } from '../../engine/math';
 import type { SurfacePoint } from '../../engine/piece';
+import { paintChunks } from '../builders/chunks';
+import { createSolid } from '../builders/solid';
 import { baked } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape, ShapeContext } from '../types';
-import { paintChunks } from './chopped';
 
 const HALF_LENGTH = 76;
 const HALF_WIDTH = 50;

@@ -2,13 +2,13 @@ import { mixRamp, parseRamp } from '../../engine/color';
 import { getBoxDistance, getDomeProfile } from '../../engine/distance';
 import { getFraction, getStripeDistance, smoothStep } from '../../engine/math';
 import { createAssembly, createPose, type Piece } from '../../engine/piece';
+import { createSolid } from '../builders/solid';
 import { createShapeContext, type Finish } from '../food-pieces';
 import { glaze } from '../general/coatings/glaze';
 import { seared } from '../general/coatings/seared';
 import { baked, fresh } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
 import { createCylinder } from '../general/shapes/cylinder';
-import { createSolid } from '../solid';
 import type { Shape, ShapeContext } from '../types';
 
 const DOUGH_TURN_WIDTH = 25;

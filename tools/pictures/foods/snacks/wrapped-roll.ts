@@ -2,10 +2,10 @@ import { mixRamp, parseRamp } from '../../engine/color';
 import { getBoxDistance, getEllipseDistance } from '../../engine/distance';
 import { smoothStep } from '../../engine/math';
 import type { SurfacePoint } from '../../engine/piece';
+import { paintChunks } from '../builders/chunks';
+import { createSolid } from '../builders/solid';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
-import { paintChunks } from './chopped';
 import { bubbled } from './wrappers';
 
 const HALF_LENGTH = 112;

@@ -2,13 +2,13 @@ import { mixRamp, parseRamp, scaleColor } from '../../engine/color';
 import { blendDistances, getBoxDistance, getEllipseDistance } from '../../engine/distance';
 import { getLength, getStripeDistance, smoothStep } from '../../engine/math';
 import { createPose, type Part } from '../../engine/piece';
+import { createPrism, paintPeel } from '../builders/prism';
+import { createSolid } from '../builders/solid';
 import { createShapeContext } from '../food-pieces';
 import { roasted } from '../general/coatings/roasted';
 import { createLeaf } from '../general/garnishes/leaf';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
-import { createPrism, paintPeel } from './cuts/prism';
 import { floret } from './floret';
 import { VEGETABLE_PALETTES } from './palettes';
 
@@ -90,12 +90,12 @@ export const cauliflowerSteak: Shape = {
   },
 };
 
-/** A halved baby bok choy, cut side up. `accent` colors the leaves. */
+/** A halved baby bok choy, cut side up. */
 export const bokChoy: Shape = {
   coating: roasted,
   color: parseRamp('f4f4d4 dce6ac b8cc78 88a848'),
   createPiece(context) {
-    const { random, accent = VEGETABLE_PALETTES['green-pepper'] } = context;
+    const { random } = context;
     const getHalfWidth = (x: number) => 42 - 24 * smoothStep(-90, 30, x);
     const getRibOffset = (x: number, y: number) =>
       getStripeDistance(y / getHalfWidth(x) + 0.2, 0.4);
@@ -120,7 +120,12 @@ export const bokChoy: Shape = {
       },
     });
     const leaves = [-0.38, 0.38, -0.14, 0.14].map((angle, index): Part => ({
-      piece: createLeaf(random, { halfLength: 64, halfWidth: 31, color: accent, ruffle: 0.3 }),
+      piece: createLeaf(random, {
+        halfLength: 64,
+        halfWidth: 31,
+        color: VEGETABLE_PALETTES['green-pepper'],
+        ruffle: 0.3,
+      }),
       pose: createPose(4 + 70 * Math.cos(angle), 62 * Math.sin(angle), angle + Math.PI),
       elevation: 2 * index - 2,
     }));

@@ -1,6 +1,6 @@
 import { mixRamp } from '../../engine/color';
 import { getDomeProfile } from '../../engine/distance';
-import { getStripeDistance, smoothStep } from '../../engine/math';
+import { getLatticeDistance, smoothStep } from '../../engine/math';
 import { setFinish } from '../../engine/piece';
 import { PALETTES } from '../general/palettes';
 import type { Coating } from '../types';
@@ -85,7 +85,7 @@ export const crosshatched: Coating = {
   applyTexture(point, noise, ramp) {
     const { x, y } = point;
     const swell = noise.sampleFractal(x, y, 26, 3);
-    const cutDistance = Math.min(getStripeDistance(x + y, 46), getStripeDistance(x - y, 46));
+    const cutDistance = getLatticeDistance(x, y, 46);
     const diamond = smoothStep(0, 8, cutDistance + 1.5 * swell);
     point.height += 5 * diamond + swell;
     mixRamp(point, ramp, diamond * (0.36 + 0.34 * swell) + point.browning);

@@ -5,12 +5,11 @@ import {
   crosshatched,
   fluffy,
   packedBeans,
-  packedRice,
   potatoSkin,
   stewed,
   tempeh,
 } from './coatings';
-import { cornChunk, cornCob } from './corn-cob';
+import { cornCob } from './corn-cob';
 import { eggplantStrip, greenBean, okraSliver, rootQuarter } from './cuts/lengthwise';
 import { longSlab, slab, triangleSlab } from './cuts/slabs';
 import { biasSlice, crescent, halfSlice, tomatoSlice } from './cuts/slices';
@@ -18,7 +17,7 @@ import { eggplantStack, potatoGratin } from './dishes/bakes';
 import { currywurst } from './dishes/currywurst';
 import { falafelPita, gyro, kathiRoll } from './dishes/flatbreads';
 import { mushroomWellington } from './dishes/mushroom-wellington';
-import { cheesePizza, pepperoniPizza, pizza } from './dishes/pizza';
+import { pizza } from './dishes/pizza';
 import { spanishOmelet } from './dishes/spanish-omelet';
 import { banhMi, halloumiBurger, tempehSandwich } from './dishes/stacks';
 import { TOPPED_DISHES } from './dishes/topped';
@@ -43,8 +42,6 @@ export const vegetablesGroup: FoodGroup = {
     'bok-choy': bokChoy,
     'cabbage-wedge': cabbageWedge,
     'cauliflower-steak': cauliflowerSteak,
-    'cheese-pizza': cheesePizza,
-    'corn-chunk': cornChunk,
     'corn-cob': cornCob,
     'cracked-potato': crackedPotato,
     crescent,
@@ -64,7 +61,6 @@ export const vegetablesGroup: FoodGroup = {
     'mushroom-half': mushroomHalf,
     'mushroom-wellington': mushroomWellington,
     'okra-sliver': okraSliver,
-    'pepperoni-pizza': pepperoniPizza,
     pizza,
     'potato-gratin': potatoGratin,
     'root-quarter': rootQuarter,
@@ -84,7 +80,6 @@ export const vegetablesGroup: FoodGroup = {
     crosshatched,
     fluffy,
     'packed-beans': packedBeans,
-    'packed-rice': packedRice,
     'potato-skin': potatoSkin,
     stewed,
     tempeh,

@@ -1,9 +1,9 @@
 import { mixRamp } from '../../engine/color';
 import { blendDistances, getBoxDistance, getEllipseDistance } from '../../engine/distance';
 import { FULL_TURN, getLength, getStripeDistance, smoothStep } from '../../engine/math';
+import { createSolid } from '../builders/solid';
 import { crisp } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 import { fluffy, potatoSkin } from './coatings';
 import { VEGETABLE_PALETTES } from './palettes';
@@ -88,7 +88,7 @@ function createBurstPotato(options: BurstOptions): Shape {
     coating: potatoSkin,
     color: VEGETABLE_PALETTES.russet,
     createPiece(context) {
-      const { noise, accent = FLESH } = context;
+      const { noise } = context;
       return createSolid(context, {
         halfLength,
         halfWidth,
@@ -111,14 +111,13 @@ function createBurstPotato(options: BurstOptions): Shape {
           if (crackDistance > 0) return;
           point.height = point.bareHeight - 7 - 14 * crackDistance;
           point.browning = 0.04 + 0.22 * smoothStep(-0.14, 0, crackDistance);
-          fluffy.applyTexture(point, noise, accent);
+          fluffy.applyTexture(point, noise, FLESH);
         },
       });
     },
   };
 }
 
-/** `accent` colors the flesh. */
 export const splitPotato = createBurstPotato({
   halfLength: 124,
   halfWidth: 84,

@@ -2,19 +2,17 @@ import { mixRamp, parseRamp } from '../../engine/color';
 import { getDomeProfile } from '../../engine/distance';
 import { getLength, getStripeDistance } from '../../engine/math';
 import { setFinish, type Piece } from '../../engine/piece';
-import type { Random } from '../../engine/random';
-import { arrangePile } from '../../layouts/heaps';
-import { insetRegion } from '../../layouts/region';
+import { Random } from '../../engine/random';
 import { arrangeRow } from '../../layouts/rows';
 import { createFoodSide } from '../food-side';
 import { createGrain, type GrainOptions } from '../general/garnishes/grains';
 import { PALETTES } from '../general/palettes';
-import { GRAIN_BEDS } from '../general/sides/grain-bed';
 import { createMound } from '../general/sides/mound';
+import { rice } from '../general/sides/rice';
 import { createScatteredSide } from '../general/sides/scattered';
+import { stackSides } from '../general/sides/stacked';
 import { noodles } from '../general/sides/strands';
 import type { Side } from '../types';
-import { floret } from './floret';
 import { spear } from './spear';
 
 const CHICKPEA = {
@@ -51,17 +49,6 @@ function createGrainScatter(grain: GrainOptions, spacing: number): Side {
   });
 }
 
-/** Draws `upper` over `lower`, leaving `margin` pixels of `lower` visible around it. */
-function stackSides(lower: Side, upper: Side, margin = 0): Side {
-  return {
-    dominantColor: lower.dominantColor,
-    drawSide(stage) {
-      lower.drawSide(stage);
-      upper.drawSide({ ...stage, region: insetRegion(stage.region, margin) });
-    },
-  };
-}
-
 function createGrainHeap(grain: GrainOptions): Side {
   const mound = createMound({ color: grain.color, thickness: 12, grainHeight: 1, gloss: 0.4 });
   return stackSides(mound, createGrainScatter(grain, 1.25 * grain.halfWidth));
@@ -87,12 +74,8 @@ function createStrandBundle(random: Random): Piece {
   };
 }
 
-const { rice } = GRAIN_BEDS;
-if (!rice) throw new Error('GRAIN_BEDS must define rice');
-
 export const VEGETABLE_SIDES: Record<string, Side> = {
   asparagus: createFoodSide({ shape: spear, count: 6 }, arrangeRow),
-  broccoli: createFoodSide({ shape: floret, count: 9 }, arrangePile),
   chickpeas: createGrainHeap(CHICKPEA),
   'corn-kernels': createGrainHeap(CORN_KERNEL),
   'edamame-rice': stackSides(rice, createGrainScatter(EDAMAME, 50)),

@@ -2,9 +2,9 @@ import { mixColor, mixRamp, parseColor, type Ramp } from '../../engine/color';
 import { getBoxDistance } from '../../engine/distance';
 import { smoothStep } from '../../engine/math';
 import { createPose, setFinish, type Part, type Piece } from '../../engine/piece';
+import { createSolid } from '../builders/solid';
 import { roasted } from '../general/coatings/roasted';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 
 const BRACT_TIP = parseColor('4a3426');
@@ -39,7 +39,7 @@ export const spear: Shape = {
     const halfLength = random.getFloat(175, 200);
     const curvature = random.getOffset(9) / halfLength ** 2;
     const bract = createBract(color);
-    const placeBract = (x: number, sideways: number): Part => ({
+    const createBractPart = (x: number, sideways: number): Part => ({
       piece: bract,
       pose: createPose(x, curvature * x * x + sideways, 0.03 * sideways),
       elevation: 19.5 - 0.45 * Math.abs(sideways),
@@ -58,10 +58,13 @@ export const spear: Shape = {
       },
     });
     const stalkBracts = Array.from({ length: STALK_BRACT_COUNT }, (_, index) =>
-      placeBract(56 * index - 130 + random.getOffset(14), index % 2 === 0 ? 4 : -4),
+      createBractPart(56 * index - 130 + random.getOffset(14), index % 2 === 0 ? 4 : -4),
     );
     const tipBracts = Array.from({ length: TIP_BRACT_COUNT }, (_, index) =>
-      placeBract(halfLength + 14 - 3 * index, Math.sin(2.4 * index) * Math.min(8.5, 1.1 * index)),
+      createBractPart(
+        halfLength + 14 - 3 * index,
+        Math.sin(2.4 * index) * Math.min(8.5, 1.1 * index),
+      ),
     );
     return { ...stalk, parts: [...stalkBracts, ...tipBracts] };
   },

@@ -1,8 +1,8 @@
 import { getBoxDistance } from '../../engine/distance';
 import { smoothStep } from '../../engine/math';
+import { createSolid } from '../builders/solid';
 import { roasted } from '../general/coatings/roasted';
 import { PALETTES } from '../general/palettes';
-import { createSolid } from '../solid';
 import type { Shape } from '../types';
 
 /** A curved strip of bell pepper or onion. */

@@ -37,13 +37,11 @@ export function createGrain(random: Random, options: GrainOptions): Piece {
   };
 }
 
-function createGrainGarnish(count: number, options: GrainOptions): Garnish {
+export function createGrainGarnish(count: number, options: GrainOptions): Garnish {
   return { count, createPiece: (random) => createGrain(random, options) };
 }
 
 export const SESAME_SEED = { halfLength: 4.8, halfWidth: 2.6, color: parseRamp('f4e6c2 dcb678') };
-
-const SPRINKLE_COLORS = ['fff6ea', 'f4c430', '58b4d8', 'e0506c'].map(parseRamp);
 
 export const GRAIN_GARNISHES: Record<string, Garnish> = {
   sesame: createGrainGarnish(320, SESAME_SEED),
@@ -120,13 +118,4 @@ export const GRAIN_GARNISHES: Record<string, Garnish> = {
     color: parseRamp('fce450 f0c820'),
     roughness: 0.9,
   }),
-  sprinkles: {
-    count: 700,
-    createPiece: (random) =>
-      createGrain(random, {
-        halfLength: 8,
-        halfWidth: 2.6,
-        color: random.pickItem(SPRINKLE_COLORS),
-      }),
-  },
 };

@@ -1,5 +1,4 @@
-import { getLength } from '../../../engine/math';
-import { createSolid } from '../../solid';
+import { createRound } from '../../builders/round';
 import type { Shape } from '../../types';
 import { seared } from '../coatings/seared';
 import { PALETTES } from '../palettes';
@@ -11,13 +10,11 @@ export const ball: Shape = {
   coating: seared,
   color: PALETTES.sausage,
   createPiece: (context) =>
-    createSolid(context, {
-      halfLength: RADIUS,
-      halfWidth: RADIUS,
+    createRound(context, {
+      radius: RADIUS,
       thickness: 0.9 * RADIUS,
       bevel: RADIUS,
       wobble: 3,
-      getDistance: (x, y) => getLength(x, y) - RADIUS,
       addRelief(point) {
         point.browning = 0.14 * point.centrality - 0.04;
       },

@@ -1,6 +1,6 @@
 import { blendDistances, getBoxDistance } from '../../../engine/distance';
 import { smoothStep } from '../../../engine/math';
-import { createSolid } from '../../solid';
+import { createSolid } from '../../builders/solid';
 import type { Shape } from '../../types';
 import { crisp } from '../coatings/smooth';
 import { PALETTES } from '../palettes';

@@ -1,7 +1,7 @@
 import { getBoxDistance } from '../../../engine/distance';
 import { smoothStep } from '../../../engine/math';
 import type { Piece } from '../../../engine/piece';
-import { createSolid } from '../../solid';
+import { createSolid } from '../../builders/solid';
 import type { Shape, ShapeContext } from '../../types';
 import { crumb } from '../coatings/crumb';
 import { PALETTES } from '../palettes';

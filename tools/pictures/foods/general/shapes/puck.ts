@@ -1,5 +1,4 @@
-import { getLength } from '../../../engine/math';
-import { createSolid } from '../../solid';
+import { createRound } from '../../builders/round';
 import type { Shape } from '../../types';
 import { crumb } from '../coatings/crumb';
 import { PALETTES } from '../palettes';
@@ -11,13 +10,11 @@ export const puck: Shape = {
   coating: crumb,
   color: PALETTES.golden,
   createPiece: (context) =>
-    createSolid(context, {
-      halfLength: RADIUS,
-      halfWidth: RADIUS,
+    createRound(context, {
+      radius: RADIUS,
       thickness: 24,
       bevel: 22,
       wobble: 5,
-      getDistance: (x, y) => getLength(x, y) - RADIUS,
       addRelief(point) {
         point.browning = 0.8 * Math.min(point.centrality, 0.28) - 0.1;
       },

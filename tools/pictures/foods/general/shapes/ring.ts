@@ -1,5 +1,5 @@
 import { getLength } from '../../../engine/math';
-import { createSolid } from '../../solid';
+import { createSolid } from '../../builders/solid';
 import type { Shape } from '../../types';
 import { crumb } from '../coatings/crumb';
 import { PALETTES } from '../palettes';

@@ -1,7 +1,7 @@
 import { mixRamp } from '../../../engine/color';
 import { getEllipseDistance } from '../../../engine/distance';
 import { smoothStep } from '../../../engine/math';
-import { createSolid } from '../../solid';
+import { createSolid } from '../../builders/solid';
 import type { Shape } from '../../types';
 import { crisp } from '../coatings/smooth';
 import { PALETTES } from '../palettes';

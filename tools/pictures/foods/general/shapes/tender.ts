@@ -1,6 +1,6 @@
 import { getBoxDistance } from '../../../engine/distance';
 import { smoothStep } from '../../../engine/math';
-import { createSolid } from '../../solid';
+import { createSolid } from '../../builders/solid';
 import type { Shape } from '../../types';
 import { crumb } from '../coatings/crumb';
 import { PALETTES } from '../palettes';

@@ -42,7 +42,7 @@ function createStrand(
   };
 }
 
-export function createSlawShred(random: Random): Piece {
+function createSlawShred(random: Random): Piece {
   return createStrand(random, {
     halfLength: random.getFloat(26, 48),
     radius: random.getFloat(2.8, 5.4),

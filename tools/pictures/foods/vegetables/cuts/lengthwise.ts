@@ -1,21 +1,21 @@
 import { mixRamp, parseRamp } from '../../../engine/color';
 import { getBoxDistance, getDomeProfile } from '../../../engine/distance';
 import { getLength, getStripeDistance, smoothStep } from '../../../engine/math';
+import { createPrism, paintPeel } from '../../builders/prism';
+import { createSolid } from '../../builders/solid';
 import { roasted } from '../../general/coatings/roasted';
 import { PALETTES } from '../../general/palettes';
-import { createSolid } from '../../solid';
 import type { Shape } from '../../types';
 import { VEGETABLE_PALETTES } from '../palettes';
-import { createPrism, paintPeel } from './prism';
 
 const OKRA_PITH = parseRamp('f6e8b0 dcb050 b06c24');
 
-/** A length of slim eggplant, quartered. `accent` colors the peel. */
+/** A length of slim eggplant, quartered. */
 export const eggplantStrip: Shape = {
   coating: roasted,
   color: parseRamp('ecd090 d8a85c b87c38 845020'),
   createPiece(context) {
-    const { random, noise, accent = VEGETABLE_PALETTES['eggplant-skin'] } = context;
+    const { random, noise } = context;
     const curvature = random.getOffset(0.002);
     const peelY = random.getFloat(0, 16);
     return createPrism(context, {
@@ -24,7 +24,12 @@ export const eggplantStrip: Shape = {
       wallWidth: 12,
       getFaceDistance: (x, y) => getBoxDistance(x, y + curvature * x * x, 70, 19, 8),
       addDetail: (point) =>
-        paintPeel(point, noise, accent, point.y + curvature * point.x ** 2 - peelY),
+        paintPeel(
+          point,
+          noise,
+          VEGETABLE_PALETTES['eggplant-skin'],
+          point.y + curvature * point.x ** 2 - peelY,
+        ),
     });
   },
 };

@@ -1,9 +1,9 @@
 import { blendDistances, getBoxDistance } from '../../../engine/distance';
 import { getLength } from '../../../engine/math';
+import { createPrism } from '../../builders/prism';
 import { crisp } from '../../general/coatings/smooth';
 import { PALETTES } from '../../general/palettes';
 import type { Shape } from '../../types';
-import { createPrism } from './prism';
 
 function createSlabShape(halfLength: number, halfWidth: number): Shape {
   return {

@@ -1,12 +1,12 @@
 import { mixRamp, parseRamp } from '../../../engine/color';
 import { blendDistances, getEllipseDistance } from '../../../engine/distance';
-import { FULL_TURN, getLength, getStripeDistance, smoothStep } from '../../../engine/math';
+import { getLength, getSpokeDistance, getStripeDistance, smoothStep } from '../../../engine/math';
+import { createPrism, paintPeel } from '../../builders/prism';
 import { roasted } from '../../general/coatings/roasted';
 import { fresh } from '../../general/coatings/smooth';
 import { PALETTES } from '../../general/palettes';
 import type { Shape } from '../../types';
 import { VEGETABLE_PALETTES } from '../palettes';
-import { createPrism, paintPeel } from './prism';
 
 const TOMATO_PULP = parseRamp('f0c060 b83010 9c220c');
 
@@ -85,7 +85,7 @@ export const tomatoSlice: Shape = {
       addDetail(point) {
         const { x, y } = point;
         const radius = getLength(x, y);
-        const wallDistance = radius * getStripeDistance(Math.atan2(y, x), FULL_TURN / 5) - 3;
+        const wallDistance = getSpokeDistance(point, 5) - 3;
         const chamber = smoothStep(
           0,
           2,

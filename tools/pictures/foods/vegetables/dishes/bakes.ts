@@ -1,17 +1,23 @@
 import { getEllipseDistance } from '../../../engine/distance';
 import { FULL_TURN, smoothStep } from '../../../engine/math';
 import { Noise } from '../../../engine/noise';
-import { createAssembly, createPose, type Part, type Piece } from '../../../engine/piece';
+import {
+  createAssembly,
+  createPose,
+  createUprightAssembly,
+  type Part,
+  type Piece,
+} from '../../../engine/piece';
+import { createCheeseSlice } from '../../builders/burger-layers';
+import { createPrism, paintPeel } from '../../builders/prism';
+import { createSolid } from '../../builders/solid';
 import { createShapeContext } from '../../food-pieces';
 import { crumb } from '../../general/coatings/crumb';
 import { crisp } from '../../general/coatings/smooth';
 import { PALETTES } from '../../general/palettes';
 import { meltedCheese } from '../../general/toppings/melted-cheese';
 import { sauce } from '../../general/toppings/poured';
-import { createCheeseSlice } from '../../meat/burger-layers';
-import { createSolid } from '../../solid';
 import type { Shape, ShapeContext } from '../../types';
-import { createPrism, paintPeel } from '../cuts/prism';
 import { VEGETABLE_PALETTES } from '../palettes';
 
 const GRATIN_RINGS = [
@@ -100,6 +106,6 @@ export const eggplantStack: Shape = {
         },
       ];
     });
-    return { ...createAssembly(parts), isUpright: true };
+    return createUprightAssembly(parts);
   },
 };

@@ -1,9 +1,9 @@
 import { mixRamp, parseRamp } from '../../../engine/color';
 import { getBoxDistance, getDomeProfile } from '../../../engine/distance';
 import { getFraction, smoothStep } from '../../../engine/math';
+import { createSolid } from '../../builders/solid';
 import { seared } from '../../general/coatings/seared';
 import { PALETTES } from '../../general/palettes';
-import { createSolid } from '../../solid';
 import type { Shape } from '../../types';
 
 const HALF_LENGTH = 180;
@@ -13,12 +13,12 @@ const CUT_FACE = parseRamp('c8a47c ecd4b0');
 
 const getBentY = (x: number, y: number) => y + 10 - 0.0007 * x * x;
 
-/** A sausage cut into thick slices under a ribbon of sauce. `accent` colors the sauce. */
+/** A sausage cut into thick slices under a ribbon of sauce. */
 export const currywurst: Shape = {
   coating: seared,
   color: PALETTES.pork,
   createPiece(context) {
-    const { noise, accent = PALETTES.marinara } = context;
+    const { noise } = context;
     return createSolid(context, {
       halfLength: HALF_LENGTH,
       halfWidth: RADIUS + 14,
@@ -38,7 +38,7 @@ export const currywurst: Shape = {
         if (sauceDistance > 0) return;
         point.height = point.bareHeight + 3 + 3 * getDomeProfile(sauceDistance, 6) + flow;
         point.gloss = 0.9;
-        mixRamp(point, accent, 0.35 + 0.2 * flow);
+        mixRamp(point, PALETTES.marinara, 0.35 + 0.2 * flow);
       },
     });
   },

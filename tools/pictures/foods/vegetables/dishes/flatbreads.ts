@@ -3,6 +3,7 @@ import { getDomeProfile } from '../../../engine/distance';
 import { getLength } from '../../../engine/math';
 import { Noise } from '../../../engine/noise';
 import { createPose, type Piece } from '../../../engine/piece';
+import { createLayerParts, type FoodLayer } from '../../builders/layers';
 import { crumb } from '../../general/coatings/crumb';
 import { rub } from '../../general/coatings/rub';
 import { baked, fresh } from '../../general/coatings/smooth';
@@ -15,7 +16,6 @@ import { applyTortillaTexture } from '../../general/sides/tortilla';
 import { herbFlecks } from '../../general/toppings/dusted';
 import type { Shape } from '../../types';
 import { halfSlice, tomatoSlice } from '../cuts/slices';
-import { createLayerParts, type FoodLayer } from '../food-parts';
 import { strip } from '../strip';
 import { DICED_TOMATO, ONION_SLIVER } from './fillings';
 

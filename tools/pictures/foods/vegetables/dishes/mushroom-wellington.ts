@@ -2,12 +2,12 @@ import { mixRamp, parseRamp } from '../../../engine/color';
 import { getBoxDistance } from '../../../engine/distance';
 import { FULL_TURN, getLength, getStripeDistance, smoothStep } from '../../../engine/math';
 import { createPose, type Piece } from '../../../engine/piece';
+import { createPrism } from '../../builders/prism';
+import { createSolid } from '../../builders/solid';
+import { createFoodPiece } from '../../food-pieces';
 import { baked } from '../../general/coatings/smooth';
 import { PALETTES } from '../../general/palettes';
-import { createSolid } from '../../solid';
 import type { Shape, ShapeContext } from '../../types';
-import { createPrism } from '../cuts/prism';
-import { createFoodPiece } from '../food-parts';
 import { mushroomHalf } from '../mushroom-half';
 
 const PASTRY_WIDTH = 12;

@@ -1,26 +1,22 @@
 import { mixRamp, parseRamp, type Ramp } from '../../../engine/color';
 import { blendDistances, getDomeProfile } from '../../../engine/distance';
-import { getLength, GOLDEN_ANGLE, smoothStep, type Vector } from '../../../engine/math';
-import type { Noise } from '../../../engine/noise';
-import { createPose, type SurfacePoint } from '../../../engine/piece';
-import { createFoodPieces } from '../../food-pieces';
+import { getLength, GOLDEN_ANGLE, smoothStep } from '../../../engine/math';
+import { Noise } from '../../../engine/noise';
+import type { SurfacePoint } from '../../../engine/piece';
+import { createRound } from '../../builders/round';
 import { roasted } from '../../general/coatings/roasted';
-import { rub } from '../../general/coatings/rub';
 import { PALETTES } from '../../general/palettes';
-import { slice } from '../../general/shapes/slice';
-import { createSolid } from '../../solid';
 import type { Shape } from '../../types';
 
 const RADIUS = 180;
 const RIM_WIDTH = 32;
 const CHEESE_POOL_COUNT = 9;
-const CHEESE = parseRamp('fbf2d4 f4e2b0 ecc878 c88434 8a4816');
-const PEPPERONI = { shape: slice, coating: rub, color: parseRamp('d8603a b0341e 7e2014 4e140c') };
-
-function getToppingPosition(index: number, count: number): Vector {
-  const radius = 114 * Math.sqrt((index + 0.4) / count);
+const CHEESE_POOL_RADIUS = 29;
+const CHEESE_POOL_CENTERS = Array.from({ length: CHEESE_POOL_COUNT }, (_, index) => {
+  const radius = 114 * Math.sqrt((index + 0.4) / CHEESE_POOL_COUNT);
   return { x: radius * Math.cos(index * GOLDEN_ANGLE), y: radius * Math.sin(index * GOLDEN_ANGLE) };
-}
+});
+const CHEESE = parseRamp('fbf2d4 f4e2b0 ecc878 c88434 8a4816');
 
 function paintSauce(point: SurfacePoint, noise: Noise, color: Ramp, distance: number): void {
   const pulp = noise.sampleFractal(point.x, point.y, 14, 3);
@@ -46,47 +42,30 @@ function paintCheese(point: SurfacePoint, noise: Noise, poolDistance: number): v
   );
 }
 
-/** A whole pizza. The coating and color apply to the crust, and `accent` to the sauce. */
-function createPizzaShape(cheeseRadius: number, pepperoniCount: number): Shape {
-  const pools = Array.from({ length: CHEESE_POOL_COUNT }, (_, index) =>
-    getToppingPosition(index, CHEESE_POOL_COUNT),
-  );
-  return {
-    coating: roasted,
-    color: PALETTES['pale-golden'],
-    createPiece(context) {
-      const { random, noise, accent = PALETTES.marinara } = context;
-      const base = createSolid(context, {
-        halfLength: RADIUS,
-        halfWidth: RADIUS,
-        thickness: 16,
-        bevel: 18,
-        wobble: 4,
-        getDistance: (x, y) => getLength(x, y) - RADIUS,
-        addRelief(point, distance) {
-          point.height -= 11 * smoothStep(-16, -RIM_WIDTH - 4, distance);
-          point.browning = 0.2 * smoothStep(18, 2, Math.abs(distance + 15)) - 0.06;
-        },
-        addDetail(point, distance) {
-          let poolDistance = RADIUS;
-          for (const { x, y } of pools) {
-            const centerDistance = getLength(point.x - x, point.y - y);
-            poolDistance = blendDistances(poolDistance, centerDistance - cheeseRadius, 14);
-          }
-          paintSauce(point, noise, accent, distance);
-          paintCheese(point, noise, Math.max(poolDistance, distance + RIM_WIDTH + 6));
-        },
-      });
-      const pepperoni = createFoodPieces([{ ...PEPPERONI, count: pepperoniCount }], random);
-      const parts = pepperoni.map(({ piece }, index) => {
-        const { x, y } = getToppingPosition(index, pepperoniCount);
-        return { piece, pose: createPose(x, y, random.getAngle(), 0.45) };
-      });
-      return { ...base, parts };
-    },
-  };
-}
-
-export const pizza = createPizzaShape(29, 0);
-export const cheesePizza = createPizzaShape(54, 0);
-export const pepperoniPizza = createPizzaShape(54, 11);
+/** A whole pizza. The coating and color apply to the crust. */
+export const pizza: Shape = {
+  coating: roasted,
+  color: PALETTES['pale-golden'],
+  createPiece(context) {
+    const { noise } = context;
+    return createRound(context, {
+      radius: RADIUS,
+      thickness: 16,
+      bevel: 18,
+      wobble: 4,
+      addRelief(point, distance) {
+        point.height -= 11 * smoothStep(-16, -RIM_WIDTH - 4, distance);
+        point.browning = 0.2 * smoothStep(18, 2, Math.abs(distance + 15)) - 0.06;
+      },
+      addDetail(point, distance) {
+        let poolDistance = RADIUS;
+        for (const { x, y } of CHEESE_POOL_CENTERS) {
+          const centerDistance = getLength(point.x - x, point.y - y);
+          poolDistance = blendDistances(poolDistance, centerDistance - CHEESE_POOL_RADIUS, 14);
+        }
+        paintSauce(point, noise, PALETTES.marinara, distance);
+        paintCheese(point, noise, Math.max(poolDistance, distance + RIM_WIDTH + 6));
+      },
+    });
+  },
+};

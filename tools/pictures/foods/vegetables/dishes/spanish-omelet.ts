@@ -1,9 +1,9 @@
 import { mixRamp, parseRamp } from '../../../engine/color';
 import { getEllipseDistance } from '../../../engine/distance';
 import { smoothStep } from '../../../engine/math';
+import { createPrism } from '../../builders/prism';
 import { crisp } from '../../general/coatings/smooth';
 import type { Shape } from '../../types';
-import { createPrism } from '../cuts/prism';
 
 const RADIUS_X = 170;
 const RADIUS_Y = 124;

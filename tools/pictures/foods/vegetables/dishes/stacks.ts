@@ -2,33 +2,35 @@
 import { mixRamp, parseRamp } from '../../../engine/color';
 import { getBoxDistance, getEllipseDistance } from '../../../engine/distance';
 import { getStripeDistance, smoothStep } from '../../../engine/math';
-import { createAssembly, createPose, type Part, type Piece } from '../../../engine/piece';
-import { glaze } from '../../general/coatings/glaze';
-import { roasted } from '../../general/coatings/roasted';
-import { baked, crisp, fresh } from '../../general/coatings/smooth';
-import { PALETTES } from '../../general/palettes';
-import { baton } from '../../general/shapes/baton';
+import {
+  createAssembly,
+  createPose,
+  createUprightAssembly,
+  type Piece,
+} from '../../../engine/piece';
 import {
   createBunCrown,
   createBunHeel,
   createCheeseSlice,
   createLettuce,
   createTomato,
-} from '../../meat/burger-layers';
-import { createSolid } from '../../solid';
+} from '../../builders/burger-layers';
+import { createLayerParts } from '../../builders/layers';
+import { createPrism } from '../../builders/prism';
+import { createSolid } from '../../builders/solid';
+import { createFoodPiece } from '../../food-pieces';
+import { glaze } from '../../general/coatings/glaze';
+import { roasted } from '../../general/coatings/roasted';
+import { baked, crisp, fresh } from '../../general/coatings/smooth';
+import { PALETTES } from '../../general/palettes';
+import { baton } from '../../general/shapes/baton';
 import type { Shape, ShapeContext } from '../../types';
 import { tempeh } from '../coatings';
-import { createPrism } from '../cuts/prism';
 import { longSlab, slab } from '../cuts/slabs';
-import { createFoodPiece, createLayerParts } from '../food-parts';
 import { strip } from '../strip';
 import { HERB_LEAF } from './fillings';
 
 const PICKLE = { shape: baton, coating: fresh, count: 16, size: 0.36 };
-
-function createUprightAssembly(parts: readonly Part[]): Piece {
-  return { ...createAssembly(parts), isUpright: true };
-}
 
 /** The coating and color apply to the cheese. */
 export const halloumiBurger: Shape = {
@@ -116,14 +118,14 @@ function createRollHalf(context: ShapeContext): Piece {
   });
 }
 
-/** The coating and color apply to the roll, and `accent` to the glaze on the tofu. */
+/** The coating and color apply to the roll. */
 export const banhMi: Shape = {
   coating: baked,
   color: PALETTES.golden,
   createPiece(context) {
-    const { random, accent = PALETTES.teriyaki } = context;
+    const { random } = context;
     const slices = [-120, -40, 40, 120].map((x) => ({
-      piece: createFoodPiece({ shape: slab, coating: glaze, color: accent }, random),
+      piece: createFoodPiece({ shape: slab, coating: glaze, color: PALETTES.teriyaki }, random),
       pose: createPose(x, 28, random.getOffset(0.2), 0.7),
       elevation: 32,
     }));

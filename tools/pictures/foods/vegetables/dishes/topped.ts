@@ -1,28 +1,24 @@
 // Dishes seen from above, built as layers of small foods on a base.
 import { parseRamp } from '../../../engine/color';
-import { getLength } from '../../../engine/math';
-import { createAssembly, createPose } from '../../../engine/piece';
-import { rub } from '../../general/coatings/rub';
+import { createLayeredShape } from '../../builders/layers';
+import { createFoodPiece } from '../../food-pieces';
 import { roasted } from '../../general/coatings/roasted';
+import { rub } from '../../general/coatings/rub';
 import { crisp, fresh } from '../../general/coatings/smooth';
-import { createLeaf } from '../../general/garnishes/leaf';
 import { PALETTES } from '../../general/palettes';
 import { ball } from '../../general/shapes/ball';
 import { cube } from '../../general/shapes/cube';
 import { lump } from '../../general/shapes/lump';
-import { applyTortillaTexture } from '../../general/sides/tortilla';
+import { lettuceCup, openTortilla } from '../../general/shapes/open-wraps';
 import { sauce } from '../../general/toppings/poured';
-import { createSolid } from '../../solid';
 import type { Food, Shape } from '../../types';
 import { crescent } from '../cuts/slices';
-import { createFoodPiece, createLayerParts, type FoodLayer } from '../food-parts';
 import { splitPotato } from '../potatoes';
 import { bean } from '../small-pieces';
 import { strip } from '../strip';
 import { stuffedPotato } from '../stuffed/stuffed-vegetables';
 import { DICED_TOMATO, HERB_LEAF, ONION_SLIVER } from './fillings';
 
-const TORTILLA_RADIUS = 130;
 const LETTUCE = parseRamp('e0e8a0 b4d068 88b044 5c8c2c');
 const AVOCADO = {
   shape: crescent,
@@ -31,69 +27,40 @@ const AVOCADO = {
   accent: PALETTES.green,
 };
 
-const cornTortilla: Shape = {
-  coating: { raggedness: 0.5, applyTexture: applyTortillaTexture },
-  color: PALETTES.golden,
-  createPiece: (context) =>
-    createSolid(context, {
-      halfLength: TORTILLA_RADIUS,
-      halfWidth: TORTILLA_RADIUS,
-      thickness: 3,
-      bevel: 4,
-      wobble: 3,
-      getDistance: (x, y) => getLength(x, y) - TORTILLA_RADIUS,
-      addRelief(point) {
-        point.height += 18 * (point.y / TORTILLA_RADIUS) ** 4;
-      },
-    }),
-};
-
-const lettuceLeaf: Shape = {
-  coating: fresh,
-  color: LETTUCE,
-  createPiece: ({ random, color }) =>
-    createLeaf(random, { halfLength: 124, halfWidth: 88, color, ruffle: 0.22 }),
-};
-
-function createToppedShape(base: Omit<Food, 'count'>, layers: readonly FoodLayer[]): Shape {
-  return {
-    coating: base.shape.coating,
-    color: base.color ?? base.shape.color,
-    createPiece: ({ random }) =>
-      createAssembly([
-        { piece: createFoodPiece(base, random), pose: createPose(), elevation: 4 },
-        ...layers.flatMap((layer) => createLayerParts(layer, random)),
-      ]),
-  };
+/** Turns `food` into a shape that ignores the description's coating, colors and toppings. */
+function createPresetShape(food: Omit<Food, 'count' | 'size'>): Shape {
+  const { shape, coating = shape.coating, color = shape.color } = food;
+  return { coating, color, createPiece: ({ random }) => createFoodPiece(food, random) };
 }
 
 export const TOPPED_DISHES: Record<string, Shape> = {
-  'baked-potato': createToppedShape({ shape: splitPotato }, [
+  'baked-potato': createLayeredShape(splitPotato, [
     {
       foods: [{ shape: lump, coating: fresh, color: PALETTES.white, count: 3, size: 0.46 }],
       radiusX: 16,
       radiusY: 12,
-      elevation: 54,
+      elevation: 50,
     },
   ]),
-  'bean-tostada': createToppedShape(
-    {
-      shape: cornTortilla,
+  'bean-tostada': createLayeredShape(
+    createPresetShape({
+      shape: openTortilla,
       coating: crisp,
+      color: PALETTES.golden,
       toppings: [{ ...sauce, color: parseRamp('a06c48 7c4a30 58301e') }],
-    },
+    }),
     [
       {
         foods: [{ shape: strip, coating: fresh, color: LETTUCE, count: 44, size: 0.3 }],
         radiusX: 74,
         radiusY: 74,
-        elevation: 22,
+        elevation: 18,
       },
       {
         foods: [{ ...AVOCADO, count: 3, size: 0.6 }],
         radiusX: 16,
         radiusY: 62,
-        elevation: 27,
+        elevation: 23,
         rotationLimit: 0.2,
       },
       {
@@ -103,22 +70,22 @@ export const TOPPED_DISHES: Record<string, Shape> = {
         ],
         radiusX: 72,
         radiusY: 72,
-        elevation: 33,
+        elevation: 29,
       },
     ],
   ),
-  'chickpea-sweet-potato': createToppedShape(
-    {
+  'chickpea-sweet-potato': createLayeredShape(
+    createPresetShape({
       shape: stuffedPotato,
       color: PALETTES.orange,
       accent: parseRamp('b8704c 8c482e 62301e 3e1c14'),
-    },
+    }),
     [
       {
         foods: [{ shape: ball, coating: crisp, color: PALETTES.dough, count: 28, size: 0.25 }],
         radiusX: 76,
         radiusY: 36,
-        elevation: 55,
+        elevation: 51,
       },
       {
         foods: [
@@ -127,16 +94,16 @@ export const TOPPED_DISHES: Record<string, Shape> = {
         ],
         radiusX: 66,
         radiusY: 30,
-        elevation: 66,
+        elevation: 62,
       },
     ],
   ),
-  'larb-cup': createToppedShape({ shape: lettuceLeaf }, [
+  'larb-cup': createLayeredShape(lettuceCup, [
     {
       foods: [{ shape: lump, coating: rub, color: PALETTES.golden, count: 44, size: 0.26 }],
       radiusX: 68,
       radiusY: 46,
-      elevation: 42,
+      elevation: 20,
     },
     {
       foods: [
@@ -145,17 +112,17 @@ export const TOPPED_DISHES: Record<string, Shape> = {
       ],
       radiusX: 60,
       radiusY: 40,
-      elevation: 53,
+      elevation: 31,
     },
   ]),
-  'sweet-potato-taco': createToppedShape(
-    { shape: cornTortilla, toppings: [{ ...sauce, color: PALETTES.guacamole }] },
+  'sweet-potato-taco': createLayeredShape(
+    createPresetShape({ shape: openTortilla, toppings: [{ ...sauce, color: PALETTES.guacamole }] }),
     [
       {
         foods: [{ shape: cube, coating: roasted, color: PALETTES.orange, count: 13, size: 0.5 }],
         radiusX: 86,
         radiusY: 66,
-        elevation: 16,
+        elevation: 12,
       },
       {
         foods: [
@@ -164,7 +131,7 @@ export const TOPPED_DISHES: Record<string, Shape> = {
         ],
         radiusX: 86,
         radiusY: 70,
-        elevation: 34,
+        elevation: 30,
       },
     ],
   ),

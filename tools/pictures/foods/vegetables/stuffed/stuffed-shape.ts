@@ -1,8 +1,8 @@
 import type { Ramp } from '../../../engine/color';
 import { smoothStep } from '../../../engine/math';
 import { createPose } from '../../../engine/piece';
+import { createSolid } from '../../builders/solid';
 import { createShapeContext } from '../../food-pieces';
-import { createSolid } from '../../solid';
 import type { Coating, Shape } from '../../types';
 import { createStem } from '../stem';
 

@@ -59,26 +59,9 @@ export const STUFFED_VEGETABLES: Record<string, Shape> = {
     },
   }),
   'stuffed-jalapeno': createStuffedChile(88, 34),
-  'stuffed-mushroom': createStuffedShape({
-    halfLength: 54,
-    halfWidth: 54,
-    wallWidth: 14,
-    skin: { coating: potatoSkin, color: VEGETABLE_PALETTES['mushroom-cap'] },
-    filling: { coating: crumb, color: PALETTES['pale-golden'] },
-    getDistance: (x, y) => getLength(x, y) - 54,
-  }),
   'stuffed-pepper': stuffedPepper,
   'stuffed-poblano': createStuffedChile(130, 64),
   'stuffed-potato': stuffedPotato,
-  'stuffed-squash': createStuffedShape({
-    halfLength: 116,
-    halfWidth: 116,
-    wallWidth: 40,
-    skin: { coating: roasted, color: PALETTES.orange },
-    filling: { coating: packedRice, color: PALETTES.dough },
-    getDistance: (x, y) =>
-      getLength(x, y) * (1 - 0.07 * Math.abs(Math.sin(5 * Math.atan2(y, x)))) - 106,
-  }),
   'stuffed-tomato': createStuffedShape({
     halfLength: 72,
     halfWidth: 72,

@@ -1,4 +1,4 @@
-import { clampValue, getLength, smoothStep, type Vector } from '../../engine/math';
+import { clampValue, smoothStep, type Vector } from '../../engine/math';
 import type { Piece, SurfacePoint } from '../../engine/piece';
 
 /** How much the oblique view compresses the top face along y. */
@@ -23,12 +23,6 @@ type BlockOptions = {
   paintTop: (point: SurfacePoint, distance: number) => void;
   paintWall: (point: SurfacePoint, wall: Readonly<WallPosition>) => void;
 };
-
-/** The signed distance to a circular sector that opens from the origin toward positive x. */
-export function getSectorDistance(x: number, y: number, radius: number, halfAngle: number): number {
-  const sideDistance = Math.abs(y) * Math.cos(halfAngle) - x * Math.sin(halfAngle);
-  return Math.max(getLength(x, y) - radius, sideDistance);
-}
 
 /** An outline extruded downward and seen obliquely, with separate textures on its top and walls. */
 export function createBlock(options: BlockOptions): Piece {

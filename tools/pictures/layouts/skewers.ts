@@ -1,4 +1,3 @@
-// Layouts that put the pieces on carriers, which are then laid in a row.
 import { mixRamp, parseRamp } from '../engine/color';
 import { getBoxDistance, getDomeProfile } from '../engine/distance';
 import { smoothStep } from '../engine/math';
@@ -7,12 +6,10 @@ import type { Random } from '../engine/random';
 import type { SizedPiece } from '../foods/food-pieces';
 import type { Layout } from './region';
 import { arrangeRow } from './rows';
-import { createTaco } from './taco';
 
 const SKEWER_COUNT = 4;
-const TACO_COUNT = 3;
-/** Above 1, because the thin ends of a carrier may reach over the rim. */
-const CARRIER_SIZE = 1.05;
+/** Above 1, because the thin ends of a skewer may reach over the rim. */
+const SKEWER_SIZE = 1.05;
 const BAMBOO = parseRamp('e2c48c c49a5c 6a4220');
 const SKEWER_HALF_LENGTH = 258;
 const THREADED_LENGTH = 410;
@@ -50,24 +47,13 @@ function createSkewer(pieces: readonly SizedPiece[], random: Random): Piece {
   };
 }
 
-function createCarrierLayout(
-  maximumCount: number,
-  createCarrier: (pieces: readonly SizedPiece[], random: Random) => Piece,
-): Layout {
-  return (stage, pieces) => {
-    const count = Math.min(maximumCount, pieces.length);
-    const getStartIndex = (index: number) => Math.round((index * pieces.length) / count);
-    const carriers = Array.from({ length: count }, (_, index) => ({
-      piece: createCarrier(
-        pieces.slice(getStartIndex(index), getStartIndex(index + 1)),
-        stage.random,
-      ),
-      size: CARRIER_SIZE,
-      foodIndex: 0,
-    }));
-    arrangeRow(stage, carriers);
-  };
-}
-
-export const arrangeSkewers = createCarrierLayout(SKEWER_COUNT, createSkewer);
-export const arrangeTacos = createCarrierLayout(TACO_COUNT, createTaco);
+export const arrangeSkewers: Layout = (stage, pieces) => {
+  const count = Math.min(SKEWER_COUNT, pieces.length);
+  const getStartIndex = (index: number) => Math.round((index * pieces.length) / count);
+  const skewers = Array.from({ length: count }, (_, index) => ({
+    piece: createSkewer(pieces.slice(getStartIndex(index), getStartIndex(index + 1)), stage.random),
+    size: SKEWER_SIZE,
+    foodIndex: 0,
+  }));
+  arrangeRow(stage, skewers);
+};

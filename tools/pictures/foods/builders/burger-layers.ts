@@ -2,13 +2,16 @@
 import { mixRamp, parseRamp, type Ramp } from '../../engine/color';
 import { getDomeProfile, getEllipseDistance } from '../../engine/distance';
 import { clampValue, getLength, smoothStep } from '../../engine/math';
-import type { Noise } from '../../engine/noise';
+import { Noise } from '../../engine/noise';
 import { setFinish, type Piece } from '../../engine/piece';
 import { PALETTES } from '../general/palettes';
+import type { ShapeContext } from '../types';
+import { createSolid } from './solid';
 
 export const BUN_RADIUS = 128;
 export const FORESHORTENING = 0.42;
 
+const PATTY_RADIUS = BUN_RADIUS + 6;
 const BUN = parseRamp('f6e0a8 ecbc68 d8923a b86a20 8c4614');
 
 /** The outline of a disk of `radius` whose wall is `2 * halfThickness` tall. */
@@ -113,4 +116,18 @@ export function createBunCrown(noise: Noise): Piece {
       return true;
     },
   };
+}
+
+export function createPatty(context: ShapeContext, halfThickness: number): Piece {
+  return createSolid(context, {
+    halfLength: PATTY_RADIUS,
+    halfWidth: FORESHORTENING * PATTY_RADIUS + halfThickness,
+    thickness: 10,
+    bevel: 18,
+    wobble: 4,
+    getDistance: (x, y) => getDiskDistance(x, y, PATTY_RADIUS, halfThickness),
+    addRelief(point) {
+      point.browning = 0.04;
+    },
+  });
 }

@@ -1,8 +1,8 @@
 import { GOLDEN_ANGLE } from '../../engine/math';
-import { createPose, type Part, type Piece } from '../../engine/piece';
-import type { Random } from '../../engine/random';
-import { createFoodPieces, createShapeContext } from '../food-pieces';
-import type { Food } from '../types';
+import { createPose, type Part } from '../../engine/piece';
+import { Random } from '../../engine/random';
+import { createFoodPieces } from '../food-pieces';
+import type { Food, Shape } from '../types';
 
 const ELEVATION_JITTER = 7;
 
@@ -38,7 +38,14 @@ export function createLayerParts(layer: FoodLayer, random: Random): Part[] {
   });
 }
 
-export function createFoodPiece(food: Omit<Food, 'count' | 'size'>, random: Random): Piece {
-  const { shape, coating = shape.coating, color = shape.color } = food;
-  return shape.createPiece(createShapeContext({ ...food, coating, color }, 0, random));
+/** Heaps small foods on `base`. The description's coating, color and toppings apply to `base`. */
+export function createLayeredShape(base: Shape, layers: readonly FoodLayer[]): Shape {
+  return {
+    ...base,
+    createPiece(context) {
+      const piece = base.createPiece(context);
+      const layerParts = layers.flatMap((layer) => createLayerParts(layer, context.random));
+      return { ...piece, parts: [...(piece.parts ?? []), ...layerParts] };
+    },
+  };
 }

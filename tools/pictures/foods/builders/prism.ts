@@ -1,9 +1,9 @@
-import { mixRamp, type Ramp } from '../../../engine/color';
-import { clampValue, smoothStep } from '../../../engine/math';
-import type { Noise } from '../../../engine/noise';
-import type { Piece, SurfacePoint } from '../../../engine/piece';
-import { createSolid } from '../../solid';
-import type { ShapeContext } from '../../types';
+import { mixRamp, type Ramp } from '../../engine/color';
+import { clampValue, smoothStep } from '../../engine/math';
+import { Noise } from '../../engine/noise';
+import type { Piece, SurfacePoint } from '../../engine/piece';
+import type { ShapeContext } from '../types';
+import { createSolid } from './solid';
 
 const WALL_HEIGHT = 14;
 const EXTRUSION_STEP = 4;

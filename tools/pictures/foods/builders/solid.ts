@@ -1,14 +1,14 @@
-import { getDomeProfile } from '../engine/distance';
-import { clampValue, smoothStep } from '../engine/math';
-import type { Piece, SurfacePoint } from '../engine/piece';
-import type { ShapeContext } from './types';
+import { getDomeProfile } from '../../engine/distance';
+import { clampValue, smoothStep } from '../../engine/math';
+import type { Piece, SurfacePoint } from '../../engine/piece';
+import type { ShapeContext } from '../types';
 
 const WOBBLE_SIZE = 45;
 const RAGGED_SIZE = 7;
 const UNDERSIDE_HEIGHT = 11;
 const EDGE_BROWNING = 0.12;
 
-type SolidOptions = {
+export type SolidOptions = {
   /** Half the size of the box around the outline. */
   halfLength: number;
   halfWidth: number;

@@ -4,8 +4,8 @@ import { clampValue, smoothStep } from '../../engine/math';
 import { Noise } from '../../engine/noise';
 import { createAssembly, createPose, type Piece } from '../../engine/piece';
 import { seared } from '../general/coatings/seared';
-import { createSolid } from '../solid';
 import type { Shape, ShapeContext } from '../types';
+import { createSolid } from './solid';
 
 /** The width of the browned outside that shows along each slice's raised edge. */
 const CRUST_WIDTH = 15;

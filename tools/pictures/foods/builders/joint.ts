@@ -2,9 +2,15 @@
 import { getBoxDistance } from '../../engine/distance';
 import { clampValue, smoothStep } from '../../engine/math';
 import { Noise } from '../../engine/noise';
-import { createAssembly, createPose, type Piece, type SurfacePoint } from '../../engine/piece';
-import { createSolid } from '../solid';
+import {
+  createAssembly,
+  createPose,
+  createUprightAssembly,
+  type Piece,
+  type SurfacePoint,
+} from '../../engine/piece';
 import type { ShapeContext } from '../types';
+import { createSolid } from './solid';
 
 /** The width of a cut face as a share of its height, on the joint and on a fallen slice. */
 const END_FORESHORTENING = 0.6;
@@ -108,8 +114,5 @@ export function createCarvedJoint(context: ShapeContext, options: JointOptions):
     ...slices,
   ]);
   // Turned around so that the cut face catches the light, which comes from the left.
-  return {
-    ...createAssembly([{ piece, pose: createPose(0, -20, Math.PI - 0.04), elevation: 0 }]),
-    isUpright: true,
-  };
+  return createUprightAssembly([{ piece, pose: createPose(0, -20, Math.PI - 0.04), elevation: 0 }]);
 }

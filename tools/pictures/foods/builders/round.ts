@@ -1,11 +1,11 @@
 import { getLength } from '../../engine/math';
 import type { Piece } from '../../engine/piece';
-import { createSolid } from '../solid';
 import type { ShapeContext } from '../types';
+import { createSolid, type SolidOptions } from './solid';
 
 type RoundOptions = { radius: number; wobble?: number } & Pick<
-  Parameters<typeof createSolid>[1],
-  'thickness' | 'bevel' | 'addRelief' | 'addDetail'
+  SolidOptions,
+  'thickness' | 'bevel' | 'coreDepth' | 'addRelief' | 'addDetail'
 >;
 
 /** A solid with a roughly circular outline. */
