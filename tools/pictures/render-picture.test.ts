@@ -39,9 +39,10 @@ test('two recipes with the same description get different pictures', () => {
 });
 
 test.each(Object.keys(TOPPINGS))('the topping %s changes the picture', (topping) => {
-  expect(hashFood({ toppings: [{ name: topping, color: 'green' }] })).not.toBe(
-    hashFood({ toppings: [{ name: topping, color: 'red' }] }),
-  );
+  // A fillet is long enough for the toppings that cover only one end.
+  const hashTopping = (color) =>
+    hashFood({ shape: 'fillet', toppings: [{ name: topping, color }] });
+  expect(hashTopping('green')).not.toBe(hashTopping('red'));
 });
 
 test('no two coatings give the same picture', () => {
