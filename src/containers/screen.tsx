@@ -12,20 +12,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT_STYLES, Row } from '../ui/layout';
 import { Heading } from '../ui/text';
 import { MAX_CONTENT_WIDTH, SPACING, useColors } from '../ui/theme';
+import { useWindowLayout } from '../ui/use-window-layout';
 import { BackButton } from './back-button';
 import { StorageBanner } from './storage-banner';
 import { TimerTray } from './timers/timer-tray';
+import { useScreenRootProps } from './use-screen-root-props';
 
 /** The horizontal padding of a screen's content. */
 export const SCREEN_PADDING = SPACING.xl;
 
 type ScreenProps = {
-  /** Omit it to draw a custom header inside `children`. */
-  title?: string;
+  title: string;
+  /** Set it to draw a custom header inside `children`. */
+  hidesHeader?: boolean;
   hasBackButton?: boolean;
   headerActions?: ReactNode;
   /** Stays at the bottom, below the timer tray. */
   footer?: ReactNode;
+  /** A pane to the left of everything else. */
+  sidePane?: ReactNode;
   width?: keyof typeof MAX_CONTENT_WIDTH;
   /** A timer that the screen displays itself, and that the tray therefore omits. */
   displayedTimerId?: string;
@@ -35,38 +40,57 @@ type ScreenProps = {
 /** The frame of every screen: safe areas, keyboard avoidance, header, timer tray and footer. */
 export function Screen(props: ScreenProps) {
   const { title, hasBackButton, headerActions, footer, width = 'readable', children } = props;
+  const rootProps = useScreenRootProps(title);
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { isLandscape, isShort } = useWindowLayout();
   const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  // The tab bar covers the inset of the edge that it is on.
   const frameStyle = {
     backgroundColor: colors.background,
     paddingTop: insets.top,
-    paddingLeft: insets.left,
+    paddingLeft: isInsideTabs && isLandscape ? 0 : insets.left,
     paddingRight: insets.right,
-    paddingBottom: isInsideTabs ? 0 : insets.bottom,
+    paddingBottom: isInsideTabs && !isLandscape ? 0 : insets.bottom,
   };
 
   return (
-    <View role="main" style={[LAYOUT_STYLES.fill, frameStyle]}>
+    <View {...rootProps} style={[rootProps.style, LAYOUT_STYLES.fill, frameStyle]}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.column, { maxWidth: MAX_CONTENT_WIDTH[width] }]}
+        style={[styles.panes, { maxWidth: MAX_CONTENT_WIDTH[width] }]}
       >
-        {title !== undefined && (
-          <Row wraps style={[styles.header, hasBackButton && styles.headerWithBack]}>
-            <Row gap="xs" style={styles.title}>
-              {hasBackButton && <BackButton />}
-              <Heading level={1} style={LAYOUT_STYLES.shrink}>
-                {title}
-              </Heading>
+        {props.sidePane}
+        <View style={LAYOUT_STYLES.fill}>
+          {!props.hidesHeader && (
+            <Row
+              wraps
+              style={[
+                styles.header,
+                isShort && styles.shortHeader,
+                hasBackButton && styles.headerWithBack,
+              ]}
+            >
+              <Row gap="xs" style={styles.title}>
+                {hasBackButton && <BackButton />}
+                <Heading level={1} style={LAYOUT_STYLES.shrink}>
+                  {title}
+                </Heading>
+              </Row>
+              {headerActions}
             </Row>
-            {headerActions}
-          </Row>
-        )}
-        <StorageBanner />
-        <View style={LAYOUT_STYLES.fill}>{children}</View>
-        <TimerTray omittedTimerId={props.displayedTimerId} />
-        {footer && <Row style={[styles.footer, { borderColor: colors.line }]}>{footer}</Row>}
+          )}
+          <StorageBanner />
+          <View style={LAYOUT_STYLES.fill}>{children}</View>
+          <TimerTray omittedTimerId={props.displayedTimerId} />
+          {footer && (
+            <Row
+              style={[styles.footer, isShort && styles.shortFooter, { borderColor: colors.line }]}
+            >
+              {footer}
+            </Row>
+          )}
+        </View>
       </KeyboardAvoidingView>
     </View>
   );
@@ -84,7 +108,7 @@ export function ScreenScroll({ contentContainerStyle, ...props }: ScrollViewProp
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', alignSelf: 'center' },
+  panes: { flex: 1, flexDirection: 'row', width: '100%', alignSelf: 'center' },
   header: {
     minHeight: 68,
     rowGap: 0,
@@ -93,9 +117,11 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
+  shortHeader: { minHeight: 0, paddingTop: SPACING.xs, paddingBottom: SPACING.xs },
   headerWithBack: { paddingLeft: SPACING.sm },
   title: { flexGrow: 1, flexShrink: 1 },
   footer: { borderTopWidth: 1, paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.md },
+  shortFooter: { paddingVertical: SPACING.xs },
   scrollContent: {
     flexGrow: 1,
     gap: SPACING.lg,

@@ -4,7 +4,8 @@ import Compass from 'lucide-react-native/icons/compass';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import Search from 'lucide-react-native/icons/search';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import { StyleSheet, View } from 'react-native';
+import { useLayoutEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '../state/use-app';
@@ -12,6 +13,7 @@ import { Icon, type IconComponent } from '../ui/icon';
 import { Text } from '../ui/text';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, useColors } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
+import { useWindowLayout } from '../ui/use-window-layout';
 import type { TabParams } from './routes';
 
 type Tab = { name: keyof TabParams; label: string; icon: IconComponent };
@@ -27,9 +29,39 @@ const TABS: Tab[] = [
 /** Five labels share 320 points, so they cannot follow the system's largest text size. */
 const MAX_FONT_SCALE = 1.25;
 
-type TabButtonProps = { tab: Tab; isSelected: boolean; badgeCount: number; onPress(): void };
+const SIDEBAR_WIDTH = 200;
+/** Leaves room for the two columns of Discover and Plan beside the sidebar. */
+const MIN_SIDEBAR_WINDOW_WIDTH = 1180;
 
-function TabButton({ tab, isSelected, badgeCount, onPress }: TabButtonProps) {
+type TabBarLayout = 'bottom' | 'rail' | 'sidebar';
+
+/** Selects the layout for the window, and tells the navigator which edge the bar is on. */
+function useTabBarLayout(descriptors: BottomTabBarProps['descriptors']): TabBarLayout {
+  const { width } = useWindowDimensions();
+  const { isLandscape } = useWindowLayout();
+
+  useLayoutEffect(() => {
+    const tabBarPosition = isLandscape ? 'left' : 'bottom';
+    for (const { options, navigation } of Object.values(descriptors)) {
+      const currentPosition = options.tabBarPosition ?? 'bottom';
+      if (currentPosition !== tabBarPosition) navigation.setOptions({ tabBarPosition });
+    }
+  }, [descriptors, isLandscape]);
+
+  if (!isLandscape) return 'bottom';
+  return width >= MIN_SIDEBAR_WINDOW_WIDTH ? 'sidebar' : 'rail';
+}
+
+type TabButtonProps = {
+  tab: Tab;
+  layout: TabBarLayout;
+  isSelected: boolean;
+  badgeCount: number;
+  onPress(): void;
+};
+
+function TabButton({ tab, layout, isSelected, badgeCount, onPress }: TabButtonProps) {
+  const isInSidebar = layout === 'sidebar';
   const colors = useColors();
   const color = isSelected ? 'accent' : 'muted';
   return (
@@ -38,14 +70,27 @@ function TabButton({ tab, isSelected, badgeCount, onPress }: TabButtonProps) {
       aria-selected={isSelected}
       aria-label={badgeCount > 0 ? `${tab.label}, ${badgeCount} to buy` : tab.label}
       onPress={onPress}
-      style={styles.tab}
+      style={[
+        styles[`${layout}Tab`],
+        isInSidebar && isSelected && { backgroundColor: colors.background },
+      ]}
     >
       <Icon icon={tab.icon} color={color} size={24} />
-      <Text variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text
+        variant={isInSidebar ? 'bodyStrong' : 'label'}
+        color={color}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {tab.label}
       </Text>
       {badgeCount > 0 && (
-        <View style={[styles.badge, { backgroundColor: colors.accent }]}>
+        <View
+          style={[
+            styles.badge,
+            isInSidebar ? styles.trailingBadge : styles.iconBadge,
+            { backgroundColor: colors.accent },
+          ]}
+        >
           <Text variant="label" color="onAccent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {badgeCount}
           </Text>
@@ -55,7 +100,9 @@ function TabButton({ tab, isSelected, badgeCount, onPress }: TabButtonProps) {
   );
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+  const layout = useTabBarLayout(descriptors);
+  const isAtBottom = layout === 'bottom';
   const colors = useColors();
   const uncheckedCount = useStore(
     useApp().stores.shoppingList,
@@ -72,15 +119,23 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const barStyle = {
     backgroundColor: colors.surface,
     borderColor: colors.line,
+    paddingTop: isAtBottom ? 0 : insets.top,
+    paddingLeft: insets.left,
     paddingBottom: insets.bottom,
   };
   return (
-    <View role="navigation" style={[styles.bar, barStyle]}>
-      <View role="tablist" style={styles.tabList}>
+    <View role="navigation" style={[isAtBottom ? styles.bottomBar : styles.leftBar, barStyle]}>
+      {layout === 'sidebar' && (
+        <Text variant="heading" maxFontSizeMultiplier={1} style={styles.appName}>
+          Air Fryer Recipe
+        </Text>
+      )}
+      <View role="tablist" style={styles[`${layout}List`]}>
         {TABS.map((tab) => (
           <TabButton
             key={tab.name}
             tab={tab}
+            layout={layout}
             isSelected={state.routes[state.index]?.name === tab.name}
             badgeCount={tab.name === 'List' ? uncheckedCount : 0}
             onPress={() => openTab(tab.name)}
@@ -92,13 +147,24 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { alignItems: 'center', borderTopWidth: 1 },
-  tabList: { flexDirection: 'row', width: '100%', maxWidth: MAX_CONTENT_WIDTH.readable },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 62 },
+  bottomBar: { alignItems: 'center', borderTopWidth: 1 },
+  leftBar: { borderRightWidth: 1 },
+  appName: { padding: SPACING.xl, paddingTop: 25, paddingRight: 0 },
+  bottomList: { flexDirection: 'row', width: '100%', maxWidth: MAX_CONTENT_WIDTH.readable },
+  railList: { flex: 1, justifyContent: 'center', width: 80 },
+  sidebarList: { gap: SPACING.xs, width: SIDEBAR_WIDTH, paddingHorizontal: SPACING.sm },
+  bottomTab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 62 },
+  railTab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, maxHeight: 68 },
+  sidebarTab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADIUS.md,
+  },
+  iconBadge: { position: 'absolute', top: SPACING.xs, left: '54%' },
+  trailingBadge: { marginLeft: 'auto' },
   badge: {
-    position: 'absolute',
-    top: SPACING.xs,
-    left: '54%',
     minWidth: 18,
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,

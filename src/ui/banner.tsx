@@ -14,7 +14,12 @@ type BannerProps = {
 
 export function Banner({ message, icon = TriangleAlert, action }: BannerProps) {
   return (
-    <Row wraps role="alert" style={[styles.banner, { backgroundColor: useColors().warningFill }]}>
+    <Row
+      wraps
+      role="alert"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: useColors().warningFill }]}
+    >
       <Row style={styles.message}>
         <IconText icon={icon} color="warning">
           {message}

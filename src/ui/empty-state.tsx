@@ -9,19 +9,23 @@ import { RADIUS, SPACING, useColors } from './theme';
 type EmptyStateProps = {
   icon: IconComponent;
   title: string;
+  /** 1 on a screen that has no other heading. */
+  headingLevel?: 1;
   /** Says what to do next. */
   message: string;
   /** The buttons that do it. */
   children?: ReactNode;
 };
 
-export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+export function EmptyState({ icon, title, headingLevel, message, children }: EmptyStateProps) {
   return (
     <Column gap="md" style={styles.container}>
       <View style={[styles.iconCircle, { backgroundColor: useColors().fill }]}>
         <Icon icon={icon} color="accent" size={30} />
       </View>
-      <Heading style={LAYOUT_STYLES.centerText}>{title}</Heading>
+      <Heading level={headingLevel} style={LAYOUT_STYLES.centerText}>
+        {title}
+      </Heading>
       <Text color="muted" style={[LAYOUT_STYLES.centerText, styles.message]}>
         {message}
       </Text>

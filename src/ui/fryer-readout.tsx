@@ -8,7 +8,7 @@ type FryerReadoutProps = { temperatureLabels: [string, string]; durationText: st
 /** The top line of a FryerPanel: both temperatures and the time. */
 export function FryerReadout({ temperatureLabels, durationText }: FryerReadoutProps) {
   return (
-    <Row wraps style={[styles.baseline, LAYOUT_STYLES.spaceBetween]}>
+    <Row accessible wraps style={[styles.baseline, LAYOUT_STYLES.spaceBetween]}>
       <Row wraps style={[styles.baseline, LAYOUT_STYLES.shrink]}>
         <Text variant="figure" color="accent">
           {temperatureLabels[0]}

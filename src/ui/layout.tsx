@@ -11,13 +11,28 @@ export const LAYOUT_STYLES = StyleSheet.create({
   spaceBetween: { justifyContent: 'space-between' },
 });
 
+/** TalkBack can read the label of a group instead of the text inside it, so it skips the group. */
+function getAccessibilityImportance(props: ViewProps) {
+  return props['aria-label'] && !props.accessible ? 'no' : undefined;
+}
+
 export function Column({ gap, style, ...props }: StackProps) {
-  return <View {...props} style={[gap && { gap: SPACING[gap] }, style]} />;
+  return (
+    <View
+      importantForAccessibility={getAccessibilityImportance(props)}
+      {...props}
+      style={[gap && { gap: SPACING[gap] }, style]}
+    />
+  );
 }
 
 export function Row({ gap = 'sm', wraps, style, ...props }: StackProps & { wraps?: boolean }) {
   return (
-    <View {...props} style={[styles.row, { gap: SPACING[gap] }, wraps && styles.wrap, style]} />
+    <View
+      importantForAccessibility={getAccessibilityImportance(props)}
+      {...props}
+      style={[styles.row, { gap: SPACING[gap] }, wraps && styles.wrap, style]}
+    />
   );
 }
 

@@ -1,13 +1,6 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet } from 'react-native';
-
 import { MAX_SERVINGS, MIN_SERVINGS } from '../domain/amounts/scale-amount';
 import { formatItemCount } from '../domain/text/format-text';
-import { IconButton } from './button';
-import { Card } from './layout';
-import { Text } from './text';
-import { RADIUS } from './theme';
+import { Stepper } from './stepper';
 
 type ServingsStepperProps = {
   value: number;
@@ -23,33 +16,19 @@ export function ServingsStepper({
 }: ServingsStepperProps) {
   const [singular, plural] = nouns;
   return (
-    <Card style={styles.stepper}>
-      <IconButton
-        icon={Minus}
-        label={`Fewer ${plural}`}
-        disabled={value <= MIN_SERVINGS}
-        onPress={() => onChange(value - 1)}
-      />
-      <Text variant="bodyStrong" aria-live="polite" style={styles.value}>
-        {formatItemCount(value, singular, plural)}
-      </Text>
-      <IconButton
-        icon={Plus}
-        label={`More ${plural}`}
-        disabled={value >= MAX_SERVINGS}
-        onPress={() => onChange(value + 1)}
-      />
-    </Card>
+    <Stepper
+      valueText={formatItemCount(value, singular, plural)}
+      minValueWidth={84}
+      decrement={{
+        label: `Fewer ${plural}`,
+        disabled: value <= MIN_SERVINGS,
+        onPress: () => onChange(value - 1),
+      }}
+      increment={{
+        label: `More ${plural}`,
+        disabled: value >= MAX_SERVINGS,
+        onPress: () => onChange(value + 1),
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  stepper: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    maxWidth: '100%',
-    padding: 0,
-    borderRadius: RADIUS.pill,
-  },
-  value: { flexShrink: 1, minWidth: 84, textAlign: 'center' },
-});

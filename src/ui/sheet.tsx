@@ -14,6 +14,7 @@ import { IconButton } from './button';
 import { LAYOUT_STYLES, Row } from './layout';
 import { Heading } from './text';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, useColors } from './theme';
+import { SheetToastOutlet } from './toast';
 
 type SheetProps = { title: string; onClose(): void; footer?: ReactNode; children: ReactNode };
 
@@ -43,6 +44,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
         <View
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             isWide && styles.wideSheet,
@@ -59,6 +61,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
           {footer && <Row style={styles.footer}>{footer}</Row>}
         </View>
       </KeyboardAvoidingView>
+      <SheetToastOutlet />
     </Modal>
   );
 }

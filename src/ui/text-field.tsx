@@ -1,8 +1,10 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { useScaledTextStyle } from './font-scale';
 import { Icon, type IconComponent } from './icon';
 import { Column, Row } from './layout';
+import { ErrorText } from './live-text';
 import { Text } from './text';
 import { RADIUS, SPACING, useColors } from './theme';
 import { TEXT_STYLES } from './typography';
@@ -20,6 +22,7 @@ type TextFieldProps = Omit<TextInputProps, 'style'> & {
 export function TextField(props: TextFieldProps) {
   const { label, hidesLabel, error, icon, trailing, onFocus, onBlur, ...inputProps } = props;
   const colors = useColors();
+  const textStyle = useScaledTextStyle(TEXT_STYLES.body);
   const [isFocused, setIsFocused] = useState(false);
   const isTextArea = inputProps.multiline && inputProps.submitBehavior !== 'submit';
   const idleBorderColor = error ? colors.danger : colors.line;
@@ -47,20 +50,11 @@ export function TextField(props: TextFieldProps) {
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[
-            TEXT_STYLES.body,
-            styles.input,
-            isTextArea && styles.textArea,
-            { color: colors.text },
-          ]}
+          style={[textStyle, styles.input, isTextArea && styles.textArea, { color: colors.text }]}
         />
         {trailing}
       </Row>
-      {Boolean(error) && (
-        <Text role="alert" aria-live="assertive" variant="caption" color="danger">
-          {error}
-        </Text>
-      )}
+      {error ? <ErrorText>{error}</ErrorText> : null}
     </Column>
   );
 }

@@ -1,13 +1,19 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { useScaledTextStyle } from './font-scale';
 import { type ColorName, useColors } from './theme';
-import { TEXT_STYLES, type TextVariant } from './typography';
+import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from './typography';
 
 export type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorName };
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps) {
   const colors = useColors();
-  return <NativeText {...props} style={[TEXT_STYLES[variant], { color: colors[color] }, style]} />;
+  const maxFontScale = props.maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant];
+  const textStyle = useScaledTextStyle(
+    [TEXT_STYLES[variant], { color: colors[color] }, style],
+    maxFontScale,
+  );
+  return <NativeText {...props} maxFontSizeMultiplier={maxFontScale} style={textStyle} />;
 }
 
 export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3 }) {

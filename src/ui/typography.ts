@@ -25,3 +25,13 @@ export const TEXT_STYLES = StyleSheet.create({
 });
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Text that is already large grows less than body text, as in the Android and iOS type scales. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  title: 1.35,
+  headline: 1.5,
+  heading: 1.7,
+  figureLarge: 1.2,
+  figure: 1.35,
+  figureSmall: 1.5,
+};

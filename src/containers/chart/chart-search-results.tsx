@@ -6,6 +6,7 @@ import { formatPreheatAdvice } from '../../domain/fryer/format-quick-cook';
 import { useChartSearch } from '../../state/fryer/use-chart-search';
 import { useSettings } from '../../state/settings';
 import { Button } from '../../ui/button';
+import { useFontScale } from '../../ui/font-scale';
 import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
@@ -17,7 +18,8 @@ const EXPANDED_ROW_COUNT = 12;
 
 /** A short window or large text gets one row, which keeps the recipes below visible. */
 function useCollapsedRowCount(): number {
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   return height / fontScale < MIN_TWO_ROW_WINDOW_HEIGHT ? 1 : 2;
 }
 

@@ -7,6 +7,7 @@ import {
 import { useApp } from '../../state/use-app';
 import { Button } from '../../ui/button';
 import { Card, LAYOUT_STYLES, Row } from '../../ui/layout';
+import { LiveText } from '../../ui/live-text';
 import { Text } from '../../ui/text';
 
 /** Shows the correction that the user's feedback applies to the recipe's timers, if any. */
@@ -17,9 +18,9 @@ export function FeedbackSummary({ recipeId }: { recipeId: string }) {
 
   return (
     <Row>
-      <Text variant="caption" aria-live="polite" style={LAYOUT_STYLES.fill}>
+      <LiveText variant="caption" style={LAYOUT_STYLES.fill}>
         {`You asked for ${Math.abs(feedbackPercent)}% ${feedbackPercent > 0 ? 'more' : 'less'} time.`}
-      </Text>
+      </LiveText>
       <Button
         variant="link"
         label="Reset time"

@@ -12,7 +12,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { PaywallContent } from '../paywall/paywall-content';
 import { Screen, ScreenScroll } from '../screen';
-import { RecipeHero } from './recipe-hero';
+import { RecipePage } from './recipe-page';
 
 type RecipeGateProps = {
   /** A feature that the screen needs in addition to the recipe. */
@@ -55,11 +55,9 @@ function AccessGate({ recipe, feature, Content }: RecipeGateProps & { recipe: Re
   if (wasAllowed) return <Content recipe={recipe} />;
 
   return (
-    <Screen>
-      <RecipeHero recipe={recipe}>
-        <PaywallContent feature={feature ?? 'pro-recipes'} />
-      </RecipeHero>
-    </Screen>
+    <RecipePage recipe={recipe}>
+      <PaywallContent feature={feature ?? 'pro-recipes'} />
+    </RecipePage>
   );
 }
 

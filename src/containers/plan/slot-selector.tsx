@@ -12,7 +12,7 @@ import { usePlan } from '../../state/plan/use-plan';
 import { useToday } from '../../state/plan/use-today';
 import { RadioChips } from '../../ui/chip-group';
 import { Column } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { LiveText } from '../../ui/live-text';
 import { WeekStepper } from './week-stepper';
 
 const SLOT_OPTIONS = SLOT_NAMES.map((value) => ({ value, label: capitalizeText(value) }));
@@ -51,11 +51,11 @@ export function SlotSelector({ value, onChange }: SlotSelectorProps) {
         value={value.slot}
         onChange={(slot) => onChange({ ...value, slot })}
       />
-      <Text variant="caption" color="muted" aria-live="polite">
+      <LiveText variant="caption" color="muted">
         {plannedTitles.length > 0
           ? `Already planned: ${formatList(plannedTitles)}`
           : 'Nothing is planned for this meal yet.'}
-      </Text>
+      </LiveText>
     </Column>
   );
 }

@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { DAYS_PER_WEEK, formatWeekRange } from '../../domain/plan/plan-dates';
 import { IconButton } from '../../ui/button';
 import { LAYOUT_STYLES, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { LiveText } from '../../ui/live-text';
 
 type WeekStepperProps = { startDate: string; onShift(dayCount: number): void };
 
@@ -16,9 +16,9 @@ export function WeekStepper({ startDate, onShift }: WeekStepperProps) {
         label="Previous week"
         onPress={() => onShift(-DAYS_PER_WEEK)}
       />
-      <Text variant="bodyStrong" aria-live="polite" style={LAYOUT_STYLES.shrink}>
+      <LiveText variant="bodyStrong" style={LAYOUT_STYLES.shrink}>
         {formatWeekRange(startDate)}
-      </Text>
+      </LiveText>
       <IconButton icon={ChevronRight} label="Next week" onPress={() => onShift(DAYS_PER_WEEK)} />
     </Row>
   );

@@ -19,7 +19,7 @@ import { useChart } from '../../state/catalog/selectors';
 import { useChartSearch } from '../../state/fryer/use-chart-search';
 import { useSettings } from '../../state/settings';
 import { IconText } from '../../ui/icon';
-import { Heading } from '../../ui/text';
+import { ListHeading } from '../../ui/list-heading';
 import { SPACING } from '../../ui/theme';
 import { ChartEmptyState } from './chart-empty-state';
 import { ChartFilterChips } from './chart-filter-chips';
@@ -48,7 +48,7 @@ export function ChartList({ query, onOpenFood }: ChartListProps) {
 
   function renderItem({ item }: { item: ChartListItem }) {
     if (item.type === 'heading') {
-      return <Heading style={styles.heading}>{CHART_GROUP_LABELS[item.group]}</Heading>;
+      return <ListHeading title={CHART_GROUP_LABELS[item.group]} />;
     }
     return (
       <View style={styles.item}>
@@ -88,6 +88,5 @@ export function ChartList({ query, onOpenFood }: ChartListProps) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.md },
-  heading: { paddingVertical: SPACING.sm },
   item: { paddingBottom: SPACING.sm },
 });

@@ -1,5 +1,3 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -7,13 +5,10 @@ import { ChartFoodSheet } from '../../containers/chart/chart-food-sheet';
 import { Screen, SCREEN_PADDING } from '../../containers/screen';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { useChart } from '../../state/catalog/selectors';
-import { IconButton } from '../../ui/button';
 import { LAYOUT_STYLES } from '../../ui/layout';
-import { TextField } from '../../ui/text-field';
+import { SearchField } from '../../ui/search-field';
 import { SPACING, useColors } from '../../ui/theme';
 import { ChartList } from './chart-list';
-
-const MAX_QUERY_LENGTH = 100;
 
 export function ChartScreen() {
   const navigation = useAppNavigation();
@@ -30,22 +25,11 @@ export function ChartScreen() {
   return (
     <Screen title="Cook chart" hasBackButton>
       <View style={styles.searchField}>
-        <TextField
-          hidesLabel
+        <SearchField
           label="Search foods"
           placeholder="Fries, salmon, pizza…"
-          icon={Search}
           value={query}
           onChangeText={setQuery}
-          maxLength={MAX_QUERY_LENGTH}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          trailing={
-            query !== '' && (
-              <IconButton icon={X} label="Clear search" onPress={() => setQuery('')} />
-            )
-          }
         />
       </View>
       {chart.length === 0 ? (

@@ -79,6 +79,8 @@ function CookMode({ recipe }: { recipe: Recipe }) {
     <ColorsContext value={DARK_COLORS}>
       <StatusBar style="light" />
       <Screen
+        hidesHeader
+        title={`Cook Mode: ${recipe.title}`}
         width="wide"
         displayedTimerId={timer?.id}
         footer={<CookModeControls plan={plan} position={position} timer={timer} />}

@@ -13,6 +13,7 @@ import { useCollectionRecipes } from '../../state/discovery/use-collection-recip
 import { useRecipeResults } from '../../state/discovery/use-recipe-results';
 import { useApp } from '../../state/use-app';
 import { EmptyState } from '../../ui/empty-state';
+import { useFontScale } from '../../ui/font-scale';
 import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/theme';
@@ -23,7 +24,8 @@ const MAX_COLUMN_WIDTH = 240;
 const TILE_MARGIN = SPACING.md / 2;
 
 function useColumnCount(): number {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const gridWidth = Math.min(width, MAX_CONTENT_WIDTH.wide);
   return Math.max(1, Math.ceil(gridWidth / (MAX_COLUMN_WIDTH * fontScale)));
 }

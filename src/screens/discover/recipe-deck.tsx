@@ -2,7 +2,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Recipe } from '../../domain/catalog/recipe';
 import type { SwipeAction } from '../../domain/discovery/deck-history';
@@ -11,7 +11,8 @@ import { useAppNavigation } from '../../navigation/routes';
 import type { Deck } from '../../state/discovery/use-deck';
 import { Announcement } from '../../ui/announcement';
 import { IconButton } from '../../ui/button';
-import { LAYOUT_STYLES, Row } from '../../ui/layout';
+import { useFontScale } from '../../ui/font-scale';
+import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { SPACING } from '../../ui/theme';
 import { CardContent } from './card-content';
 import { EmptyDeck } from './empty-deck';
@@ -27,7 +28,7 @@ export function RecipeDeck({ deck }: { deck: Deck }) {
   const { cards, pantryIndex, blockingRule, undoableSwipe } = deck;
   const navigation = useAppNavigation();
   const [topCard, nextCard] = cards;
-  const minHeight = MIN_PICTURE_HEIGHT + MIN_DETAILS_HEIGHT * useWindowDimensions().fontScale;
+  const minHeight = MIN_PICTURE_HEIGHT + MIN_DETAILS_HEIGHT * useFontScale();
   const [announcement, setAnnouncement] = useState('');
 
   function swipeTopCard(action: SwipeAction) {
@@ -49,7 +50,7 @@ export function RecipeDeck({ deck }: { deck: Deck }) {
   if (undoableSwipe) stack.push({ recipe: undoableSwipe.recipe, position: undoableSwipe.action });
 
   return (
-    <View role="region" aria-label="For You" style={styles.deck}>
+    <Column role="region" aria-label="For You" style={styles.deck}>
       <View style={[styles.stack, { minHeight }]}>
         {!topCard && <EmptyDeck blockingRule={blockingRule} />}
         {stack.map(({ recipe, position }) => (
@@ -98,7 +99,7 @@ export function RecipeDeck({ deck }: { deck: Deck }) {
         />
       </Row>
       <Announcement message={announcement} />
-    </View>
+    </Column>
   );
 }
 

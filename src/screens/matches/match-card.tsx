@@ -2,7 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { RecipeRow } from '../../containers/recipe-row';
@@ -18,7 +18,7 @@ import { useApp } from '../../state/use-app';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { IconText } from '../../ui/icon';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 
@@ -64,7 +64,7 @@ export function MatchCard({ match, matchLine }: { match: RecipeMatch; matchLine:
   const substituted = details.filter(({ kind }) => kind === 'substituted');
 
   return (
-    <View role="group" aria-label={recipe.title} style={styles.container}>
+    <Column role="group" aria-label={recipe.title} style={styles.container}>
       <RecipeRow
         recipe={recipe}
         onPress={() => navigation.navigate('Recipe', { recipeId: recipe.id })}
@@ -104,7 +104,7 @@ export function MatchCard({ match, matchLine }: { match: RecipeMatch; matchLine:
           />
         )}
       </RecipeRow>
-    </View>
+    </Column>
   );
 }
 

@@ -15,8 +15,9 @@ import { ProBadge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
+import { ListHeading } from '../../ui/list-heading';
 import { SwitchRow } from '../../ui/switch-row';
-import { Heading, Text } from '../../ui/text';
+import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { buildMatchRows, type MatchRow } from './build-match-rows';
 import { MatchCard } from './match-card';
@@ -57,11 +58,7 @@ export function MatchesScreen() {
   function renderRow({ item: row }: { item: MatchRow }) {
     if (row.type === 'suggestions') return <PurchaseSuggestions suggestions={suggestions} />;
     if (row.type === 'match') return <MatchCard match={row.match} matchLine={matchLine} />;
-    return (
-      <Heading variant="captionStrong" color="muted" style={styles.heading}>
-        {row.title}
-      </Heading>
-    );
+    return <ListHeading title={row.title} />;
   }
 
   return (
@@ -93,5 +90,4 @@ export function MatchesScreen() {
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.sm },
   header: { paddingBottom: SPACING.md },
-  heading: { paddingVertical: SPACING.sm },
 });

@@ -9,6 +9,7 @@ import { useSettings } from '../../state/settings';
 import { RadioChips } from '../../ui/chip-group';
 import { FryerPanel } from '../../ui/fryer-panel';
 import { Column } from '../../ui/layout';
+import { ErrorText } from '../../ui/live-text';
 import { Text } from '../../ui/text';
 import { OvenSettingFields } from './oven-setting-fields';
 import { useOvenForm } from './use-oven-form';
@@ -45,9 +46,9 @@ export function OvenScreen() {
           )}
           {conversion?.status === 'unsafe-temperature' && (
             <FryerPanel>
-              <Text role="alert" aria-live="polite" color="danger">
+              <ErrorText variant="body">
                 That is too cool to air fry raw meat, fish or egg. Use the oven for this recipe.
-              </Text>
+              </ErrorText>
             </FryerPanel>
           )}
           {plan && <QuickCookPanel plan={plan} />}

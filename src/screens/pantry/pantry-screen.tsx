@@ -12,7 +12,8 @@ import { removePantryItem } from '../../state/pantry/pantry-actions';
 import { useApp } from '../../state/use-app';
 import { Button } from '../../ui/button';
 import { LAYOUT_STYLES } from '../../ui/layout';
-import { Heading, Text } from '../../ui/text';
+import { ListHeading } from '../../ui/list-heading';
+import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { buildPantryRows, type PantryListRow } from './build-pantry-rows';
 import { CommonItems } from './common-items';
@@ -35,11 +36,7 @@ export function PantryScreen() {
 
   function renderRow({ item: row }: { item: PantryListRow }) {
     if (row.type === 'heading') {
-      return (
-        <Heading variant="captionStrong" color="muted" style={styles.heading}>
-          {row.title}
-        </Heading>
-      );
+      return <ListHeading title={row.title} />;
     }
     // The key stops a recycled cell from inheriting the swipe offset of a removed row.
     return (
@@ -98,6 +95,5 @@ const styles = StyleSheet.create({
   count: { paddingRight: SPACING.sm },
   input: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.sm },
   list: { paddingHorizontal: SCREEN_PADDING },
-  heading: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   note: { paddingVertical: SPACING.lg },
 });

@@ -1,6 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Heart from 'lucide-react-native/icons/heart';
-import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,11 +22,9 @@ import { useApp } from '../../state/use-app';
 import { EmptyState } from '../../ui/empty-state';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
+import { SearchField } from '../../ui/search-field';
 import { Text } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme';
-
-const MAX_QUERY_LENGTH = 100;
 
 export function RecipePicker({ planSlot, onAdded }: { planSlot: PlanSlot; onAdded(): void }) {
   const app = useApp();
@@ -59,15 +56,9 @@ export function RecipePicker({ planSlot, onAdded }: { planSlot: PlanSlot; onAdde
     <>
       <Column gap="sm" style={styles.header}>
         <Text color="muted">{formatFullDate(planSlot.date)}</Text>
-        <TextField
-          hidesLabel
-          icon={Search}
+        <SearchField
           label="Search recipes"
           placeholder="Dish or ingredient"
-          enterKeyHint="search"
-          autoCapitalize="none"
-          maxLength={MAX_QUERY_LENGTH}
-          autoCorrect={false}
           value={query}
           onChangeText={changeQuery}
         />

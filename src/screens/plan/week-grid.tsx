@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type PlanEntry, SLOT_NAMES } from '../../domain/plan/plan';
 import { listWeekDates } from '../../domain/plan/plan-dates';
 import { getSlotEntries } from '../../domain/plan/plan-entries';
+import { useFontScale } from '../../ui/font-scale';
 import { Column, LAYOUT_STYLES } from '../../ui/layout';
 import { SPACING } from '../../ui/theme';
 import { DayHeader } from './day-header';
@@ -17,7 +18,8 @@ const MIN_WIDTH_FOR_TWO_DAYS = 900;
 type WeekGridProps = { startDate: string; weekEntries: PlanEntry[]; onReorder(): void };
 
 export function WeekGrid({ startDate, weekEntries, onReorder }: WeekGridProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const hasSlotColumns = width / fontScale >= MIN_WIDTH_FOR_TWO_SLOTS;
   const hasDayColumns = width / fontScale >= MIN_WIDTH_FOR_TWO_DAYS;
   const [selectedEntryId, setSelectedEntryId] = useState<string | null>(null);

@@ -26,7 +26,7 @@ function IngredientRow({ line, isInPantry }: { line: RecipeIngredient; isInPantr
   const noteText = line.note ? `, ${localizeText(line.note, settings)}` : '';
 
   return (
-    <Row wraps role="listitem" style={[styles.row, { borderColor: colors.line }]}>
+    <Row accessible wraps role="listitem" style={[styles.row, { borderColor: colors.line }]}>
       <Text variant="bodyStrong" style={styles.amount}>
         {amountText}
       </Text>

@@ -3,9 +3,8 @@ import Play from 'lucide-react-native/icons/play';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 
 import { RecipeGate } from '../../containers/cooking/recipe-gate';
-import { RecipeHero } from '../../containers/cooking/recipe-hero';
+import { RecipePage } from '../../containers/cooking/recipe-page';
 import { StepList } from '../../containers/cooking/step-list';
-import { Screen } from '../../containers/screen';
 import { localizeText } from '../../domain/amounts/localize-text';
 import { formatNutrient } from '../../domain/catalog/labels';
 import type { Recipe } from '../../domain/catalog/recipe';
@@ -76,35 +75,33 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
   );
 
   return (
-    <Screen footer={footer}>
-      <RecipeHero recipe={recipe} subtitle={formatSubtitle(recipe)}>
-        {warning !== null && <Banner message={`${warning} Always check labels.`} />}
-        <RecipeFryerPanel plan={plan} />
-        {recipe.description !== null && (
-          <Text color="muted">{localizeText(recipe.description, settings)}</Text>
-        )}
-        <Column gap="xxl">
-          <IngredientList plan={plan} />
-          <Column gap="md">
-            <Heading>Steps</Heading>
-            {plan.batchCount > 1 && (
-              <Text variant="caption" color="muted">
-                These steps show one batch. Start cooking walks you through all {plan.batchCount}.
-              </Text>
-            )}
-            <StepList plan={plan} steps={getFirstBatchSteps(plan)} label="Steps" />
-          </Column>
-          <LinkRow
-            icon={Utensils}
-            label="Cook together"
-            detail="Add a side that is ready at the same time"
-            onPress={openCookTogether}
-          />
-          <NutritionSection recipe={recipe} />
-          <NotesSection recipe={recipe} />
+    <RecipePage recipe={recipe} footer={footer} subtitle={formatSubtitle(recipe)}>
+      {warning !== null && <Banner message={`${warning} Always check labels.`} />}
+      <RecipeFryerPanel plan={plan} />
+      {recipe.description !== null && (
+        <Text color="muted">{localizeText(recipe.description, settings)}</Text>
+      )}
+      <Column gap="xxl">
+        <IngredientList plan={plan} />
+        <Column gap="md">
+          <Heading>Steps</Heading>
+          {plan.batchCount > 1 && (
+            <Text variant="caption" color="muted">
+              These steps show one batch. Start cooking walks you through all {plan.batchCount}.
+            </Text>
+          )}
+          <StepList plan={plan} steps={getFirstBatchSteps(plan)} label="Steps" />
         </Column>
-      </RecipeHero>
-    </Screen>
+        <LinkRow
+          icon={Utensils}
+          label="Cook together"
+          detail="Add a side that is ready at the same time"
+          onPress={openCookTogether}
+        />
+        <NutritionSection recipe={recipe} />
+        <NotesSection recipe={recipe} />
+      </Column>
+    </RecipePage>
   );
 }
 

@@ -1,7 +1,3 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet } from 'react-native';
-
 import { formatKcalBound } from '../../domain/discovery/active-filters';
 import {
   type BoundIndex,
@@ -10,10 +6,9 @@ import {
   type KcalRange,
   moveBound,
 } from '../../domain/discovery/kcal-range';
-import { IconButton } from '../../ui/button';
-import { Card, Column, LAYOUT_STYLES, Row } from '../../ui/layout';
+import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
+import { Stepper } from '../../ui/stepper';
 import { Text } from '../../ui/text';
-import { RADIUS } from '../../ui/theme';
 import { CalorieSlider } from './calorie-slider';
 import { BOUND_LABELS, type BoundControlProps } from './calorie-thumb';
 
@@ -22,23 +17,20 @@ function BoundStepper({ range, boundIndex, onMoveBound }: BoundControlProps) {
   const { min, max } = getBoundLimits(range, boundIndex);
   const name = BOUND_LABELS[boundIndex].toLowerCase();
   return (
-    <Card style={styles.stepper}>
-      <IconButton
-        icon={Minus}
-        label={`Lower ${name}`}
-        disabled={kcal <= min}
-        onPress={() => onMoveBound(boundIndex, kcal - KCAL_STEP)}
-      />
-      <Text variant="captionStrong" aria-live="polite" style={styles.value}>
-        {formatKcalBound(kcal)}
-      </Text>
-      <IconButton
-        icon={Plus}
-        label={`Raise ${name}`}
-        disabled={kcal >= max}
-        onPress={() => onMoveBound(boundIndex, kcal + KCAL_STEP)}
-      />
-    </Card>
+    <Stepper
+      valueText={formatKcalBound(kcal)}
+      minValueWidth={40}
+      decrement={{
+        label: `Lower ${name}`,
+        disabled: kcal <= min,
+        onPress: () => onMoveBound(boundIndex, kcal - KCAL_STEP),
+      }}
+      increment={{
+        label: `Raise ${name}`,
+        disabled: kcal >= max,
+        onPress: () => onMoveBound(boundIndex, kcal + KCAL_STEP),
+      }}
+    />
   );
 }
 
@@ -63,8 +55,3 @@ export function CalorieFilter({ range, onChange }: CalorieFilterProps) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', padding: 0, borderRadius: RADIUS.pill },
-  value: { minWidth: 46, textAlign: 'center' },
-});

@@ -16,7 +16,7 @@ import { clearFilters, useActiveFilters, useFilters } from '../../state/discover
 import type { DietConflicts } from '../../state/discovery/use-recipe-results';
 import { useApp } from '../../state/use-app';
 import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { LiveText } from '../../ui/live-text';
 import { SPACING } from '../../ui/theme';
 import { SortButton } from './sort-button';
 
@@ -73,9 +73,9 @@ export function SearchResults({ query, recipes, dietConflicts, onClearQuery }: S
         <Column gap="xs" style={styles.header}>
           <ChartSearchResults query={query} />
           <Row wraps style={LAYOUT_STYLES.spaceBetween}>
-            <Text variant="captionStrong" color="muted" aria-live="polite">
+            <LiveText variant="captionStrong" color="muted">
               {formatItemCount(recipes.length, 'recipe')}
-            </Text>
+            </LiveText>
             <SortButton value={sortOrder} onChange={setSortOrder} />
           </Row>
           <DietConflictNotice {...dietConflicts} />

@@ -1,6 +1,4 @@
-import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -9,13 +7,11 @@ import { Screen, SCREEN_PADDING } from '../../containers/screen';
 import { useActiveFilters } from '../../state/discovery/filters';
 import { useRecipeResults } from '../../state/discovery/use-recipe-results';
 import { useRecipeSearch } from '../../state/discovery/use-recipe-search';
-import { Button, IconButton } from '../../ui/button';
-import { TextField } from '../../ui/text-field';
+import { Button } from '../../ui/button';
+import { SearchField } from '../../ui/search-field';
 import { SPACING } from '../../ui/theme';
 import { FilterSheet } from './filter-sheet';
 import { SearchResults } from './search-results';
-
-const MAX_QUERY_LENGTH = 100;
 
 export function SearchScreen() {
   const [query, setQuery] = useState('');
@@ -45,20 +41,11 @@ export function SearchScreen() {
       }
     >
       <View style={styles.field}>
-        <TextField
-          hidesLabel
+        <SearchField
           label="Search recipes"
           placeholder="Dish or ingredient"
-          icon={Search}
           value={query}
           onChangeText={setQuery}
-          maxLength={MAX_QUERY_LENGTH}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          trailing={
-            query !== '' && <IconButton icon={X} label="Clear search" onPress={clearQuery} />
-          }
         />
       </View>
       <ActiveFilterChips />

@@ -12,9 +12,9 @@ import { useApp } from '../../state/use-app';
 import { RadioChips } from '../../ui/chip-group';
 import { Icon } from '../../ui/icon';
 import { Column, LAYOUT_STYLES } from '../../ui/layout';
+import { SearchField } from '../../ui/search-field';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { DishThumbnail } from './dish-thumbnail';
@@ -54,13 +54,9 @@ export function DishPicker({ onClose }: { onClose(): void }) {
 
   return (
     <Sheet title="Add a dish" onClose={onClose}>
-      <TextField
+      <SearchField
         label="Search dishes"
-        hidesLabel
-        icon={Search}
         placeholder="Salmon, fries, broccoli…"
-        autoCorrect={false}
-        returnKeyType="search"
         value={query}
         onChangeText={setQuery}
       />

@@ -1,0 +1,36 @@
+import { type StyleProp, StyleSheet, type TextStyle } from 'react-native';
+import { createStore, useStore } from 'zustand';
+
+const DEFAULT_ROOT_FONT_SIZE = 16;
+
+/** react-native-web always reports a font scale of 1, whatever the browser's font size setting. */
+function readFontScale(): number {
+  return parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_ROOT_FONT_SIZE;
+}
+
+// Cached, because reading a computed style forces a style recalculation.
+const fontScaleStore = createStore(readFontScale);
+
+// The setting has no change event.
+for (const eventName of ['focus', 'resize']) {
+  window.addEventListener(eventName, () => fontScaleStore.setState(readFontScale()));
+}
+
+export function useFontScale(): number {
+  return useStore(fontScaleStore);
+}
+
+/** Multiplies the font size and line height of `style` by the font scale, as a phone does. */
+export function useScaledTextStyle(
+  style: StyleProp<TextStyle>,
+  maxFontScale = Infinity,
+): StyleProp<TextStyle> {
+  const scale = Math.min(useFontScale(), maxFontScale);
+  if (scale === 1) return style;
+
+  const { fontSize, lineHeight } = StyleSheet.flatten(style) ?? {};
+  return [
+    style,
+    { fontSize: fontSize && fontSize * scale, lineHeight: lineHeight && lineHeight * scale },
+  ];
+}
