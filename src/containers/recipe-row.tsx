@@ -7,6 +7,7 @@ import { Card, Column, LAYOUT_STYLES } from '../ui/layout';
 import { Text } from '../ui/text';
 import { RADIUS, SPACING } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
+import { useWindowLayout } from '../ui/use-window-layout';
 import { RecipeBadges } from './recipe-badges';
 import { RecipePicture } from './recipe-picture';
 
@@ -21,18 +22,20 @@ type RecipeRowProps = {
 };
 
 export function RecipeRow({ recipe, onPress, summary, trailing, children }: RecipeRowProps) {
+  const { hasLargeText } = useWindowLayout();
   return (
     <Card gap="sm" style={styles.card}>
-      <Touchable onPress={onPress} style={styles.row}>
+      <Touchable onPress={onPress} style={[styles.row, hasLargeText && styles.stackedRow]}>
         <RecipePicture recipe={recipe} size="thumbnail" style={styles.thumbnail} />
-        <Column style={[LAYOUT_STYLES.fill, styles.text]}>
+        {hasLargeText && trailing}
+        <Column style={[hasLargeText ? styles.stackedText : LAYOUT_STYLES.fill, styles.text]}>
           <Text variant="bodyStrong">{recipe.title}</Text>
           <Text variant="caption" color="muted">
             {summary ?? formatRecipeSummary(recipe)}
           </Text>
           <RecipeBadges recipe={recipe} />
         </Column>
-        {trailing}
+        {!hasLargeText && trailing}
       </Touchable>
       {children}
     </Card>
@@ -44,4 +47,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   thumbnail: { width: 72, height: 72, borderRadius: RADIUS.md },
   text: { gap: 2 },
+  stackedRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  stackedText: { width: '100%' },
 });

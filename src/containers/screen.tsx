@@ -21,6 +21,9 @@ import { useScreenRootProps } from './use-screen-root-props';
 /** The horizontal padding of a screen's content. */
 export const SCREEN_PADDING = SPACING.xl;
 
+/** The header does not scroll, so a larger title would take its space from the content. */
+const MAX_TITLE_FONT_SCALE = 1.2;
+
 type ScreenProps = {
   title: string;
   /** Set it to draw a custom header inside `children`. */
@@ -73,7 +76,11 @@ export function Screen(props: ScreenProps) {
             >
               <Row gap="xs" style={styles.title}>
                 {hasBackButton && <BackButton />}
-                <Heading level={1} style={LAYOUT_STYLES.shrink}>
+                <Heading
+                  level={1}
+                  maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                  style={LAYOUT_STYLES.shrink}
+                >
                   {title}
                 </Heading>
               </Row>
@@ -110,6 +117,7 @@ export function ScreenScroll({ contentContainerStyle, ...props }: ScrollViewProp
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', width: '100%', alignSelf: 'center' },
   header: {
+    alignContent: 'center',
     minHeight: 68,
     rowGap: 0,
     paddingLeft: SCREEN_PADDING,
@@ -117,7 +125,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
-  shortHeader: { minHeight: 0, paddingTop: SPACING.xs, paddingBottom: SPACING.xs },
+  shortHeader: { minHeight: 52, paddingTop: SPACING.xs, paddingBottom: SPACING.xs },
   headerWithBack: { paddingLeft: SPACING.sm },
   title: { flexGrow: 1, flexShrink: 1 },
   footer: { borderTopWidth: 1, paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.md },

@@ -32,6 +32,7 @@ export function Banner({ message, icon = TriangleAlert, action }: BannerProps) {
 
 const styles = StyleSheet.create({
   banner: {
+    alignContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
     rowGap: 0,
     borderRadius: RADIUS.md,

@@ -4,6 +4,7 @@ import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { type ColorName, MIN_TOUCH_SIZE, SPACING, useColors } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
+import { useWindowLayout } from './use-window-layout';
 
 const LARGE_SIZE = 54;
 
@@ -36,6 +37,9 @@ type ButtonProps = BaseProps & { icon?: IconComponent };
 export function Button({ label, icon, variant = 'secondary', size, style, ...props }: ButtonProps) {
   const { contentColor, colorStyle } = usePreset(variant);
   const isLarge = size === 'large';
+  const { isNarrow } = useWindowLayout();
+  // The label of a large button needs the icon's width to stay on one line.
+  const showsIcon = !(isLarge && isNarrow);
   return (
     <Touchable
       {...props}
@@ -48,7 +52,7 @@ export function Button({ label, icon, variant = 'secondary', size, style, ...pro
         style,
       ]}
     >
-      {icon && <Icon icon={icon} color={contentColor} size={isLarge ? 20 : 18} />}
+      {icon && showsIcon && <Icon icon={icon} color={contentColor} size={isLarge ? 20 : 18} />}
       <Text
         variant={isLarge ? 'bodyStrong' : 'captionStrong'}
         color={contentColor}

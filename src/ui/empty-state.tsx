@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxl,
   },
   iconCircle: { padding: SPACING.xl, borderRadius: RADIUS.pill },
-  message: { maxWidth: 340 },
+  message: { maxWidth: 340, marginBottom: SPACING.sm },
 });

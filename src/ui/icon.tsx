@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useFontScale } from './font-scale';
 import { LAYOUT_STYLES, Row } from './layout';
 import { Text } from './text';
 import { type ColorName, useColors } from './theme';
@@ -20,12 +21,15 @@ export function Icon({ icon: Glyph, color = 'text', size = 20, isFilled }: IconP
   );
 }
 
+const MAX_ICON_SCALE = 1.5;
+
 type IconTextProps = { icon: IconComponent; color?: ColorName; children: ReactNode };
 
 export function IconText({ icon, color, children }: IconTextProps) {
+  const iconScale = Math.min(useFontScale(), MAX_ICON_SCALE);
   return (
     <Row style={[LAYOUT_STYLES.shrink, { gap: 6 }]}>
-      <Icon icon={icon} color={color} size={16} />
+      <Icon icon={icon} color={color} size={16 * iconScale} />
       <Text variant="caption" color={color} style={LAYOUT_STYLES.shrink}>
         {children}
       </Text>

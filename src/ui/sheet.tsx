@@ -58,7 +58,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {footer && <Row style={styles.footer}>{footer}</Row>}
+          {footer && <Row style={[styles.footer, { borderColor: colors.line }]}>{footer}</Row>}
         </View>
       </KeyboardAvoidingView>
       <SheetToastOutlet />
@@ -78,5 +78,10 @@ const styles = StyleSheet.create({
   wideSheet: { maxWidth: 540, borderRadius: RADIUS.xl },
   header: { paddingLeft: SPACING.xl, paddingRight: SPACING.sm, paddingTop: SPACING.md },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.md },
-  footer: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm },
+  footer: {
+    borderTopWidth: 1,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
 });

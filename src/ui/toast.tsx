@@ -24,7 +24,9 @@ export function presentToast(toast: ToastProps): void {
   });
 }
 
-function ToastContent({ isVisible, hide, props: { message, action } }: ToastParams) {
+function ToastContent({ isVisible, show, hide, props: toast }: ToastParams) {
+  const { message, action } = toast;
+
   function runAction() {
     hide();
     action?.onPress();
@@ -38,7 +40,16 @@ function ToastContent({ isVisible, hide, props: { message, action } }: ToastPara
           <Text variant="caption" style={styles.message}>
             {message}
           </Text>
-          {action && <Button variant="link" label={action.label} onPress={runAction} />}
+          {action && (
+            <Button
+              variant="link"
+              label={action.label}
+              onPress={runAction}
+              // The toast must not time out while its button has the focus.
+              onFocus={() => show({ props: toast, autoHide: false })}
+              onBlur={() => show({ props: toast, visibilityTime: VISIBLE_DURATION_MS })}
+            />
+          )}
         </FryerPanel>
       )}
     </View>

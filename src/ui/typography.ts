@@ -11,6 +11,7 @@ const regular: TextStyle = { fontFamily: 'Figtree_400Regular' };
 const strong: TextStyle = { fontFamily: 'Figtree_600SemiBold' };
 
 export const TEXT_STYLES = StyleSheet.create({
+  display: { ...heading, fontSize: 44, lineHeight: 52, letterSpacing: -0.8 },
   title: { ...heading, fontSize: 29, lineHeight: 35, letterSpacing: -0.5 },
   headline: { ...heading, fontSize: 24, lineHeight: 29, letterSpacing: -0.3 },
   heading: { ...heading, fontSize: 20, lineHeight: 26 },
@@ -28,6 +29,7 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** Text that is already large grows less than body text, as in the Android and iOS type scales. */
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.25,
   title: 1.35,
   headline: 1.5,
   heading: 1.7,

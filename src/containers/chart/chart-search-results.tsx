@@ -10,6 +10,7 @@ import { useFontScale } from '../../ui/font-scale';
 import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { useWindowLayout } from '../../ui/use-window-layout';
 import { ChartFoodRow } from './chart-food-row';
 import { ChartFoodSheet } from './chart-food-sheet';
 
@@ -28,6 +29,7 @@ export function ChartSearchResults({ query }: { query: string }) {
   const foods = useChartSearch(query);
   const { fryer } = useSettings();
   const collapsedRowCount = useCollapsedRowCount();
+  const { hasLargeText } = useWindowLayout();
   const [selectedFood, setSelectedFood] = useState<ChartFood | null>(null);
   const [expandedQuery, setExpandedQuery] = useState<string | null>(null);
   if (foods === null || foods.length === 0) return null;
@@ -35,8 +37,8 @@ export function ChartSearchResults({ query }: { query: string }) {
   const isExpanded = expandedQuery === query;
   return (
     <Column role="region" aria-label="Cook chart" gap="sm" style={styles.section}>
-      <Row>
-        <Column style={LAYOUT_STYLES.fill}>
+      <Row wraps={hasLargeText}>
+        <Column style={hasLargeText ? LAYOUT_STYLES.shrink : LAYOUT_STYLES.fill}>
           <Heading variant="bodyStrong">Cook chart</Heading>
           <Text variant="caption" color="muted">
             {formatPreheatAdvice(fryer)}

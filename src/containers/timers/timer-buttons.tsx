@@ -47,12 +47,13 @@ export function AddMinuteButton({ timer, ...props }: TimerButtonProps) {
 }
 
 /** Shows the cue that is due, such as "Shake now". Pressing it acknowledges the cue. */
-export function DueCueButton({ timer }: { timer: Timer }) {
+export function DueCueButton({ timer, ...props }: TimerButtonProps) {
   const app = useApp();
   const cue = getDueCue(timer);
   if (!cue) return null;
   return (
     <Button
+      {...props}
       variant="primary"
       icon={Vibrate}
       label={formatCuePrompt(cue)}

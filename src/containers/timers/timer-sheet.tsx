@@ -1,6 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Timer } from '../../domain/timers/timer';
@@ -16,6 +17,7 @@ import { FryerPanel } from '../../ui/fryer-panel';
 import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { Countdown, TimerStatus } from './countdown';
 import { TimerAlert } from './timer-alert';
 import { AddMinuteButton, TimerStateButton } from './timer-buttons';
@@ -50,9 +52,9 @@ function TimerCard({ timer }: { timer: Timer }) {
         <Countdown timer={timer} variant="figure" />
       </Row>
       <TimerAlert timer={timer} />
-      <Row wraps>
+      <Row wraps gap="xs">
         <TimerStateButton timer={timer} variant="tonal" />
-        <AddMinuteButton timer={timer} variant="tonal" />
+        <AddMinuteButton timer={timer} variant="tonal" style={styles.addMinuteButton} />
         <IconButton
           variant="tonal"
           icon={RotateCcw}
@@ -92,3 +94,7 @@ export function TimerSheet() {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  addMinuteButton: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+});

@@ -2,24 +2,29 @@ import { useIsFocused } from '@react-navigation/native';
 import TimerIcon from 'lucide-react-native/icons/timer';
 import { StyleSheet } from 'react-native';
 
-import { sortByUrgency, type Timer } from '../../domain/timers/timer';
+import { needsAttention, sortByUrgency, type Timer } from '../../domain/timers/timer';
 import { setTimerSheetOpen } from '../../state/timers/timer-actions';
 import { useTimers } from '../../state/timers/use-timers';
 import { useApp } from '../../state/use-app';
-import { Badge } from '../../ui/badge';
 import { FryerPanel } from '../../ui/fryer-panel';
 import { Icon } from '../../ui/icon';
 import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useIsKeyboardVisible } from '../../ui/use-is-keyboard-visible';
+import { useWindowLayout } from '../../ui/use-window-layout';
 import { AlertPermissionBanner } from './alert-permission-banner';
 import { Countdown, TimerStatus } from './countdown';
 import { TimerAlert } from './timer-alert';
 import { TimerStateButton } from './timer-buttons';
 
+/** The tray does not scroll. The timer sheet shows the same text at the full font scale. */
+const TEXT_PROPS = { maxFontSizeMultiplier: 1.4 };
+
 function TrayPanel({ timer, otherCount }: { timer: Timer; otherCount: number }) {
   const app = useApp();
+  const { isNarrow } = useWindowLayout();
   return (
     <FryerPanel role="region" aria-label="Timers" gap="sm" style={styles.panel}>
       <Row gap="xs">
@@ -28,18 +33,19 @@ function TrayPanel({ timer, otherCount }: { timer: Timer; otherCount: number }) 
           onPress={() => setTimerSheetOpen(app, true)}
           style={styles.summary}
         >
-          {otherCount > 0 ? (
-            <Badge tone="warning" label={`+${otherCount}`} />
-          ) : (
-            <Icon icon={TimerIcon} color="accent" />
-          )}
+          {!isNarrow && <Icon icon={TimerIcon} color="accent" />}
           <Column style={LAYOUT_STYLES.fill}>
-            <Text variant="captionStrong" numberOfLines={1}>
+            <Text {...TEXT_PROPS} variant="captionStrong" numberOfLines={2}>
               {timer.name}
             </Text>
-            <TimerStatus timer={timer} />
+            <TimerStatus {...TEXT_PROPS} timer={timer} />
           </Column>
-          <Countdown timer={timer} />
+          <Column style={styles.countdown}>
+            <Countdown timer={timer} />
+            {otherCount > 0 && (
+              <Text {...TEXT_PROPS} variant="label" color="muted">{`+${otherCount} more`}</Text>
+            )}
+          </Column>
         </Touchable>
         <TimerStateButton timer={timer} />
       </Row>
@@ -53,7 +59,10 @@ export function TimerTray({ omittedTimerId }: { omittedTimerId?: string }) {
   const timers = useTimers();
   // Covered screens stay mounted, and their countdowns would keep ticking.
   const isFocused = useIsFocused();
+  const isKeyboardVisible = useIsKeyboardVisible();
   if (!isFocused || timers.length === 0) return null;
+  // On a small phone, the keyboard and the tray together would cover the focused field.
+  if (isKeyboardVisible && !timers.some(needsAttention)) return null;
 
   const [firstTimer, ...otherTimers] = sortByUrgency(timers).filter(
     ({ id }) => id !== omittedTimerId,
@@ -69,6 +78,7 @@ export function TimerTray({ omittedTimerId }: { omittedTimerId?: string }) {
 const styles = StyleSheet.create({
   tray: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   panel: { paddingVertical: SPACING.sm, paddingRight: SPACING.sm },
+  countdown: { alignItems: 'flex-end' },
   summary: {
     flex: 1,
     flexDirection: 'row',

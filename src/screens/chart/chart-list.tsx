@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type FlashListRef } from '@shopify/flash-list';
 import Flame from 'lucide-react-native/icons/flame';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -21,6 +21,7 @@ import { useSettings } from '../../state/settings';
 import { IconText } from '../../ui/icon';
 import { ListHeading } from '../../ui/list-heading';
 import { SPACING } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
 import { ChartEmptyState } from './chart-empty-state';
 import { ChartFilterChips } from './chart-filter-chips';
 
@@ -58,14 +59,12 @@ export function ChartList({ query, onOpenFood }: ChartListProps) {
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.content}
       ListHeaderComponent={

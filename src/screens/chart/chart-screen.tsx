@@ -27,7 +27,7 @@ export function ChartScreen() {
       <View style={styles.searchField}>
         <SearchField
           label="Search foods"
-          placeholder="Fries, salmon, pizza…"
+          placeholder="Fries, salmon…"
           value={query}
           onChangeText={setQuery}
         />

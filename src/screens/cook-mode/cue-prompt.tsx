@@ -12,11 +12,13 @@ import { LAYOUT_STYLES } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useWindowLayout } from '../../ui/use-window-layout';
 
 /** The large form of a timer's due cue or end message. It stays until the user acknowledges it. */
 export function CuePrompt({ timer }: { timer: Timer }) {
   const app = useApp();
   const colors = useColors();
+  const { isShort } = useWindowLayout();
   const cue = getDueCue(timer);
 
   if (timer.state === 'done') {
@@ -31,7 +33,12 @@ export function CuePrompt({ timer }: { timer: Timer }) {
     <Touchable
       accessibilityHint="Silences the alert"
       onPress={() => updateTimer(app, timer.id, acknowledgeCue)}
-      style={[styles.margins, styles.button, { backgroundColor: colors.accent }]}
+      style={[
+        styles.margins,
+        styles.button,
+        isShort && styles.shortButton,
+        { backgroundColor: colors.accent },
+      ]}
     >
       <MotiView
         from={{ rotate: '-14deg' }}
@@ -57,4 +64,5 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     borderRadius: RADIUS.lg,
   },
+  shortButton: { paddingVertical: SPACING.xs },
 });

@@ -6,6 +6,7 @@ import type { Recipe } from '../../domain/catalog/recipe';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useWindowLayout } from '../../ui/use-window-layout';
 
 export function formatDonenessCheck({ doneTempF }: Recipe, tempFirst: TemperatureScale): string {
   if (doneTempF === null) return 'Check that it is cooked through and as brown as you like it.';
@@ -13,10 +14,11 @@ export function formatDonenessCheck({ doneTempF }: Recipe, tempFirst: Temperatur
 }
 
 export function DonenessPage({ recipe, text }: { recipe: Recipe; text: string }) {
+  const { isLandscape, isShort } = useWindowLayout();
   return (
     <Column gap="xl">
       <Icon icon={Thermometer} color="accent" size={48} />
-      <Text variant="title">{text}</Text>
+      <Text variant={isLandscape && !isShort ? 'display' : 'title'}>{text}</Text>
       <CookFeedbackCard recipe={recipe} />
     </Column>
   );

@@ -49,9 +49,9 @@ export function TimerRing({ timer, diameter }: { timer: Timer; diameter: number 
         variant="figureLarge"
         color="text"
         maxFontSizeMultiplier={1}
-        style={{ fontSize: diameter / 4.6 }}
+        style={{ fontSize: diameter / 4.6, lineHeight: diameter / 3.8 }}
       />
-      <Text color="muted">
+      <Text color="muted" maxFontSizeMultiplier={1.2}>
         {timer.state === 'paused' ? 'Paused' : `of ${formatDuration(getTotalSec(timer))}`}
       </Text>
     </View>

@@ -15,6 +15,7 @@ import { IconText } from '../../ui/icon';
 import { Card, Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { RADIUS, SPACING } from '../../ui/theme';
+import { useWindowLayout } from '../../ui/use-window-layout';
 
 /** In a lower window the details shrink to leave room for the picture. */
 const COMPACT_MAX_HEIGHT = 640;
@@ -25,7 +26,8 @@ function formatCoverage({ haveCount, requiredCount }: PantryCoverage): string {
 
 export function CardContent({ recipe, coverage }: { recipe: Recipe; coverage: PantryCoverage }) {
   const { tempFirst } = useSettings();
-  const isCompact = useWindowDimensions().height <= COMPACT_MAX_HEIGHT;
+  const { hasLargeText } = useWindowLayout();
+  const isCompact = useWindowDimensions().height <= COMPACT_MAX_HEIGHT || hasLargeText;
   const { kcal } = recipe.nutrition;
 
   return (
@@ -39,9 +41,7 @@ export function CardContent({ recipe, coverage }: { recipe: Recipe; coverage: Pa
         )}
       </View>
       <Column gap="xs" style={isCompact ? styles.compactDetails : styles.details}>
-        <Heading variant={isCompact ? 'heading' : 'headline'} numberOfLines={2}>
-          {recipe.title}
-        </Heading>
+        <Heading variant={isCompact ? 'heading' : 'headline'}>{recipe.title}</Heading>
         <Row wraps gap="md" style={styles.facts}>
           <IconText icon={Clock} color="muted">
             {formatMinutes(recipe.totalMin)}

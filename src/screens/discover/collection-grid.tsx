@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Heart from 'lucide-react-native/icons/heart';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -17,6 +16,7 @@ import { useFontScale } from '../../ui/font-scale';
 import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
 import { RecipeTile } from './recipe-tile';
 import { SurpriseButton } from './surprise-button';
 
@@ -54,12 +54,11 @@ export function CollectionGrid({ collection }: { collection: Collection }) {
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={results}
       numColumns={columnCount}
       keyExtractor={(recipe) => recipe.id}
       renderItem={renderTile}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <Column gap="sm" style={styles.header}>

@@ -14,21 +14,24 @@ import { IconButton } from '../../ui/button';
 import { useFontScale } from '../../ui/font-scale';
 import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { SPACING } from '../../ui/theme';
+import { useWindowLayout } from '../../ui/use-window-layout';
 import { CardContent } from './card-content';
 import { EmptyDeck } from './empty-deck';
 import { SurpriseButton } from './surprise-button';
 import { type CardPosition, NEXT_CARD_OFFSET, SwipeCard } from './swipe-card';
 
-const MIN_PICTURE_HEIGHT = 104;
-const MIN_DETAILS_HEIGHT = 100;
+/** At a font scale of 1. */
+const MIN_CARD_HEIGHT = 190;
 
 const ACTION_LABELS = { liked: 'Saved', skipped: 'Skipped' };
 
 export function RecipeDeck({ deck }: { deck: Deck }) {
   const { cards, pantryIndex, blockingRule, undoableSwipe } = deck;
   const navigation = useAppNavigation();
+  const { isLandscape, isShort } = useWindowLayout();
   const [topCard, nextCard] = cards;
-  const minHeight = MIN_PICTURE_HEIGHT + MIN_DETAILS_HEIGHT * useFontScale();
+  const minHeight = MIN_CARD_HEIGHT * useFontScale();
+  const hasSideButtons = isLandscape && isShort;
   const [announcement, setAnnouncement] = useState('');
 
   function swipeTopCard(action: SwipeAction) {
@@ -50,8 +53,12 @@ export function RecipeDeck({ deck }: { deck: Deck }) {
   if (undoableSwipe) stack.push({ recipe: undoableSwipe.recipe, position: undoableSwipe.action });
 
   return (
-    <Column role="region" aria-label="For You" style={styles.deck}>
-      <View style={[styles.stack, { minHeight }]}>
+    <Column
+      role="region"
+      aria-label="For You"
+      style={[styles.deck, hasSideButtons && styles.horizontalDeck]}
+    >
+      <View style={[styles.stack, hasSideButtons && LAYOUT_STYLES.fill, { minHeight }]}>
         {!topCard && <EmptyDeck blockingRule={blockingRule} />}
         {stack.map(({ recipe, position }) => (
           <SwipeCard
@@ -73,7 +80,7 @@ export function RecipeDeck({ deck }: { deck: Deck }) {
           />
         )}
       </View>
-      <Row gap="md">
+      <Row gap="md" style={hasSideButtons && LAYOUT_STYLES.fill}>
         <IconButton
           variant="secondary"
           size="large"
@@ -105,6 +112,7 @@ export function RecipeDeck({ deck }: { deck: Deck }) {
 
 const styles = StyleSheet.create({
   deck: { flexGrow: 1, gap: NEXT_CARD_OFFSET + SPACING.md },
+  horizontalDeck: { flexDirection: 'row' },
   stack: { flexGrow: 1, zIndex: 1 },
   undoButton: { position: 'absolute', top: SPACING.md, left: SPACING.md },
   surpriseButton: { paddingHorizontal: SPACING.sm },

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,6 +18,7 @@ import { ListHeading } from '../../ui/list-heading';
 import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
 import { buildMatchRows, type MatchRow } from './build-match-rows';
 import { MatchCard } from './match-card';
 import { PurchaseSuggestions } from './purchase-suggestions';
@@ -63,12 +63,11 @@ export function MatchesScreen() {
 
   return (
     <Screen title="Matches" hasBackButton>
-      <FlashList
+      <VirtualList
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Column gap="sm" style={styles.header}>

@@ -21,11 +21,13 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme';
+import { useWindowLayout } from '../../ui/use-window-layout';
 
 const MAX_SUGGESTIONS = 8;
 
 export function PantryInput({ onSubmit }: { onSubmit(): void }) {
   const app = useApp();
+  const { hasLargeText } = useWindowLayout();
   const lookup = getIngredientLookup(useCatalog());
   const inputRef = useRef<TextInput>(null);
   const [{ text, confirmation = '', error }, setInput] = useState<PantryInputState>({ text: '' });
@@ -57,7 +59,7 @@ export function PantryInput({ onSubmit }: { onSubmit(): void }) {
         ref={inputRef}
         label="Add an ingredient"
         hidesLabel
-        placeholder="Type a food or paste a list"
+        placeholder={hasLargeText ? 'Type a food' : 'Type a food or paste a list'}
         value={text}
         error={error}
         // A single-line field would drop the line breaks of a pasted list.

@@ -15,8 +15,16 @@ import { RADIUS, SPACING, useColors } from '../../ui/theme';
 const ACTIVATION_DISTANCE = 12;
 const REMOVAL_DISTANCE = 96;
 
+type PantryRowProps = {
+  name: string;
+  /** The first and last rows of an aisle draw the corners of its card. */
+  isFirst: boolean;
+  isLast: boolean;
+  onRemove(): void;
+};
+
 /** A swipe in either direction removes the item, as does the button. */
-export function PantryRow({ name, onRemove }: { name: string; onRemove(): void }) {
+export function PantryRow({ name, isFirst, isLast, onRemove }: PantryRowProps) {
   const colors = useColors();
   const offsetX = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
@@ -30,19 +38,20 @@ export function PantryRow({ name, onRemove }: { name: string; onRemove(): void }
     });
 
   return (
-    <View style={[styles.container, { backgroundColor: colors.fill }]}>
+    <View
+      style={[
+        styles.container,
+        isFirst && styles.first,
+        isLast && styles.last,
+        { backgroundColor: colors.fill, borderColor: colors.line },
+      ]}
+    >
       <Row style={[StyleSheet.absoluteFill, styles.underlay]}>
         <Icon icon={Trash} color="danger" />
         <Icon icon={Trash} color="danger" />
       </Row>
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View
-          style={[
-            styles.row,
-            { backgroundColor: colors.surface, borderColor: colors.line },
-            offsetStyle,
-          ]}
-        >
+        <Animated.View style={[styles.row, { backgroundColor: colors.surface }, offsetStyle]}>
           <Text style={styles.name}>{capitalizeText(name)}</Text>
           <IconButton icon={X} label={`Remove ${name}`} color="muted" onPress={onRemove} />
         </Animated.View>
@@ -52,15 +61,19 @@ export function PantryRow({ name, onRemove }: { name: string; onRemove(): void }
 }
 
 const styles = StyleSheet.create({
-  container: { marginBottom: 6, borderRadius: RADIUS.md, overflow: 'hidden' },
+  container: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg },
+  last: {
+    marginBottom: SPACING.sm,
+    borderBottomLeftRadius: RADIUS.lg,
+    borderBottomRightRadius: RADIUS.lg,
+  },
   underlay: { justifyContent: 'space-between', paddingHorizontal: SPACING.lg },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
-    borderWidth: 1,
-    borderRadius: RADIUS.md,
   },
   name: { flex: 1, paddingVertical: SPACING.md },
 });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import { useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -15,6 +14,7 @@ import { LAYOUT_STYLES } from '../../ui/layout';
 import { ListHeading } from '../../ui/list-heading';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
 import { buildPantryRows, type PantryListRow } from './build-pantry-rows';
 import { CommonItems } from './common-items';
 import { PantryInput } from './pantry-input';
@@ -34,13 +34,19 @@ export function PantryScreen() {
     navigation.navigate('Tabs', { screen: 'PantryTab', params: { screen: 'Matches' } });
   }
 
-  function renderRow({ item: row }: { item: PantryListRow }) {
+  function renderRow({ item: row, index }: { item: PantryListRow; index: number }) {
     if (row.type === 'heading') {
       return <ListHeading title={row.title} />;
     }
     // The key stops a recycled cell from inheriting the swipe offset of a removed row.
     return (
-      <PantryRow key={row.key} name={row.name} onRemove={() => removePantryItem(app, row.item)} />
+      <PantryRow
+        key={row.key}
+        name={row.name}
+        isFirst={rows[index - 1]?.type !== 'item'}
+        isLast={rows[index + 1]?.type !== 'item'}
+        onRemove={() => removePantryItem(app, row.item)}
+      />
     );
   }
 
@@ -68,13 +74,11 @@ export function PantryScreen() {
       <View style={styles.input}>
         <PantryInput onSubmit={() => setIsPickingCommonItems(false)} />
       </View>
-      <FlashList
+      <VirtualList
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           items.length === 0 || isPickingCommonItems ? (

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type FlashListRef } from '@shopify/flash-list';
 import Heart from 'lucide-react-native/icons/heart';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef, useState } from 'react';
@@ -25,6 +25,7 @@ import { Column } from '../../ui/layout';
 import { SearchField } from '../../ui/search-field';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
 
 export function RecipePicker({ planSlot, onAdded }: { planSlot: PlanSlot; onAdded(): void }) {
   const app = useApp();
@@ -68,12 +69,10 @@ export function RecipePicker({ planSlot, onAdded }: { planSlot: PlanSlot; onAdde
           toggleVisibility={() => setShowsConflicts(!showsConflicts)}
         />
       </Column>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={showsConflicts ? sortedMatches : allowedMatches}
         keyExtractor={(recipe) => recipe.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         renderItem={({ item }) => (
           <View style={styles.row}>

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -18,6 +18,7 @@ import { useApp } from '../../state/use-app';
 import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { LiveText } from '../../ui/live-text';
 import { SPACING } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
 import { SortButton } from './sort-button';
 
 type SearchResultsProps = {
@@ -60,13 +61,11 @@ export function SearchResults({ query, recipes, dietConflicts, onClearQuery }: S
   );
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={sortedRecipes}
       keyExtractor={(recipe) => recipe.id}
       renderItem={renderRow}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.content}
       ListHeaderComponent={

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,6 +11,7 @@ import {
 import type { ShoppingItem } from '../../domain/shopping/shopping-item';
 import { useCatalog, useRecipesById } from '../../state/catalog/selectors';
 import { usePantryIndex } from '../../state/pantry/use-pantry-index';
+import { VirtualList } from '../../ui/virtual-list';
 import { EditLineSheet } from './edit-line-sheet';
 import { LineRow } from './line-row';
 import { SectionHeader } from './section-header';
@@ -59,14 +59,12 @@ export function GroupedList({ items, grouping }: { items: ShoppingItem[]; groupi
 
   return (
     <>
-      <FlashList
+      <VirtualList
         key={grouping}
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />
       {editedLine && <EditLineSheet line={editedLine} onClose={() => setEditedLine(null)} />}

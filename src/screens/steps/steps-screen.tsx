@@ -15,8 +15,9 @@ import { useRecipePreferences } from '../../state/cooking/recipe-preferences';
 import { useTier } from '../../state/entitlement/tier';
 import { ProBadge } from '../../ui/badge';
 import { Button } from '../../ui/button';
-import { Column, Divider } from '../../ui/layout';
+import { Column, Divider, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
+import { useWindowLayout } from '../../ui/use-window-layout';
 
 type Section = { batchLabel: string | null; startIndex: number; steps: PlannedStep[] };
 
@@ -34,18 +35,19 @@ function splitByBatch(plan: CookPlan): Section[] {
 function RecipeSteps({ recipe }: { recipe: Recipe }) {
   const navigation = useAppNavigation();
   const tier = useTier();
+  const { isNarrow } = useWindowLayout();
   const plan = useCookPlan(recipe);
   const { note } = useRecipePreferences(recipe.id);
 
   const headerActions = (
-    <>
+    <Row gap="xs">
       {!hasAccess(tier, 'cook-mode') && <ProBadge />}
       <Button
-        icon={ChefHat}
+        icon={isNarrow ? undefined : ChefHat}
         label="Cook Mode"
         onPress={() => navigation.navigate('CookMode', { recipeId: recipe.id })}
       />
-    </>
+    </Row>
   );
 
   return (

@@ -56,7 +56,7 @@ export function DishPicker({ onClose }: { onClose(): void }) {
     <Sheet title="Add a dish" onClose={onClose}>
       <SearchField
         label="Search dishes"
-        placeholder="Salmon, fries, broccoli…"
+        placeholder="Salmon, fries…"
         value={query}
         onChangeText={setQuery}
       />
