@@ -11,9 +11,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LAYOUT_STYLES, Row } from '../ui/layout';
 import { Heading } from '../ui/text';
-import { MAX_CONTENT_WIDTH, SPACING, useColors } from '../ui/theme';
+import { MAX_CONTENT_WIDTH, SPACING, TAB_BAR_HEIGHT, useColors } from '../ui/theme';
 import { useWindowLayout } from '../ui/use-window-layout';
 import { BackButton } from './back-button';
+import { BottomBars } from './bottom-bars';
 import { StorageBanner } from './storage-banner';
 import { TimerTray } from './timers/timer-tray';
 import { useScreenRootProps } from './use-screen-root-props';
@@ -48,13 +49,14 @@ export function Screen(props: ScreenProps) {
   const insets = useSafeAreaInsets();
   const { isLandscape, isShort } = useWindowLayout();
   const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabBar = isInsideTabs && !isLandscape;
   // The tab bar covers the inset of the edge that it is on.
   const frameStyle = {
     backgroundColor: colors.background,
     paddingTop: insets.top,
     paddingLeft: isInsideTabs && isLandscape ? 0 : insets.left,
     paddingRight: insets.right,
-    paddingBottom: isInsideTabs && !isLandscape ? 0 : insets.bottom,
+    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
   };
 
   return (
@@ -89,14 +91,16 @@ export function Screen(props: ScreenProps) {
           )}
           <StorageBanner />
           <View style={LAYOUT_STYLES.fill}>{children}</View>
-          <TimerTray omittedTimerId={props.displayedTimerId} />
-          {footer && (
-            <Row
-              style={[styles.footer, isShort && styles.shortFooter, { borderColor: colors.line }]}
-            >
-              {footer}
-            </Row>
-          )}
+          <BottomBars tabBarHeight={isAboveTabBar ? TAB_BAR_HEIGHT : 0}>
+            <TimerTray omittedTimerId={props.displayedTimerId} />
+            {footer && (
+              <Row
+                style={[styles.footer, isShort && styles.shortFooter, { borderColor: colors.line }]}
+              >
+                {footer}
+              </Row>
+            )}
+          </BottomBars>
         </View>
       </KeyboardAvoidingView>
     </View>
@@ -118,6 +122,7 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', width: '100%', alignSelf: 'center' },
   header: {
     alignContent: 'center',
+    justifyContent: 'flex-end',
     minHeight: 68,
     rowGap: 0,
     paddingLeft: SCREEN_PADDING,

@@ -11,7 +11,7 @@ import { useStore } from 'zustand';
 import { useApp } from '../state/use-app';
 import { Icon, type IconComponent } from '../ui/icon';
 import { Text } from '../ui/text';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING, useColors } from '../ui/theme';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TAB_BAR_HEIGHT, useColors } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
 import { useWindowLayout } from '../ui/use-window-layout';
 import type { TabParams } from './routes';
@@ -153,7 +153,13 @@ const styles = StyleSheet.create({
   bottomList: { flexDirection: 'row', width: '100%', maxWidth: MAX_CONTENT_WIDTH.readable },
   railList: { flex: 1, justifyContent: 'center', width: 80 },
   sidebarList: { gap: SPACING.xs, width: SIDEBAR_WIDTH, paddingHorizontal: SPACING.sm },
-  bottomTab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 62 },
+  bottomTab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: TAB_BAR_HEIGHT,
+  },
   railTab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, maxHeight: 68 },
   sidebarTab: {
     flexDirection: 'row',

@@ -55,7 +55,12 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
             <Heading style={LAYOUT_STYLES.fill}>{title}</Heading>
             <IconButton icon={X} label="Close" onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {/* Focusable, so that a keyboard can scroll content that has no control. */}
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && <Row style={[styles.footer, { borderColor: colors.line }]}>{footer}</Row>}

@@ -45,6 +45,7 @@ export const DARK_COLORS: Colors = {
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
 export const RADIUS = { sm: 8, md: 14, lg: 20, xl: 26, pill: 999 };
 export const MIN_TOUCH_SIZE = 44;
+export const TAB_BAR_HEIGHT = 62;
 export const MAX_CONTENT_WIDTH = { readable: 680, wide: 1120 };
 
 /** Nest a provider with DARK_COLORS to give a subtree the fryer panel's palette. */

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage, { type ToastConfigParams } from 'react-native-toast-message';
+import { createStore, useStore } from 'zustand';
 
 import { Button } from './button';
 import { FryerPanel } from './fryer-panel';
@@ -10,21 +11,52 @@ import { RADIUS, SPACING } from './theme';
 
 const VISIBLE_DURATION_MS = 4000;
 const VISIBLE_WITH_ACTION_DURATION_MS = 7000;
-/** Clears the tab bar and a footer or the timer tray. */
-const BOTTOM_OFFSET = 152;
 
 type ToastProps = { message: string; action?: { label: string; onPress(): void } };
 type ToastParams = ToastConfigParams<ToastProps>;
 
-/** Shows `toast` in the outlet that was mounted last. */
+/**
+ * The `show` function of each outlet, in mount order. The library's static `show` selects the
+ * outlet that rendered last, which can be one that a sheet covers.
+ */
+const outletStack: ToastParams['show'][] = [];
+
+const clearanceStore = createStore(() => 0);
+
+/** Sets the `height` above the bottom safe area that a screen's toast leaves uncovered. */
+export function setToastClearance(height: number): void {
+  clearanceStore.setState(height);
+}
+
+/** Shows `toast` in the topmost outlet. */
 export function presentToast(toast: ToastProps): void {
-  ToastMessage.show({
+  outletStack.at(-1)?.({
     props: toast,
     visibilityTime: toast.action ? VISIBLE_WITH_ACTION_DURATION_MS : VISIBLE_DURATION_MS,
   });
 }
 
-function ToastContent({ isVisible, show, hide, props: toast }: ToastParams) {
+/** Registers an outlet. On unmount, its visible toast moves to the outlet beneath it. */
+function useOutletRegistration({ isVisible, show, props: toast }: ToastParams): void {
+  const showInOutlet = useEffectEvent(show);
+  const forwardVisibleToast = useEffectEvent(() => {
+    if (isVisible) presentToast(toast);
+  });
+
+  useEffect(() => {
+    const outlet: ToastParams['show'] = (options) => showInOutlet(options);
+    outletStack.push(outlet);
+    return () => {
+      outletStack.splice(outletStack.indexOf(outlet), 1);
+      forwardVisibleToast();
+    };
+  }, []);
+}
+
+function ToastContent(params: ToastParams) {
+  useOutletRegistration(params);
+  const clearance = useStore(clearanceStore);
+  const { isVisible, position, show, hide, props: toast } = params;
   const { message, action } = toast;
 
   function runAction() {
@@ -34,7 +66,10 @@ function ToastContent({ isVisible, show, hide, props: toast }: ToastParams) {
 
   // The live region stays mounted, because screen readers announce only changes inside one.
   return (
-    <View role="status" style={styles.region}>
+    <View
+      role="status"
+      style={[styles.region, position === 'bottom' && { marginBottom: clearance }]}
+    >
       {isVisible && (
         <FryerPanel style={[styles.toast, !action && styles.passive]}>
           <Text variant="caption" style={styles.message}>
@@ -56,17 +91,7 @@ function ToastContent({ isVisible, show, hide, props: toast }: ToastParams) {
   );
 }
 
-/** Passes a toast that is still visible to the screen when the sheet closes. */
-function SheetToastContent(params: ToastParams) {
-  const forwardToast = useEffectEvent(() => {
-    if (params.isVisible) presentToast(params.props);
-  });
-  useEffect(() => () => forwardToast(), []);
-  return <ToastContent {...params} />;
-}
-
-const SCREEN_CONFIG = { notice: (params: ToastParams) => <ToastContent {...params} /> };
-const SHEET_CONFIG = { notice: (params: ToastParams) => <SheetToastContent {...params} /> };
+const TOAST_CONFIG = { notice: (params: ToastParams) => <ToastContent {...params} /> };
 
 export function ScreenToastOutlet() {
   return (
@@ -74,8 +99,8 @@ export function ScreenToastOutlet() {
       type="notice"
       position="bottom"
       swipeable={false}
-      bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
-      config={SCREEN_CONFIG}
+      bottomOffset={useSafeAreaInsets().bottom + SPACING.sm}
+      config={TOAST_CONFIG}
     />
   );
 }
@@ -88,7 +113,7 @@ export function SheetToastOutlet() {
       position="top"
       swipeable={false}
       topOffset={useSafeAreaInsets().top + SPACING.xs}
-      config={SHEET_CONFIG}
+      config={TOAST_CONFIG}
     />
   );
 }

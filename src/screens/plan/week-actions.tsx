@@ -14,6 +14,7 @@ import { Button } from '../../ui/button';
 import type { IconComponent } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { SPACING } from '../../ui/theme';
+import { useWindowLayout } from '../../ui/use-window-layout';
 import { TargetsSheet } from './targets-sheet';
 
 type ToolButtonProps = { icon: IconComponent; label: string; disabled?: boolean; onPress(): void };
@@ -33,12 +34,13 @@ type WeekActionsProps = {
 export function WeekActions(props: WeekActionsProps) {
   const { startDate, weekEntries, onReorder, onShowCurrentWeek } = props;
   const app = useApp();
+  const { isLandscape } = useWindowLayout();
   const isEditable = useHasPlanAccess();
   const [isEditingTargets, setIsEditingTargets] = useState(false);
 
   return (
-    <Column gap="xs">
-      <Row wraps>
+    <Column gap="xs" style={isLandscape && styles.singleRow}>
+      <Row wraps style={isLandscape && styles.mainButtons}>
         <Button
           variant="primary"
           size="large"
@@ -81,7 +83,14 @@ export function WeekActions(props: WeekActionsProps) {
 }
 
 const styles = StyleSheet.create({
+  singleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  mainButtons: { minWidth: 360, maxWidth: '100%' },
   mainButton: { flexGrow: 1, paddingHorizontal: SPACING.sm },
-  toolbar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
+  toolbar: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
   toolButton: { gap: 6, paddingHorizontal: 0 },
 });

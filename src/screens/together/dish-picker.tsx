@@ -1,5 +1,4 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
