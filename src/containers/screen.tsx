@@ -89,7 +89,9 @@ export function Screen(props: ScreenProps) {
               {headerActions}
             </Row>
           )}
-          <StorageBanner />
+          <ScrollView scrollsToTop={false} style={styles.banner}>
+            <StorageBanner />
+          </ScrollView>
           <View style={LAYOUT_STYLES.fill}>{children}</View>
           <BottomBars tabBarHeight={isAboveTabBar ? TAB_BAR_HEIGHT : 0}>
             <TimerTray omittedTimerId={props.displayedTimerId} />
@@ -133,6 +135,8 @@ const styles = StyleSheet.create({
   shortHeader: { minHeight: 52, paddingTop: SPACING.xs, paddingBottom: SPACING.xs },
   headerWithBack: { paddingLeft: SPACING.sm },
   title: { flexGrow: 1, flexShrink: 1 },
+  // With large text, a long message would otherwise leave no room for the content.
+  banner: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
   footer: { borderTopWidth: 1, paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.md },
   shortFooter: { paddingVertical: SPACING.xs },
   scrollContent: {

@@ -14,11 +14,13 @@ const NOW_MS = Date.parse(`${START_DATE}T12:00:00`);
 const proRecipe = readBuiltCatalog().recipes.find(({ isPro }) => isPro);
 
 /** A 22-minute timer with a shake cue at 11 minutes. */
-function buildWingsTimer(elapsedMin) {
+function buildWingsTimer(elapsedMin, batchIndex = 0) {
   const request = {
     name: 'Lemon Pepper Wings',
     label: 'Air fry',
     recipeId: 'r-101',
+    stepIndex: 3,
+    batchIndex,
     durationSec: 22 * 60,
     cues: [createTurnCue({ atSec: 11 * 60, action: 'shake' })],
     endMessage: 'Time is up. Done at 165 °F · 74 °C inside.',
