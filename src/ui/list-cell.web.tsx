@@ -1,5 +1,5 @@
-import { createElement, type RefObject, useEffect } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { type RefObject, useEffect } from 'react';
+import { type LayoutChangeEvent, View, type ViewProps } from 'react-native';
 
 type ListCellProps = ViewProps & { index: number; ref: RefObject<View | null> };
 
@@ -39,7 +39,13 @@ export function ListCell({ index, ...props }: ListCellProps) {
     if (cell instanceof Element && cell.parentElement) sortCells(cell.parentElement);
   }, [index, ref]);
 
+  // A browser reports a layout after a timeout. FlashList throws if the row is gone by then.
+  function reportLayout(event: LayoutChangeEvent) {
+    const cell: unknown = ref.current;
+    if (cell instanceof Element && getCellIndex(cell) === index) props.onLayout?.(event);
+  }
+
   // react-native-web supports dataSet, but React Native's types omit it.
-  const viewProps = { ...props, dataSet: { index } };
-  return createElement(View, viewProps);
+  const viewProps = { ...props, onLayout: reportLayout, dataSet: { index } };
+  return <View {...viewProps} />;
 }
