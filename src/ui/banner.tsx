@@ -2,9 +2,13 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 
 import { Button } from './button';
+import { useFontScale } from './font-scale';
 import { type IconComponent, IconText } from './icon';
 import { Row } from './layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
+
+/** At a font scale of 1. With less room, the action moves to its own line. */
+const MIN_MESSAGE_WIDTH = 170;
 
 type BannerProps = {
   message: string;
@@ -13,6 +17,7 @@ type BannerProps = {
 };
 
 export function Banner({ message, icon = TriangleAlert, action }: BannerProps) {
+  const flexBasis = MIN_MESSAGE_WIDTH * useFontScale();
   return (
     <Row
       wraps
@@ -20,7 +25,7 @@ export function Banner({ message, icon = TriangleAlert, action }: BannerProps) {
       aria-live="polite"
       style={[styles.banner, { backgroundColor: useColors().warningFill }]}
     >
-      <Row style={styles.message}>
+      <Row style={[styles.message, { flexBasis }]}>
         <IconText icon={icon} color="warning">
           {message}
         </IconText>
@@ -38,6 +43,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
     paddingHorizontal: SPACING.md,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingVertical: SPACING.sm },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
   action: { paddingHorizontal: SPACING.xs },
 });
