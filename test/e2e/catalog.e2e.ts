@@ -53,7 +53,7 @@ test('"Use built-in recipes" is remembered after a restart', async ({ page }) =>
 test('the second launch revalidates the catalog and receives 304', async ({ page }) => {
   await openApp(page);
   await getDiscoverTab(page).waitFor();
-  await waitForCacheEntry(page, '"bundledRevision":null');
+  await waitForCacheEntry(page, '"etags":{"recipes":"');
 
   const [response] = await Promise.all([page.waitForResponse('**/catalog.json'), page.reload()]);
 

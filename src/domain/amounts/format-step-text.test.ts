@@ -19,6 +19,8 @@ function formatDoubled(recipe, step, units = 'us') {
 test.each([
   ['add 1 tbsp oil', 'us', 'add 2 tbsp oil'],
   ['Add 1 1/2 Pounds of wings', 'metric', 'Add 1360 g of wings'],
+  ['Add 1 to 1½ tbsp oil.', 'us', 'Add 2 tbsp to 3 tbsp oil.'],
+  ['Spoon 1 tbsp on each piece.', 'us', 'Spoon 1 tbsp on each piece.'],
   ['Beat 1 egg.', 'us', 'Beat 2 eggs.'],
   ['Halve 1 eggplant.', 'us', 'Halve 1 eggplant.'],
   ['Cook for 22 minutes.', 'us', 'Cook for 22 minutes.'],

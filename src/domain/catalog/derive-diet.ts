@@ -7,15 +7,64 @@ import type { RecipeIngredient } from './recipe';
 const LOW_CARB_MAX_CARBS_G = 15;
 const HIGH_PROTEIN_MIN_PROTEIN_G = 30;
 
-/** Includes optional ingredients. Returns null if the list is empty or has an unknown entry. */
+type DietFacts = Pick<Ingredient, 'allergens' | 'strictestDiet'>;
+
+const UNKNOWN_INGREDIENT: DietFacts = { allergens: null, strictestDiet: 'omnivore' };
+
+/** Unknown allergens count as present. */
+export function mayContainAllergen(
+  { allergens }: Pick<DietFacts, 'allergens'>,
+  allergen: Allergen,
+): boolean {
+  return allergens === null || allergens.includes(allergen);
+}
+
+export function isCompatibleWithDiet(ingredient: DietFacts, tag: DietTag): boolean {
+  const { strictestDiet } = ingredient;
+  switch (tag) {
+    case 'vegan':
+      return strictestDiet === 'vegan';
+    case 'vegetarian':
+      return strictestDiet === 'vegan' || strictestDiet === 'vegetarian';
+    case 'pescatarian':
+      return strictestDiet !== 'omnivore';
+    case 'gluten-free':
+      return !mayContainAllergen(ingredient, 'gluten');
+    case 'dairy-free':
+      return !mayContainAllergen(ingredient, 'milk');
+    // These describe a whole serving, so they rule out no single ingredient.
+    case 'low-carb':
+    case 'high-protein':
+      return true;
+  }
+}
+
+function isMetByNutrition({ carbsG, proteinG }: Nutrition, tag: DietTag): boolean {
+  if (tag === 'low-carb') return carbsG !== null && carbsG <= LOW_CARB_MAX_CARBS_G;
+  if (tag === 'high-protein') return proteinG !== null && proteinG >= HIGH_PROTEIN_MIN_PROTEIN_G;
+  return true;
+}
+
+/** A recipe that lists no ingredients has unknown ones. */
+function listDietFacts(
+  recipeIngredients: readonly RecipeIngredient[],
+  ingredientsById: IngredientsById,
+): DietFacts[] {
+  if (recipeIngredients.length === 0) return [UNKNOWN_INGREDIENT];
+  return recipeIngredients.map(
+    ({ ingredientId }) => ingredientsById.get(ingredientId) ?? UNKNOWN_INGREDIENT,
+  );
+}
+
+/** Includes optional ingredients. Returns null if any ingredient's allergens are unknown. */
 export function deriveAllergens(
   recipeIngredients: readonly RecipeIngredient[],
   ingredientsById: IngredientsById,
 ): Allergen[] | null {
-  const allergenLists = recipeIngredients.map(
-    ({ ingredientId }) => ingredientsById.get(ingredientId)?.allergens ?? null,
+  const allergenLists = listDietFacts(recipeIngredients, ingredientsById).map(
+    ({ allergens }) => allergens,
   );
-  if (allergenLists.length === 0 || allergenLists.includes(null)) return null;
+  if (allergenLists.includes(null)) return null;
   const presentAllergens = new Set(allergenLists.flat());
   return ALLERGENS.filter((allergen) => presentAllergens.has(allergen));
 }
@@ -24,26 +73,12 @@ export function deriveAllergens(
 export function deriveDietTags(
   recipeIngredients: readonly RecipeIngredient[],
   ingredientsById: IngredientsById,
-  { carbsG, proteinG }: Nutrition,
+  nutrition: Nutrition,
 ): DietTag[] {
-  const allergens = deriveAllergens(recipeIngredients, ingredientsById) ?? ALLERGENS;
-
-  function hasOnlyDiets(...diets: Ingredient['strictestDiet'][]): boolean {
-    if (recipeIngredients.length === 0) return false;
-    return recipeIngredients.every(({ ingredientId }) => {
-      const ingredient = ingredientsById.get(ingredientId);
-      return ingredient !== undefined && diets.includes(ingredient.strictestDiet);
-    });
-  }
-
-  const isSatisfiedByTag: Record<DietTag, boolean> = {
-    vegan: hasOnlyDiets('vegan'),
-    vegetarian: hasOnlyDiets('vegan', 'vegetarian'),
-    pescatarian: hasOnlyDiets('vegan', 'vegetarian', 'pescatarian'),
-    'gluten-free': !allergens.includes('gluten'),
-    'dairy-free': !allergens.includes('milk'),
-    'low-carb': carbsG !== null && carbsG <= LOW_CARB_MAX_CARBS_G,
-    'high-protein': proteinG !== null && proteinG >= HIGH_PROTEIN_MIN_PROTEIN_G,
-  };
-  return DIET_TAGS.filter((tag) => isSatisfiedByTag[tag]);
+  const ingredients = listDietFacts(recipeIngredients, ingredientsById);
+  return DIET_TAGS.filter(
+    (tag) =>
+      isMetByNutrition(nutrition, tag) &&
+      ingredients.every((ingredient) => isCompatibleWithDiet(ingredient, tag)),
+  );
 }

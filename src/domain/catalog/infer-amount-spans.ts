@@ -7,6 +7,12 @@ const AMOUNT_REGEX = new RegExp(
   'gi',
 );
 
+const RANGE_END_REGEX = new RegExp(
+  `^(?: to | or |[-–])${MIXED_NUMBER_PATTERN} ?(${UNIT_SPELLINGS.join('|')})\\b`,
+  'i',
+);
+const PER_ITEM_REGEX = /^[^.,;]*\b(?:each|per)\b/i;
+
 /** Matches the name of a counted ingredient, such as " eggs", at the start of `text`. */
 function matchCountedIngredient(text: string, lines: readonly RecipeIngredient[]) {
   for (const { ingredientId, name, unit } of lines) {
@@ -21,14 +27,17 @@ function matchCountedIngredient(text: string, lines: readonly RecipeIngredient[]
 /** Finds "1 tbsp" and "2 eggs" in the step text of a record that has no `amounts` field. */
 export function inferAmountSpans(text: string, lines: readonly RecipeIngredient[]): AmountSpan[] {
   return [...text.matchAll(AMOUNT_REGEX)].flatMap((match): AmountSpan[] => {
-    const [matchedText, numberText = '', unitText] = match;
+    const [matchedText, numberText = '', ownUnitText] = match;
     const qty = parseMixedNumber(numberText);
     const start = match.index;
     const end = start + matchedText.length;
-    if (qty === 0) return [];
+    const followingText = text.slice(end);
+    if (qty === 0 || PER_ITEM_REGEX.test(followingText)) return [];
+
+    const unitText = ownUnitText ?? RANGE_END_REGEX.exec(followingText)?.[1];
     if (unitText) return [{ start, end, ingredientId: null, qty, unit: normalizeUnit(unitText) }];
 
-    const counted = matchCountedIngredient(text.slice(end), lines);
+    const counted = matchCountedIngredient(followingText, lines);
     if (!counted) return [];
     return [
       { start, end: end + counted.length, ingredientId: counted.ingredientId, qty, unit: '' },

@@ -1,12 +1,12 @@
 import { convertToFryerCelsius } from '../amounts/temperature';
 import { computeNutrition } from './compute-nutrition';
-import { deriveAllergens } from './derive-diet';
 import type { Category, Course } from './enums';
 import { getStrictestRawProtein, SAFE_MINIMUMS_BY_RAW_PROTEIN } from './food-safety';
 import { inferAmountSpans } from './infer-amount-spans';
 import type { IngredientsById } from './ingredient';
 import type { NutrientTable, Nutrition } from './nutrition';
 import type { Recipe, Step, Turn } from './recipe';
+import { reconcileDiet } from './reconcile-diet';
 import type { RecipeRecord } from './record-schemas';
 
 export type ReferenceData = { ingredientsById: IngredientsById; nutrientTable: NutrientTable };
@@ -65,7 +65,6 @@ function fillNutrition(record: RecipeRecord, reference: ReferenceData): Nutritio
 export function normalizeRecipe(record: RecipeRecord, reference: ReferenceData): Recipe {
   const { ingredientsById } = reference;
   const {
-    allergens = deriveAllergens(record.ingredients, ingredientsById),
     rawProtein = getStrictestRawProtein(
       record.ingredients.flatMap(
         (line) => ingredientsById.get(line.ingredientId)?.rawProtein ?? [],
@@ -76,7 +75,7 @@ export function normalizeRecipe(record: RecipeRecord, reference: ReferenceData):
 
   return {
     ...record,
-    allergens,
+    ...reconcileDiet(record, ingredientsById),
     rawProtein,
     doneTempF,
     thumbnailUrl: record.thumbnailUrl ?? record.photoUrl,

@@ -25,7 +25,7 @@ test('compiled recipes parse unchanged', () => {
 });
 
 test('compiled ingredients parse unchanged', () => {
-  expect(parseIngredients(catalog.ingredients)).toEqual(catalog.ingredients);
+  expect(parseIngredients(catalog.ingredients, new Map())).toEqual(catalog.ingredients);
 });
 
 test('a record with only the core fields derives the others', () => {
@@ -78,7 +78,31 @@ test.each([{ baseServings: 0 }, { title: '' }, { steps: [] }, { tempF: 'hot' }])
 test('an ingredient with only the core fields gets conservative defaults', () => {
   const record = { id: 'kelp', name: 'kelp', synonyms: [], substitutes: [], nutrientRef: null };
 
-  expect(parseIngredients([record])).toMatchObject([
+  expect(parseIngredients([record], new Map())).toMatchObject([
     { plural: 'kelp', allergens: null, isStaple: false },
   ]);
+});
+
+test('a core-only record keeps the known facts of its ingredient', () => {
+  const record = {
+    id: 'chicken-wing',
+    name: 'wing',
+    synonyms: [],
+    substitutes: [],
+    nutrientRef: null,
+  };
+
+  expect(parseIngredients([record], catalog.ingredientsById)).toMatchObject([
+    { name: 'wing', rawProtein: 'poultry' },
+  ]);
+});
+
+test('diet tags that an ingredient contradicts are dropped', () => {
+  expect(parseRecipe({ dietTags: ['vegetarian', 'gluten-free', 'dairy-free'] }).dietTags).toEqual([
+    'dairy-free',
+  ]);
+});
+
+test('allergens that a record omits are added from its ingredients', () => {
+  expect(parseRecipe({ allergens: ['sesame'] }).allergens).toEqual(['gluten', 'soy', 'sesame']);
 });

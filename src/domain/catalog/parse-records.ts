@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { parseJson } from '../text/parse-json';
-import type { Ingredient } from './ingredient';
+import type { Ingredient, IngredientsById } from './ingredient';
 import { normalizeRecipe, type ReferenceData } from './normalize-recipe';
 import { type Recipe, recipeSchema } from './recipe';
 import { ingredientRecordSchema, recipeRecordSchema } from './record-schemas';
@@ -21,9 +21,12 @@ function filterValidRecords<Output>(
   });
 }
 
-/** Skips invalid records. */
-export function parseIngredients(records: unknown[]): Ingredient[] {
-  return filterValidRecords(ingredientRecordSchema, records);
+/** Skips invalid records. A field that a record omits keeps its value from `knownById`. */
+export function parseIngredients(records: unknown[], knownById: IngredientsById): Ingredient[] {
+  const mergedRecords = filterValidRecords(v.looseObject({ id: v.string() }), records).map(
+    (record) => ({ ...knownById.get(record.id), ...record }),
+  );
+  return filterValidRecords(ingredientRecordSchema, mergedRecords);
 }
 
 /** Skips invalid records. The rules between fields apply once the omitted ones are derived. */

@@ -1,4 +1,5 @@
 import { formatList } from '../text/format-text';
+import { mayContainAllergen } from './derive-diet';
 import type { Allergen, DietTag } from './enums';
 import { ALLERGEN_LABELS } from './labels';
 import type { Recipe } from './recipe';
@@ -6,10 +7,6 @@ import type { Recipe } from './recipe';
 export type Restrictions = { dietPrefs: DietTag[]; avoidedAllergens: Allergen[] };
 
 type DietFacts = Pick<Recipe, 'dietTags' | 'allergens'>;
-
-function mayContainAllergen({ allergens }: DietFacts, allergen: Allergen): boolean {
-  return allergens === null || allergens.includes(allergen);
-}
 
 export function meetsRestrictions(facts: DietFacts, restrictions: Restrictions): boolean {
   return (

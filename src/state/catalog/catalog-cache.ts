@@ -22,8 +22,8 @@ function createRecordsSchema<Item>(recordSchema: v.GenericSchema<unknown, Item>)
 
 const cacheEntrySchema = v.object({
   version: v.literal(CACHE_VERSION),
-  /** The revision of the bundled catalog that the records came from. null after a download. */
-  bundledRevision: v.nullable(v.string()),
+  /** The revision of the bundled catalog in the app version that wrote the entry. */
+  bundledRevision: v.string(),
   etags: v.object({ recipes: v.nullable(v.string()), ingredients: v.nullable(v.string()) }),
   recipes: createRecordsSchema(recipeSchema),
   ingredients: createRecordsSchema(ingredientSchema),

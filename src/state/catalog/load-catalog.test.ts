@@ -15,6 +15,7 @@ const SHORT_TIMEOUT_MS = 1500;
 let httpServer;
 let origin;
 let ports;
+let ingredientRecords;
 let handleCatalogRequest;
 
 function serveRecords(records) {
@@ -31,10 +32,9 @@ async function launchApp() {
 }
 
 beforeEach(async () => {
+  ingredientRecords = readBuiltJson('catalog/ingredients.json');
   const host = express()
-    .get('/ingredients.json', (_request, response) =>
-      response.json(readBuiltJson('catalog/ingredients.json')),
-    )
+    .get('/ingredients.json', (_request, response) => response.json(ingredientRecords))
     .get('/catalog.json', (_request, response) => void handleCatalogRequest(response));
   ({ server: httpServer, origin } = await listenOnLoopback(host));
   ports = createFakePorts({ catalogServer: createCatalogServer(origin) });
@@ -68,6 +68,24 @@ test('304 is a silent success', async () => {
 
   expect(await launchApp()).toMatchObject({ recipeIds: ['r-9001'], toastMessages: [] });
   expect(handleCatalogRequest.mock.lastCall[0].statusCode).toBe(304);
+});
+
+test('an app update downloads the catalog again', async () => {
+  await launchApp();
+  ports.bundledCatalog.revision = 'revision-2';
+
+  await launchApp();
+
+  expect(handleCatalogRequest.mock.lastCall[0].statusCode).toBe(200);
+});
+
+test('an allergen correction in the dictionary reaches unchanged recipes', async () => {
+  await launchApp();
+  ingredientRecords.find(({ id }) => id === 'soy-sauce').allergens.push('sesame');
+
+  const { app } = await launchApp();
+
+  expect(getRecipesById(app).get('r-9001').allergens).toContain('sesame');
 });
 
 test('a corrupt cache is replaced by a full download', async () => {

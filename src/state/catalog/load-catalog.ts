@@ -1,4 +1,4 @@
-import type { Recipe } from '../../domain/catalog/recipe';
+import { type CatalogRecords, indexById } from '../../domain/catalog/catalog';
 import type { AppContext } from '../app-context';
 import { showToast } from '../toast';
 import { readCacheEntry } from './catalog-cache';
@@ -6,14 +6,19 @@ import { installCatalog, showCatalog } from './install-catalog';
 import { reportMissingRecipes } from './retain-recipes';
 import { syncCatalog } from './sync-catalog';
 
-async function installBundledCatalog(app: AppContext, previousRecipes: Recipe[]): Promise<void> {
+async function installBundledCatalog(
+  app: AppContext,
+  previous: CatalogRecords | null,
+): Promise<void> {
   const { bundledCatalog } = app.ports;
+  const { recipes, ingredients } = await bundledCatalog.loadRecords();
   const entry = {
-    ...(await bundledCatalog.loadRecords()),
+    recipes,
+    ingredients: [...indexById([...(previous?.ingredients ?? []), ...ingredients]).values()],
     bundledRevision: bundledCatalog.revision,
     etags: { recipes: null, ingredients: null },
   };
-  await installCatalog(app, entry, previousRecipes);
+  await installCatalog(app, entry, previous?.recipes ?? []);
 }
 
 async function loadChart(app: AppContext): Promise<void> {
@@ -38,11 +43,9 @@ export async function loadCatalog(app: AppContext): Promise<void> {
     return;
   }
 
-  const isCurrent =
-    entry?.bundledRevision === null || entry?.bundledRevision === bundledCatalog.revision;
   try {
-    if (entry && isCurrent) showCatalog(app, entry);
-    else await installBundledCatalog(app, entry?.recipes ?? []);
+    if (entry?.bundledRevision === bundledCatalog.revision) showCatalog(app, entry);
+    else await installBundledCatalog(app, entry);
     await loadChart(app);
     await syncCatalog(app);
     if (!entry) reportMissingRecipes(app);
@@ -59,7 +62,7 @@ export async function retryFirstLoad(app: AppContext): Promise<void> {
 /** The cache entry that this writes is what remembers the choice. */
 export async function acceptBundledCatalog(app: AppContext): Promise<void> {
   try {
-    await installBundledCatalog(app, []);
+    await installBundledCatalog(app, null);
     reportMissingRecipes(app);
     await loadChart(app);
   } catch {

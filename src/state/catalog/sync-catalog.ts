@@ -63,20 +63,18 @@ async function updateRecords(
   server: CatalogServerPort,
 ): Promise<SyncFailure | null> {
   const { catalog, etags } = app.stores.catalog.getState();
-  const [recipeDownload, ingredientDownload] = await Promise.all([
-    server.downloadFile('catalog.json', etags.recipes),
-    server.downloadFile('ingredients.json', etags.ingredients),
-  ]);
-  if (recipeDownload.status === 'not-modified' && ingredientDownload.status === 'not-modified') {
-    return null;
-  }
-
+  const ingredientDownload = await server.downloadFile('ingredients.json', etags.ingredients);
   const ingredientFile = await parseDownload(
     ingredientDownload,
     { items: catalog.ingredients, etag: etags.ingredients },
-    parseIngredients,
+    (records) => parseIngredients(records, catalog.ingredientsById),
   );
   if ('failure' in ingredientFile) return ingredientFile.failure;
+
+  // Recipes derive allergens from the dictionary, so a changed one requires their records again.
+  const recipeEtag = ingredientDownload.status === 'not-modified' ? etags.recipes : null;
+  const recipeDownload = await server.downloadFile('catalog.json', recipeEtag);
+  if (recipeDownload.status === 'not-modified') return null;
 
   // Entries are never dropped, because the pantry and the shopping list store their ids.
   const ingredientsById = indexById([...catalog.ingredients, ...ingredientFile.items]);
@@ -96,7 +94,7 @@ async function updateRecords(
     recipes: recipeFile.items,
     ingredients: [...ingredientsById.values()],
     etags: { recipes: recipeFile.etag, ingredients: ingredientFile.etag },
-    bundledRevision: null,
+    bundledRevision: app.ports.bundledCatalog.revision,
   };
   await installCatalog(app, entry, catalog.recipes);
   return null;
