@@ -3,6 +3,7 @@ import * as v from 'valibot';
 export const nonEmptyStringSchema = v.pipe(v.string(), v.nonEmpty());
 export const nonNegativeNumberSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
 export const positiveNumberSchema = v.pipe(v.number(), v.finite(), v.gtValue(0));
+export const nonNegativeIntegerSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 export const positiveIntegerSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
 export const timestampSchema = v.pipe(
   v.string(),

@@ -52,7 +52,7 @@ test('frozen nuggets from a cold start keep their schedule across a restart', as
   await getButton(tray, 'Shake now').click();
 
   await advanceClockTo(page, 13);
-  await expect(tray).toContainText('Time is up. Done at 165 °F · 74 °C inside.');
+  await expect(tray).toContainText('Time is up. Check for 165 °F · 74 °C inside.');
 });
 
 test('"frozen fries" in Search is a running timer after one tap', async ({ page }) => {
@@ -125,7 +125,7 @@ test('an oven setting for raw poultry ends with its doneness temperature', async
   await getButton(page, 'Start 24 min timer').click();
   await advanceClockTo(page, 24);
 
-  await expect(getTimerTray(page)).toContainText('Done at 165 °F · 74 °C inside.');
+  await expect(getTimerTray(page)).toContainText('Check for 165 °F · 74 °C inside.');
 });
 
 test('an oven timer uses the time adjusted to the fryer profile', async ({ page }) => {

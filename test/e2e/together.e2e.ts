@@ -55,7 +55,7 @@ test('salmon with fries share one basket across a restart', async ({ page }) => 
   await completeStep(page, 10.5, 'Add Honey Garlic Salmon');
   await completeStep(page, 14.25, 'Shake Frozen fries');
   await completeStep(page, 18.5, 'Spoon the glaze over the fillets');
-  await expectStep(page, 19.5, 'Done at 145 °F · 63 °C inside.');
+  await expectStep(page, 19.5, 'Check for 145 °F · 63 °C inside.');
   await getButton(page, 'Finish').click();
   await expect(getVisibleText(page, 'Everything ready at once')).toBeVisible();
 });

@@ -80,8 +80,7 @@ export const COOKING_ACTIONS = {
     cookMode.moveCookSession(walk.app, plan, walk.pickItem([1, 1, -1]));
   }),
   leaveCookMode: createItemAction('cookSessions', 'items', ({ app, pickItem }, { recipeId }) => {
-    const leaveSession = pickItem([cookMode.closeCookSession, cookMode.finishCookSession]);
-    leaveSession(app, recipeId);
+    cookMode.closeCookSession(app, recipeId);
   }),
 
   addTogetherDishes(walk) {

@@ -1,6 +1,6 @@
 import { type ComponentProps, useEffect, useState } from 'react';
 
-import type { ParseResult } from '../../domain/fryer/typed-input';
+import type { LiveParseResult } from '../../domain/text/parse-result';
 import { TextField } from '../../ui/text-field';
 
 const MAX_TEXT_LENGTH = 40;
@@ -9,7 +9,7 @@ const ERROR_DEBOUNCE_MS = 800;
 
 type FigureFieldProps = ComponentProps<typeof TextField> & {
   value: string;
-  parseResult: ParseResult<unknown>;
+  parseResult: LiveParseResult<unknown>;
 };
 
 /** A field for a number with an optional unit. */

@@ -2,10 +2,9 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ComponentType, useState } from 'react';
 
 import type { Recipe } from '../../domain/catalog/recipe';
-import { hasAccess } from '../../domain/entitlement/access';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { useRecipesById } from '../../state/catalog/selectors';
-import { findActiveSession, isCookInProgress } from '../../state/cooking/cook-session';
+import { canOpenRecipe } from '../../state/cooking/cook-session';
 import { useTier } from '../../state/entitlement/tier';
 import { useApp } from '../../state/use-app';
 import { Button } from '../../ui/button';
@@ -44,12 +43,9 @@ function RecipeNotFound() {
 function AccessGate({ recipe, feature, Content }: RecipeGateProps & { recipe: Recipe }) {
   const app = useApp();
   const tier = useTier();
-  const isCooking = feature
-    ? findActiveSession(app, recipe.id) !== undefined
-    : isCookInProgress(app, recipe.id);
-  const isAllowed = hasAccess(tier, feature ?? recipe) || isCooking;
+  const isAllowed = canOpenRecipe(app, tier, recipe, feature);
 
-  // A lapse in the middle of a cook does not end it, so an open screen keeps its access.
+  // The user may be cooking without a timer, so an open screen keeps its access.
   const [wasAllowed, setWasAllowed] = useState(isAllowed);
   if (isAllowed && !wasAllowed) setWasAllowed(true);
   if (wasAllowed) return <Content recipe={recipe} />;

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { buildRecipe, buildStep } from '../../../test/support/builders';
 import { readBuiltCatalog } from '../../../test/support/built-catalog';
 import { DEFAULT_FRYER_PROFILE } from '../fryer/fryer-profile';
 import { buildCookPlan } from './cook-plan';
@@ -44,7 +45,7 @@ describe('batches', () => {
     const plan = buildPlan({ servings: 4 });
 
     expect(plan.steps.flatMap((planned) => formatStepNote(plan, planned, 'F') ?? [])).toEqual([
-      'Load only half of the food now.',
+      'Divide the food into 2 batches and load the first.',
       'Move the cooked batch to a clean plate, then load the rest.',
     ]);
   });
@@ -62,6 +63,16 @@ describe('batches', () => {
 
     expect(totalsMin).toEqual(recipes.map((recipe) => Math.round(recipe.totalMin)));
   });
+});
+
+test('doneness is checked after the step that names it, not after a later side dish', () => {
+  const steps = ['Cook the steak to 145 °F.', 'Cook the fries.'].map((text, index) =>
+    buildStep({ index, text, kind: 'cook', timerSec: 600 }),
+  );
+
+  const plan = buildPlan({ recipe: buildRecipe({ steps, doneTempF: 145 }) });
+
+  expect(plan.steps.map(({ doneTempF }) => doneTempF)).toEqual([145, null]);
 });
 
 describe('adjustments', () => {
@@ -118,7 +129,7 @@ describe('adjustments', () => {
         const requests = plan.steps.flatMap(
           (planned) => createStepTimerRequest(plan, planned, 'F') ?? [],
         );
-        expect(requests.at(-1).endMessage).toContain(`Done at ${options.recipe.doneTempF} °F`);
+        expect(requests.at(-1).endMessage).toContain(`Check for ${options.recipe.doneTempF} °F`);
       }),
       { seed: 3, numRuns: 500 },
     );

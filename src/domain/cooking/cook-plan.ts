@@ -1,6 +1,7 @@
 import type { Recipe, Step, Turn } from '../catalog/recipe';
 import { adjustCookSetting } from '../fryer/adjust-cook-setting';
 import { type FryerProfile, getBatchCount } from '../fryer/fryer-profile';
+import { getStepDoneTempF } from './step-doneness';
 
 /** One execution of a recipe step, adjusted to the user's fryer. */
 export type PlannedStep = {
@@ -12,7 +13,7 @@ export type PlannedStep = {
   tempF: number | null;
   timerSec: number | null;
   turns: Turn[];
-  /** The doneness temperature, set on the last cook step of each batch. */
+  /** The doneness temperature to check when the step ends. */
   doneTempF: number | null;
 };
 
@@ -82,7 +83,7 @@ export function buildCookPlan(recipe: Recipe, options: CookPlanOptions): CookPla
       tempF: step.tempF === null ? null : setting.tempF,
       timerSec,
       turns: step.turns.map((turn) => ({ ...turn, atSec: Math.round(turn.atSec * timeFactor) })),
-      doneTempF: step === cookSteps.at(-1) ? recipe.doneTempF : null,
+      doneTempF: getStepDoneTempF(recipe, step),
     };
   }
 

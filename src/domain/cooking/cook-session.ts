@@ -6,9 +6,11 @@ import type { CookPlan, PlannedStep } from './cook-plan';
 
 /** A session without a timer for this long is abandoned, so the next cook starts at step 1. */
 const SESSION_TIMEOUT_MS = 6 * 60 * 60 * 1000;
+/** Bounds the access that a session keeps after a subscription lapses. */
+const MAX_SESSION_DURATION_MS = 48 * 60 * 60 * 1000;
 
 /** The key of the doneness check that follows the last step. */
-const FINAL_STEP_KEY = 'final';
+export const FINAL_STEP_KEY = 'final';
 
 /** Progress through one recipe in Cook Mode. */
 export const cookSessionSchema = v.object({
@@ -18,29 +20,41 @@ export const cookSessionSchema = v.object({
   startedStepKeys: v.array(nonEmptyStringSchema),
   /** True while Cook Mode is on screen, so that a restart returns to it. */
   isOpen: v.boolean(),
+  startedAt: timestampSchema,
   updatedAt: timestampSchema,
 });
 export type CookSession = v.InferOutput<typeof cookSessionSchema>;
 
-/** Unlike an index into the plan, the key stays valid when the batch count changes. */
+/** Unlike an index into the plan, the key keeps its meaning when the batch count changes. */
 export function getStepKey(planned: PlannedStep | undefined): string {
   return planned ? `${planned.step.index}:${planned.batchIndex ?? 'all'}` : FINAL_STEP_KEY;
 }
 
 /** Returns an index into `plan.steps`, or its length for the doneness check. */
 export function getSessionPosition({ stepKey }: CookSession, plan: CookPlan): number {
-  if (stepKey === FINAL_STEP_KEY) return plan.steps.length;
-  const position = plan.steps.findIndex((planned) => getStepKey(planned) === stepKey);
-  return Math.max(0, position);
+  const stepKeys = [...plan.steps.map(getStepKey), FINAL_STEP_KEY];
+  if (stepKeys.includes(stepKey)) return stepKeys.indexOf(stepKey);
+
+  // The session's batch no longer exists, so the cook continues at that step of the last batch.
+  const stepIndexes = plan.steps.map(({ step }) => step.index);
+  return Math.max(0, stepIndexes.lastIndexOf(Number.parseInt(stepKey, 10)));
 }
 
-function isRecent(timestamp: string, nowMs: number): boolean {
-  return nowMs - Date.parse(timestamp) <= SESSION_TIMEOUT_MS;
+function getAgeMs(timestamp: string, nowMs: number): number {
+  return nowMs - Date.parse(timestamp);
 }
 
-/** False for a timer that an earlier cook left undismissed. */
+/** False for a timer that an earlier cook left finished or paused. */
 export function isTimerCurrent(timer: Timer, nowMs: number): boolean {
-  return timer.state !== 'done' || isRecent(timer.endsAt, nowMs);
+  return getAgeMs(timer.endsAt, nowMs) <= SESSION_TIMEOUT_MS;
+}
+
+export function hasCurrentTimer(
+  timers: readonly Timer[],
+  recipeId: string,
+  nowMs: number,
+): boolean {
+  return timers.some((timer) => timer.recipeId === recipeId && isTimerCurrent(timer, nowMs));
 }
 
 export function isSessionActive(
@@ -48,8 +62,9 @@ export function isSessionActive(
   timers: readonly Timer[],
   nowMs: number,
 ): boolean {
+  if (getAgeMs(session.startedAt, nowMs) > MAX_SESSION_DURATION_MS) return false;
   return (
-    isRecent(session.updatedAt, nowMs) ||
-    timers.some((timer) => timer.recipeId === session.recipeId && isTimerCurrent(timer, nowMs))
+    getAgeMs(session.updatedAt, nowMs) <= SESSION_TIMEOUT_MS ||
+    hasCurrentTimer(timers, session.recipeId, nowMs)
   );
 }

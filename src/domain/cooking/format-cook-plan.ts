@@ -67,20 +67,14 @@ export function formatTurns(turns: readonly Turn[]): string {
   return `${capitalizeText(actions)} at ${times}`;
 }
 
-const SHARE_NAMES_BY_BATCH_COUNT: Record<number, string> = {
-  2: 'half',
-  3: 'a third',
-  4: 'a quarter',
-};
-
 /** Recipes describe one load, so the first step of each batch says how much to load. */
 function formatBatchInstruction(plan: CookPlan, planned: PlannedStep): string | null {
   const { batchIndex } = planned;
   const isFirstOfBatch = planned === plan.steps.find((other) => other.batchIndex === batchIndex);
   if (plan.batchCount === 1 || batchIndex === null || !isFirstOfBatch) return null;
 
-  const share = SHARE_NAMES_BY_BATCH_COUNT[plan.batchCount] ?? `1/${plan.batchCount}`;
-  if (batchIndex === 0) return `Load only ${share} of the food now.`;
+  if (batchIndex === 0)
+    return `Divide the food into ${plan.batchCount} batches and load the first.`;
   const nextLoad = batchIndex === plan.batchCount - 1 ? 'the rest' : 'the next batch';
   return `Move the cooked batch to a clean plate, then load ${nextLoad}.`;
 }

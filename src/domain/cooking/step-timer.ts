@@ -1,13 +1,13 @@
 import type { TemperatureScale } from '../amounts/temperature';
 import type { Step } from '../catalog/recipe';
 import { createTurnCue, formatDonenessReminder } from '../timers/cues';
-import type { Timer, TimerRequest } from '../timers/timer';
+import { isSameStep, type Timer, type TimerRequest } from '../timers/timer';
 import { type CookPlan, formatBatchLabel, type PlannedStep } from './cook-plan';
 
 const TEXTS_BY_STEP_KIND: Record<Step['kind'], { label: string; endMessage: string }> = {
   prep: { label: 'Wait', endMessage: 'Time for the next step.' },
   preheat: { label: 'Preheat', endMessage: 'The fryer is hot.' },
-  cook: { label: 'Air fry', endMessage: 'Time is up. Check the basket.' },
+  cook: { label: 'Air fry', endMessage: 'Time is up.' },
   shake: { label: 'Shake', endMessage: 'Time for the next step.' },
   rest: { label: 'Rest', endMessage: 'Resting is done.' },
 };
@@ -46,10 +46,6 @@ export function findStepTimer(
   recipeId: string,
   planned: PlannedStep,
 ): Timer | undefined {
-  return timers.find(
-    (timer) =>
-      timer.recipeId === recipeId &&
-      timer.stepIndex === planned.step.index &&
-      timer.batchIndex === planned.batchIndex,
-  );
+  const reference = { recipeId, stepIndex: planned.step.index, batchIndex: planned.batchIndex };
+  return timers.find((timer) => isSameStep(timer, reference));
 }

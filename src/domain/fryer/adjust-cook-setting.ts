@@ -13,6 +13,8 @@ export type AdjustmentOptions = {
   tempLimitF?: number;
 };
 
+/** For cooks that assume a hot fryer but state no preheat time. Most recipes use this one. */
+export const DEFAULT_PREHEAT_SEC = 180;
 export const COLD_START_EXTRA_SEC = 120;
 
 const TIME_FACTORS_BY_SPEED = { fast: 0.9, normal: 1, slow: 1.1 };

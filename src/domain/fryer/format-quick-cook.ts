@@ -1,11 +1,9 @@
 import type { TemperatureScale } from '../amounts/temperature';
 import { formatDuration } from '../text/format-duration';
-import { COLD_START_EXTRA_SEC } from './adjust-cook-setting';
+import { COLD_START_EXTRA_SEC, DEFAULT_PREHEAT_SEC } from './adjust-cook-setting';
 import { formatCookSetting, formatFryerEstimate } from './format-cook-setting';
 import type { FryerProfile } from './fryer-profile';
 import type { QuickCook, QuickCookPlan } from './quick-cook';
-
-const PREHEAT_DURATION_SEC = 180;
 
 /** Such as "14–18 min" or "20 min". */
 export function formatTimeRange({ minMinutes, maxMinutes }: QuickCook): string {
@@ -22,6 +20,6 @@ export function formatQuickCookAdjustment(
 
 export function formatPreheatAdvice({ usesPreheat }: FryerProfile): string {
   return usesPreheat
-    ? `Preheat ${formatDuration(PREHEAT_DURATION_SEC)} before you start`
+    ? `Preheat ${formatDuration(DEFAULT_PREHEAT_SEC)} before you start`
     : `No preheat, so the timer adds ${formatDuration(COLD_START_EXTRA_SEC)}`;
 }

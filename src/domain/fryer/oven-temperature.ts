@@ -1,5 +1,6 @@
 import { MIXED_NUMBER_PATTERN, parseMixedNumber } from '../amounts/fractions';
-import { normalizeTypedFigures, type ParseResult } from './typed-input';
+import { normalizeNumericInput } from '../text/normalize-numeric-input';
+import type { LiveParseResult } from '../text/parse-result';
 
 export type OvenScale = 'F' | 'C' | 'fan-C' | 'fan-F' | 'gas';
 export type OvenTemperature = { tempF: number; isFan: boolean };
@@ -41,12 +42,12 @@ const NUMBER_REGEX = new RegExp(MIXED_NUMBER_PATTERN);
 
 /** The first number of `text` without its unit, or "" if there is none. */
 export function extractNumberText(text: string): string {
-  return NUMBER_REGEX.exec(normalizeTypedFigures(text))?.[0] ?? '';
+  return NUMBER_REGEX.exec(normalizeNumericInput(text))?.[0] ?? '';
 }
 
 /** Every token of `text` except its first number. */
 function extractWords(text: string): string[] {
-  return normalizeTypedFigures(text)
+  return normalizeNumericInput(text)
     .replace(NUMBER_REGEX, ' ')
     .split(/[ °().]/)
     .filter(Boolean);
@@ -66,7 +67,7 @@ export function resolveOvenScale(text: string, selectedScale: OvenScale): OvenSc
   return Number(extractNumberText(text)) >= MIN_IMPLIED_FAHRENHEIT ? 'fan-F' : 'fan-C';
 }
 
-function convertGasMark(gasMark: number): ParseResult<OvenTemperature> {
+function convertGasMark(gasMark: number): LiveParseResult<OvenTemperature> {
   const tempF = TEMP_F_BY_GAS_MARK.get(gasMark);
   if (tempF === undefined) {
     return { status: 'invalid', message: 'Enter gas mark ¼, ½ or a whole number from 1 to 9.' };
@@ -77,7 +78,7 @@ function convertGasMark(gasMark: number): ParseResult<OvenTemperature> {
 function convertDegrees(
   degrees: number,
   scale: keyof typeof DEGREE_SCALES,
-): ParseResult<OvenTemperature> {
+): LiveParseResult<OvenTemperature> {
   const { unit, isFan, min, max } = DEGREE_SCALES[scale];
   if (degrees < min || degrees > max) {
     const message = `Enter ${min} to ${max} ${unit}, or choose another oven scale.`;
@@ -90,7 +91,7 @@ function convertDegrees(
 export function parseOvenTemperature(
   text: string,
   selectedScale: OvenScale,
-): ParseResult<OvenTemperature> {
+): LiveParseResult<OvenTemperature> {
   if (text.trim() === '') return { status: 'empty' };
 
   const numberText = extractNumberText(text);

@@ -1,6 +1,7 @@
 import { formatMinutes } from '../text/format-duration';
 import { parseDurationSec } from './parse-duration';
-import { normalizeTypedFigures, type ParseResult } from './typed-input';
+import { normalizeNumericInput } from '../text/normalize-numeric-input';
+import type { LiveParseResult } from '../text/parse-result';
 
 /** Both bounds are equal for a single time. */
 export type OvenTime = { minSec: number; maxSec: number };
@@ -24,8 +25,8 @@ function parseTimeRange(normalizedText: string): OvenTime | null {
 }
 
 /** Parses a duration, or a range such as "25-30" or "1 to 1½ hours". */
-export function parseOvenTime(text: string): ParseResult<OvenTime> {
-  const normalizedText = normalizeTypedFigures(text);
+export function parseOvenTime(text: string): LiveParseResult<OvenTime> {
+  const normalizedText = normalizeNumericInput(text);
   if (normalizedText === '') return { status: 'empty' };
 
   const time = parseTimeRange(normalizedText);

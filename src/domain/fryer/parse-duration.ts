@@ -1,5 +1,5 @@
 import { MIXED_NUMBER_PATTERN, parseMixedNumber } from '../amounts/fractions';
-import { normalizeTypedFigures } from './typed-input';
+import { normalizeNumericInput } from '../text/normalize-numeric-input';
 
 /** The meaning of "1:15". */
 type ClockFormat = 'h:mm' | 'm:ss';
@@ -22,7 +22,7 @@ function sumSeconds(hours = '0', minutes = '0', seconds = '0'): number {
 
 /** Parses text such as "25", "1h 15", "1½ hours", "90 sec" or "7:30". Returns null otherwise. */
 export function parseDurationSec(text: string, clockFormat: ClockFormat): number | null {
-  const normalizedText = normalizeTypedFigures(text);
+  const normalizedText = normalizeNumericInput(text);
   if (normalizedText === '') return null;
 
   const clockMatch = CLOCK_REGEX.exec(normalizedText);

@@ -3,12 +3,12 @@ import { formatDuration } from '../text/format-duration';
 import { createTurnCue } from '../timers/cues';
 import type { TimerRequest } from '../timers/timer';
 import { parseDurationSec } from './parse-duration';
-import type { ParseResult } from './typed-input';
+import type { LiveParseResult } from '../text/parse-result';
 
 const MIN_DURATION_SEC = 5;
 const MAX_DURATION_SEC = 24 * 3600;
 
-export function parseTimerDuration(text: string): ParseResult<number> {
+export function parseTimerDuration(text: string): LiveParseResult<number> {
   if (text.trim() === '') return { status: 'empty' };
 
   const durationSec = parseDurationSec(text, 'm:ss');

@@ -23,13 +23,13 @@ test('the end message gives the doneness temperature, the cue and the rest', () 
   const food = buildChartFood({ doneTempF: 145, doneCue: 'Browned', restMin: 5 });
 
   expect(createRequest(food).endMessage).toBe(
-    'Time is up. Done at 145 °F · 63 °C inside. Check: Browned. Then rest 5 min.',
+    'Time is up. Check for 145 °F · 63 °C inside. Look for: Browned. Then rest 5 min.',
   );
 });
 
 test('the end message of a food without a doneness temperature gives only the cue', () => {
   expect(createRequest(buildChartFood({ doneTempF: null })).endMessage).toBe(
-    'Time is up. Check: Crisp.',
+    'Time is up. Look for: Crisp.',
   );
 });
 
@@ -40,6 +40,6 @@ test('every raw or reheated chart food ends with its doneness temperature', () =
 
   expect.hasAssertions();
   for (const food of foods) {
-    expect(createRequest(food).endMessage).toContain(`Done at ${food.doneTempF} °F`);
+    expect(createRequest(food).endMessage).toContain(`Check for ${food.doneTempF} °F`);
   }
 });

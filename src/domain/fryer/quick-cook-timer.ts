@@ -8,7 +8,7 @@ import type { QuickCook, QuickCookPlan } from './quick-cook';
 function formatEndMessage({ doneTempF, doneCue, restMin }: QuickCook, units: DisplayUnits): string {
   const sentences = ['Time is up.'];
   if (doneTempF !== null) sentences.push(formatDonenessReminder(doneTempF, units.tempFirst));
-  sentences.push(`Check: ${localizeText(doneCue, units)}.`);
+  sentences.push(`Look for: ${localizeText(doneCue, units)}.`);
   if (restMin > 0) sentences.push(`Then rest ${formatMinutes(restMin)}.`);
   return sentences.join(' ');
 }

@@ -1,4 +1,5 @@
 import { parseDecimal } from '../text/parse-decimal';
+import type { ParseResult } from '../text/parse-result';
 import type { Targets } from './plan';
 
 const TARGET_RULES = {
@@ -9,11 +10,8 @@ const TARGET_RULES = {
 /** No target needs three decimals, so "1,200" and "1.200" both mean 1200. */
 const THOUSANDS_PATTERN = /^([1-9]\d{0,2})[,.'’](\d{3})$/;
 
-type TargetResult =
-  { status: 'valid'; value: number | null } | { status: 'invalid'; message: string };
-
 /** Parses a typed target to a whole number. Blank text means no target. */
-export function parseTarget(nutrient: keyof Targets, text: string): TargetResult {
+export function parseTarget(nutrient: keyof Targets, text: string): ParseResult<number | null> {
   const compactText = text.normalize('NFKC').replace(/\s/g, '').toLowerCase();
   if (compactText === '') return { status: 'valid', value: null };
 

@@ -2,28 +2,22 @@ import { MIXED_NUMBER_PATTERN, parseMixedNumber } from '../amounts/fractions';
 import { normalizeUnit } from '../amounts/normalize-unit';
 import type { Amount } from '../amounts/units';
 import type { Ingredient } from '../catalog/ingredient';
-import type { ParseResult } from './parse-item-name';
+import { normalizeNumericInput } from '../text/normalize-numeric-input';
+import type { ParseResult } from '../text/parse-result';
 import type { ShoppingItem } from './shopping-item';
 import { convertQty, sumAmounts } from './sum-amounts';
 
 const MAX_TEXT_LENGTH = 24;
 const MAX_QTY = 99_999;
+const THOUSANDS_SEPARATOR_REGEX = /([1-9]\d*),(?=\d{3})/g;
 const TERM_PATTERN = new RegExp(`(${MIXED_NUMBER_PATTERN}) ?(?:([a-z]+)[.]?)?`, 'gi');
 
-/** Accepts "a" for 1, "1,500" for 1500, "1,5" for 1.5 and ".5" for 0.5. */
-function normalizeNumbers(text: string): string {
-  return text
-    .replace(/\s+/g, ' ')
-    .replace(/^an? /i, '1 ')
-    .replace(/([1-9]\d*),(?=\d{3})/g, '$1')
-    .replace(/,(?=\d)/g, '.')
-    .replace(/^\./, '0.');
-}
-
-/** Parses text such as "3", "1½ cups" or "1 lb 4 oz". */
+/** Parses text such as "3", "a pinch", "1½ cups" or "1 lb 4 oz". */
 function parseAmount(text: string): Amount | null {
   if (text.length > MAX_TEXT_LENGTH) return null;
-  const normalizedText = normalizeNumbers(text);
+  const normalizedText = normalizeNumericInput(text)
+    .replace(/^an? /, '1 ')
+    .replace(THOUSANDS_SEPARATOR_REGEX, '$1');
   if (normalizedText.replace(TERM_PATTERN, '').trim() !== '') return null;
 
   const terms = [...normalizedText.matchAll(TERM_PATTERN)].map(([, number = '', unit = '']) => ({

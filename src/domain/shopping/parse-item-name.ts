@@ -1,7 +1,6 @@
-const MAX_NAME_LENGTH = 60;
+import type { ParseResult } from '../text/parse-result';
 
-export type ParseResult<Value> =
-  { status: 'valid'; value: Value } | { status: 'invalid'; message: string };
+const MAX_NAME_LENGTH = 60;
 
 /** Trims `text` and flattens its line breaks. The length is counted in code points. */
 export function parseItemName(text: string): ParseResult<string> {

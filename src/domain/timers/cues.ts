@@ -28,5 +28,5 @@ export function formatCuePrompt(cue: Cue): string {
 }
 
 export function formatDonenessReminder(doneTempF: number, tempFirst: TemperatureScale): string {
-  return `Done at ${formatInternalTemperature(doneTempF, tempFirst)} inside.`;
+  return `Check for ${formatInternalTemperature(doneTempF, tempFirst)} inside.`;
 }

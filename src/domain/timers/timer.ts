@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import {
   nonEmptyStringSchema,
+  nonNegativeIntegerSchema,
   nonNegativeNumberSchema,
   positiveNumberSchema,
   timestampSchema,
@@ -17,8 +18,8 @@ export const timerSchema = v.object({
   label: v.string(),
   endMessage: v.string(),
   recipeId: v.nullable(nonEmptyStringSchema),
-  stepIndex: v.nullable(nonNegativeNumberSchema),
-  batchIndex: v.nullable(nonNegativeNumberSchema),
+  stepIndex: v.nullable(nonNegativeIntegerSchema),
+  batchIndex: v.nullable(nonNegativeIntegerSchema),
   /** The requested duration, which a restart returns to. */
   durationSec: positiveNumberSchema,
   /** Time added since the timer started. */
@@ -30,13 +31,24 @@ export const timerSchema = v.object({
   remainingSec: nonNegativeNumberSchema,
   /** Sorted by `atSec`. */
   cues: v.array(cueSchema),
-  firedCueCount: nonNegativeNumberSchema,
-  acknowledgedCueCount: nonNegativeNumberSchema,
+  firedCueCount: nonNegativeIntegerSchema,
+  acknowledgedCueCount: nonNegativeIntegerSchema,
 });
 export type Timer = v.InferOutput<typeof timerSchema>;
 
+type StepReference = Pick<Timer, 'recipeId' | 'stepIndex' | 'batchIndex'>;
+
 export type TimerRequest = Pick<Timer, 'name' | 'label' | 'durationSec' | 'cues' | 'endMessage'> &
-  Partial<Pick<Timer, 'recipeId' | 'stepIndex' | 'batchIndex'>>;
+  Partial<StepReference>;
+
+export function isSameStep(a: StepReference, b: StepReference): boolean {
+  return (
+    a.recipeId !== null &&
+    a.recipeId === b.recipeId &&
+    a.stepIndex === b.stepIndex &&
+    a.batchIndex === b.batchIndex
+  );
+}
 
 export function getEndMs(timer: Timer): number {
   return dayjs(timer.endsAt).valueOf();

@@ -129,7 +129,7 @@ describe('instructions', () => {
       'remove',
     );
 
-    expect(removal.detail).toBe('Done at 145 °F · 63 °C inside. Rest 3 min.');
+    expect(removal.detail).toBe('Check for 145 °F · 63 °C inside. Rest 3 min.');
   });
 
   test('a stage at another temperature has a temperature change', () => {

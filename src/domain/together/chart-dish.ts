@@ -1,10 +1,8 @@
 import { localizeText } from '../amounts/localize-text';
+import { DEFAULT_PREHEAT_SEC } from '../fryer/adjust-cook-setting';
 import type { ChartFood, ChartGroup } from '../fryer/chart-food';
 import { getChartDurationSec, getEvenTurns } from '../fryer/chart-timer';
 import { type Dish, type DishOptions, divideIntoBatches, WAIT_PENALTIES } from './dish';
-
-/** The chart assumes a hot fryer but states no preheat time. Most recipes use this one. */
-const PREHEAT_SEC = 180;
 
 const WAIT_PENALTIES_BY_GROUP: Record<ChartGroup, number> = {
   baked: WAIT_PENALTIES.sweet,
@@ -28,7 +26,7 @@ export function createChartDish(food: ChartFood, options: DishOptions): Dish {
     name,
     tempF,
     stages: [{ tempF, durationSec, turns, handsOnTexts: [], pauseSec: 0, cookText: null }],
-    preheatSec: PREHEAT_SEC,
+    preheatSec: DEFAULT_PREHEAT_SEC,
     restSec: food.restMin * 60,
     feedbackPercent: 0,
     rawProtein,

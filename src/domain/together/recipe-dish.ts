@@ -2,7 +2,8 @@ import { formatStepText } from '../amounts/format-step-text';
 import type { Category } from '../catalog/enums';
 import type { IngredientsById } from '../catalog/ingredient';
 import type { Recipe, Step } from '../catalog/recipe';
-import { capitalizeText } from '../text/format-text';
+import { getStepDoneTempF } from '../cooking/step-doneness';
+import { formatDonenessReminder } from '../timers/cues';
 import { type Dish, type DishOptions, divideIntoBatches, type Stage, WAIT_PENALTIES } from './dish';
 
 type RecipeDishOptions = DishOptions & {
@@ -30,11 +31,6 @@ function sumTimerSec(steps: Step[]): number {
   return steps.reduce((sum, step) => sum + (step.timerSec ?? 0), 0);
 }
 
-/** The timeline has its own preheat, but a preheat step can also contain preparation. */
-function removePreheatClause(text: string): string {
-  return capitalizeText(text.replace(/^Preheat\b.*?(?:\.|, and| while you|$)/, '').trim());
-}
-
 /** Returns null for a recipe that has no timed cook step. */
 export function createRecipeDish(recipe: Recipe, options: RecipeDishOptions): Dish | null {
   const { steps } = recipe;
@@ -43,7 +39,8 @@ export function createRecipeDish(recipe: Recipe, options: RecipeDishOptions): Di
   if (!firstCookStep || !lastCookStep) return null;
 
   const batches = divideIntoBatches(recipe.servingsPerLoad, options);
-  const leadingSteps = steps.slice(0, firstCookStep.index);
+  // The timeline has its own preheat.
+  const leadingSteps = steps.slice(0, firstCookStep.index).filter(({ kind }) => kind !== 'preheat');
   const loadingSteps = leadingSteps.filter((step) => step.isPerBatch && step.timerSec === null);
   const trailingSteps = steps.slice(lastCookStep.index + 1);
   const restIndex = trailingSteps.findIndex((step) => step.kind === 'rest');
@@ -54,12 +51,7 @@ export function createRecipeDish(recipe: Recipe, options: RecipeDishOptions): Di
 
   function formatStep(step: Step): string {
     const servings = step.isPerBatch ? options.servings / batches.batchCount : options.servings;
-    const text = formatStepText(step, { ...options, recipe, servings });
-    return step.kind === 'preheat' ? removePreheatClause(text) : text;
-  }
-
-  function formatSteps(selectedSteps: Step[]): string[] {
-    return selectedSteps.map(formatStep).filter((text) => text !== '');
+    return formatStepText(step, { ...options, recipe, servings });
   }
 
   function createStage(step: TimedStep, stageIndex: number): Stage {
@@ -67,11 +59,15 @@ export function createRecipeDish(recipe: Recipe, options: RecipeDishOptions): Di
     const handsOnSteps = previousStep
       ? steps.slice(previousStep.index + 1, step.index)
       : loadingSteps;
+    const doneTempF = previousStep && getStepDoneTempF(recipe, previousStep);
+    const reminders = doneTempF
+      ? [formatDonenessReminder(doneTempF, options.displayUnits.tempFirst)]
+      : [];
     return {
       tempF: step.tempF ?? recipe.tempF,
       durationSec: step.timerSec,
       turns: step.turns,
-      handsOnTexts: formatSteps(handsOnSteps),
+      handsOnTexts: [...reminders, ...handsOnSteps.map(formatStep)],
       pauseSec: sumTimerSec(handsOnSteps),
       cookText: formatStep(step),
     };
@@ -88,8 +84,8 @@ export function createRecipeDish(recipe: Recipe, options: RecipeDishOptions): Di
     rawProtein: recipe.rawProtein,
     doneTempF: recipe.doneTempF,
     waitPenalty: WAIT_PENALTIES_BY_CATEGORY[recipe.category],
-    prepTexts: formatSteps(leadingSteps.filter((step) => !loadingSteps.includes(step))),
-    removalTexts: formatSteps(removalSteps),
-    finishTexts: formatSteps(trailingSteps.slice(removalSteps.length)),
+    prepTexts: leadingSteps.filter((step) => !loadingSteps.includes(step)).map(formatStep),
+    removalTexts: removalSteps.map(formatStep),
+    finishTexts: trailingSteps.slice(removalSteps.length).map(formatStep),
   };
 }

@@ -6,7 +6,7 @@ import { AddMinuteButton, TimerStateButton } from '../../containers/timers/timer
 import type { CookPlan } from '../../domain/cooking/cook-plan';
 import type { Timer } from '../../domain/timers/timer';
 import { useAppNavigation } from '../../navigation/routes';
-import { finishCookSession, moveCookSession } from '../../state/cooking/cook-mode-actions';
+import { moveCookSession } from '../../state/cooking/cook-mode-actions';
 import { useApp } from '../../state/use-app';
 import { Button, IconButton } from '../../ui/button';
 import { RADIUS } from '../../ui/theme';
@@ -17,11 +17,6 @@ export function CookModeControls({ plan, position, timer }: CookModeControlsProp
   const app = useApp();
   const navigation = useAppNavigation();
   const buttonProps = { variant: 'tonal', size: 'large', style: styles.button } as const;
-
-  function finishCooking() {
-    finishCookSession(app, plan.recipe.id);
-    navigation.goBack();
-  }
 
   return (
     <>
@@ -42,7 +37,7 @@ export function CookModeControls({ plan, position, timer }: CookModeControlsProp
           onPress={() => moveCookSession(app, plan, 1)}
         />
       ) : (
-        <Button {...buttonProps} variant="primary" label="Finish" onPress={finishCooking} />
+        <Button {...buttonProps} variant="primary" label="Finish" onPress={navigation.goBack} />
       )}
     </>
   );

@@ -5,6 +5,8 @@ import { getSessionPosition } from '../../domain/cooking/cook-session';
 import { DEFAULT_FRYER_PROFILE } from '../../domain/fryer/fryer-profile';
 import { formatCountdown } from '../../domain/text/format-duration';
 import { getRemainingSec } from '../../domain/timers/timer';
+import { pauseTimer, restartTimer } from '../../domain/timers/transitions';
+import { updateTimer } from '../timers/timer-actions';
 import { startTimerScheduler } from '../timers/timer-scheduler';
 import {
   closeCookSession,
@@ -12,7 +14,7 @@ import {
   moveCookSession,
   openCookSession,
 } from './cook-mode-actions';
-import { findInterruptedSession } from './cook-session';
+import { canOpenRecipe, findInterruptedSession } from './cook-session';
 
 const MINUTE_MS = 60_000;
 const COOK_STEP_POSITION = 2;
@@ -32,6 +34,10 @@ function listCountdowns() {
 
 function getPosition() {
   return getSessionPosition(findSession(app, plan.recipe.id), plan);
+}
+
+function updateCookTimer(transition) {
+  updateTimer(app, app.stores.timers.getState().items[0].id, transition);
 }
 
 beforeEach(() => {
@@ -100,4 +106,52 @@ test('an abandoned cook starts over the next day, without its old timer', () => 
   openCookSession(app, plan);
 
   expect([getPosition(), listCountdowns()]).toEqual([0, ['3:00']]);
+});
+
+test('reading ahead while the food cooks does not start the rest timer', () => {
+  jest.advanceTimersByTime(MINUTE_MS);
+
+  moveCookSession(app, plan, 1);
+
+  expect(listCountdowns()).toEqual(['21:00']);
+});
+
+test('a step that was read ahead still starts its timer when its turn comes', () => {
+  jest.advanceTimersByTime(MINUTE_MS);
+  moveCookSession(app, plan, 1);
+  moveCookSession(app, plan, -1);
+  jest.advanceTimersByTime(21 * MINUTE_MS);
+
+  moveCookSession(app, plan, 1);
+
+  expect(listCountdowns()).toEqual(['2:00']);
+});
+
+test('leaving a step right after restarting its timer keeps the timer', () => {
+  jest.advanceTimersByTime(MINUTE_MS);
+  updateCookTimer(restartTimer);
+
+  moveCookSession(app, plan, -1);
+
+  expect(listCountdowns()).toEqual(['22:00']);
+});
+
+test('closing the doneness check finishes the cook', () => {
+  moveCookSession(app, plan, 1);
+  moveCookSession(app, plan, 1);
+
+  closeCookSession(app, plan.recipe.id);
+
+  expect(findSession(app, plan.recipe.id)).toBeUndefined();
+});
+
+test.each([
+  [1, true],
+  [24, false],
+])('a cook paused for %i hours keeps access after a lapse: %s', (hours, expected) => {
+  updateCookTimer(pauseTimer);
+
+  jest.advanceTimersByTime(hours * 60 * MINUTE_MS);
+
+  expect(canOpenRecipe(app, 'free', plan.recipe, 'cook-mode')).toBe(expected);
 });

@@ -1,6 +1,7 @@
 import type { CookPlan, PlannedStep } from '../../domain/cooking/cook-plan';
 import {
   type CookSession,
+  FINAL_STEP_KEY,
   getSessionPosition,
   getStepKey,
   isTimerCurrent,
@@ -47,17 +48,30 @@ function removeRecipeTimers(
   }
 }
 
-/** Starts the timer of the step at `position`, once per cook. */
-function enterStep(app: AppContext, plan: CookPlan, position: number, startedStepKeys: string[]) {
+function isEarlierStepCooking(app: AppContext, plan: CookPlan, position: number): boolean {
+  return plan.steps.slice(0, position).some((planned) => {
+    const timer = findTimer(app, plan, planned);
+    return planned.step.kind === 'cook' && timer !== undefined && timer.state !== 'done';
+  });
+}
+
+/** Starts the timer of the step at `position`, once per cook, unless the user is reading ahead. */
+function enterStep(
+  app: AppContext,
+  plan: CookPlan,
+  position: number,
+  { startedAt, startedStepKeys }: Pick<CookSession, 'startedAt' | 'startedStepKeys'>,
+) {
   const planned = plan.steps[position];
   const stepKey = getStepKey(planned);
-  if (planned && !startedStepKeys.includes(stepKey) && !findTimer(app, plan, planned)) {
-    startStepTimer(app, plan, planned);
-  }
+  const isStarting =
+    !startedStepKeys.includes(stepKey) && !isEarlierStepCooking(app, plan, position);
+  if (isStarting && planned && !findTimer(app, plan, planned)) startStepTimer(app, plan, planned);
   saveSession(app, {
     recipeId: plan.recipe.id,
     stepKey,
-    startedStepKeys: [...new Set([...startedStepKeys, stepKey])],
+    startedStepKeys: isStarting ? [...startedStepKeys, stepKey] : startedStepKeys,
+    startedAt,
     isOpen: true,
   });
 }
@@ -71,7 +85,7 @@ export function openCookSession(app: AppContext, plan: CookPlan): void {
   }
   const nowMs = app.ports.system.getNowMs();
   removeRecipeTimers(app, plan.recipe.id, (timer) => !isTimerCurrent(timer, nowMs));
-  enterStep(app, plan, 0, []);
+  enterStep(app, plan, 0, { startedAt: getTimestamp(app), startedStepKeys: [] });
 }
 
 export function moveCookSession(app: AppContext, plan: CookPlan, offset: 1 | -1): void {
@@ -81,13 +95,15 @@ export function moveCookSession(app: AppContext, plan: CookPlan, offset: 1 | -1)
   if (position + offset < 0 || position + offset > plan.steps.length) return;
 
   const timer = findTimer(app, plan, plan.steps[position]);
-  const isSkipped = timer && getElapsedSec(timer, app.ports.system.getNowMs()) < SKIP_THRESHOLD_SEC;
+  const nowMs = app.ports.system.getNowMs();
+  const visitSec = (nowMs - Date.parse(session.updatedAt)) / 1000;
+  const isSkipped = timer && Math.max(visitSec, getElapsedSec(timer, nowMs)) < SKIP_THRESHOLD_SEC;
   if (timer && (isSkipped || timer.state === 'done')) removeTimer(app, timer.id);
 
   const startedStepKeys = isSkipped
     ? session.startedStepKeys.filter((stepKey) => stepKey !== session.stepKey)
     : session.startedStepKeys;
-  enterStep(app, plan, position + offset, startedStepKeys);
+  enterStep(app, plan, position + offset, { ...session, startedStepKeys });
 }
 
 /** Also acknowledges a due cue, which a hands-free user cannot tap. */
@@ -102,13 +118,14 @@ export function updateTimersByVoice(
   }
 }
 
-/** Leaves Cook Mode and keeps the progress. */
-export function closeCookSession(app: AppContext, recipeId: string): void {
-  const session = findSession(app, recipeId);
-  if (session) saveSession(app, { ...session, isOpen: false });
-}
-
-export function finishCookSession(app: AppContext, recipeId: string): void {
+function finishCookSession(app: AppContext, recipeId: string): void {
   removeRecipeTimers(app, recipeId, (timer) => timer.state === 'done');
   app.stores.cookSessions.setState({ items: listOtherSessions(app, recipeId) });
+}
+
+/** Leaves Cook Mode and keeps the progress, unless the cook has reached its last page. */
+export function closeCookSession(app: AppContext, recipeId: string): void {
+  const session = findSession(app, recipeId);
+  if (session?.stepKey === FINAL_STEP_KEY) finishCookSession(app, recipeId);
+  else if (session) saveSession(app, { ...session, isOpen: false });
 }

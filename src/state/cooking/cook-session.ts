@@ -1,8 +1,11 @@
+import type { Recipe } from '../../domain/catalog/recipe';
 import {
   type CookSession,
   isSessionActive,
-  isTimerCurrent,
+  hasCurrentTimer,
 } from '../../domain/cooking/cook-session';
+import { hasAccess } from '../../domain/entitlement/access';
+import type { Tier } from '../../domain/entitlement/entitlement';
 import type { AppContext } from '../app-context';
 
 export function listActiveSessions({ stores, ports }: AppContext): CookSession[] {
@@ -22,10 +25,14 @@ export function findInterruptedSession(app: AppContext): CookSession | undefined
   return listActiveSessions(app).find((session) => session.isOpen);
 }
 
-export function isCookInProgress(app: AppContext, recipeId: string): boolean {
-  const nowMs = app.ports.system.getNowMs();
-  const hasTimer = app.stores.timers
-    .getState()
-    .items.some((timer) => timer.recipeId === recipeId && isTimerCurrent(timer, nowMs));
-  return hasTimer || findActiveSession(app, recipeId) !== undefined;
+/** A cook in progress keeps its access, so that a lapse does not end it. */
+export function canOpenRecipe(
+  app: AppContext,
+  tier: Tier,
+  recipe: Recipe,
+  feature?: 'cook-mode',
+): boolean {
+  if (hasAccess(tier, feature ?? recipe) || findActiveSession(app, recipe.id)) return true;
+  const timers = app.stores.timers.getState().items;
+  return feature === undefined && hasCurrentTimer(timers, recipe.id, app.ports.system.getNowMs());
 }

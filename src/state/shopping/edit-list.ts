@@ -1,7 +1,8 @@
 import { indexById } from '../../domain/catalog/catalog';
 import { editItemAmount } from '../../domain/shopping/edit-item-amount';
 import { getItemIngredient } from '../../domain/shopping/list-line';
-import { parseItemName, type ParseResult } from '../../domain/shopping/parse-item-name';
+import { parseItemName } from '../../domain/shopping/parse-item-name';
+import type { ParseResult } from '../../domain/text/parse-result';
 import type { ShoppingItem } from '../../domain/shopping/shopping-item';
 import type { AppContext } from '../app-context';
 import { getCatalog } from '../catalog/selectors';

@@ -1,4 +1,4 @@
-import type { Timer, TimerRequest } from '../../domain/timers/timer';
+import { isSameStep, type Timer, type TimerRequest } from '../../domain/timers/timer';
 import { advanceTimer, createTimer, type TimerTransition } from '../../domain/timers/transitions';
 import type { AppContext } from '../app-context';
 import { showToast, showUndoToast } from '../toast';
@@ -37,13 +37,7 @@ export function removeTimer(app: AppContext, timerId: string): void {
 function restoreTimer(app: AppContext, timer: Timer): void {
   const hasReplacement = app.stores.timers
     .getState()
-    .items.some(
-      ({ recipeId, stepIndex, batchIndex }) =>
-        recipeId !== null &&
-        recipeId === timer.recipeId &&
-        stepIndex === timer.stepIndex &&
-        batchIndex === timer.batchIndex,
-    );
+    .items.some((other) => isSameStep(other, timer));
   if (hasReplacement) showToast(app, 'That step already has a new timer');
   else addTimer(app, timer);
 }

@@ -23,7 +23,7 @@ function buildWingsTimer(elapsedMin, batchIndex = 0) {
     batchIndex,
     durationSec: 22 * 60,
     cues: [createTurnCue({ atSec: 11 * 60, action: 'shake' })],
-    endMessage: 'Time is up. Done at 165 °F · 74 °C inside.',
+    endMessage: 'Time is up. Check for 165 °F · 74 °C inside.',
   };
   return createTimer(request, `timer-${elapsedMin}`, NOW_MS - elapsedMin * 60_000);
 }
