@@ -25,6 +25,8 @@ export function createApp(ports: Ports): ComponentType {
     const catalogStatus = useStore(app.stores.catalog, (state) => state.status);
     const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
     const status = areFontsLoaded || fontError ? catalogStatus : 'loading';
+    // The splash screen stays up until the first view renders.
+    if (status === 'loading') return null;
 
     return (
       <AppReactContext value={app}>

@@ -2,7 +2,7 @@ import type { CatalogRecords } from '../domain/catalog/catalog';
 import type { NutrientTable } from '../domain/catalog/nutrition';
 import type { ChartFood } from '../domain/fryer/chart-food';
 
-export type CatalogFileName = 'catalog.json' | 'ingredients.json';
+type CatalogFileName = 'catalog.json' | 'ingredients.json';
 
 export type DownloadFailure = 'unreachable' | 'timeout' | 'server-error' | 'too-large';
 

@@ -33,7 +33,7 @@ export function PaywallContent({ feature }: { feature?: PaidFeature }) {
           <RestoreButton variant="link" />
           <Button
             variant="link"
-            label="Privacy policy"
+            label="Privacy and terms"
             onPress={() => navigation.navigate('Privacy')}
           />
         </Row>

@@ -32,8 +32,13 @@ function OpenSourceButton({ timer }: { timer: Timer }) {
 
   function openSource() {
     setTimerSheetOpen(app, false);
-    if (recipeId === null) navigation.navigate('Together');
-    else navigation.navigate(findActiveSession(app, recipeId) ? 'CookMode' : 'Steps', { recipeId });
+    // `pop` returns to the screen if it is already in the stack, instead of opening a second copy.
+    if (recipeId === null) {
+      navigation.navigate('Together', undefined, { pop: true });
+    } else {
+      const routeName = findActiveSession(app, recipeId) ? 'CookMode' : 'Steps';
+      navigation.navigate(routeName, { recipeId }, { pop: true });
+    }
   }
 
   const label = isTimeline ? 'Open timeline' : 'Open recipe';

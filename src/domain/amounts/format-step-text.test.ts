@@ -37,6 +37,16 @@ test('a compiled step scales its amounts', () => {
   expect(formatDoubled(wings, wings.steps[1])).toContain('Pat 2 lb chicken wings');
 });
 
+test.each([
+  ['Add 1 egg.', 'Add 2 eggs (beaten).'],
+  ['Beat 1 egg.', 'Beat 2 eggs.'],
+])('"%s" with the ingredient note "beaten" reads "%s"', (text, expected) => {
+  const ingredients = [buildRecipeIngredient('egg', { note: 'beaten' })];
+  const step = buildStep({ text, amounts: inferAmountSpans(text, ingredients) });
+
+  expect(formatDoubled(buildRecipe({ ingredients, steps: [step] }), step)).toBe(expected);
+});
+
 test('no text in the catalog keeps a US measure in metric', () => {
   const texts = recipes.flatMap((recipe) => [
     ...recipe.steps.map((step) => formatDoubled(recipe, step, 'metric')),

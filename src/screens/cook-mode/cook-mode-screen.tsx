@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
@@ -39,7 +40,7 @@ function formatTitle(plan: CookPlan, position: number): string {
   return batchLabel ? `${stepLabel} · ${batchLabel}` : stepLabel;
 }
 
-/** Holds the session and the wake lock while the screen is mounted. Returns the step position. */
+/** Holds the session and the wake lock while the screen is mounted. Returns the step index. */
 function useCookSession(plan: CookPlan): number {
   const app = useApp();
   const recipeId = plan.recipe.id;
@@ -58,6 +59,7 @@ function useCookSession(plan: CookPlan): number {
 function CookMode({ recipe }: { recipe: Recipe }) {
   const app = useApp();
   const { tempFirst, readsStepsAloud } = useSettings();
+  const isFocused = useIsFocused();
   const plan = useCookPlan(recipe);
   const position = useCookSession(plan);
   const timers = useTimers();
@@ -77,7 +79,7 @@ function CookMode({ recipe }: { recipe: Recipe }) {
 
   return (
     <ColorsContext value={DARK_COLORS}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <Screen
         hidesHeader
         title={`Cook Mode: ${recipe.title}`}

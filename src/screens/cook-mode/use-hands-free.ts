@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { VoiceCommand } from '../../domain/cooking/voice-command';
@@ -18,7 +19,9 @@ type CommandHandlers = Record<Exclude<VoiceCommand, 'repeat'>, () => void>;
 /** Reads `stepText` and timer prompts aloud, and runs voice commands once listening is on. */
 export function useHandsFree(stepText: string, handlers: CommandHandlers): VoiceControl {
   const app = useApp();
-  const { readsStepsAloud } = useSettings();
+  // A screen can open over Cook Mode, which must then neither speak nor listen.
+  const isFocused = useIsFocused();
+  const readsStepsAloud = useSettings().readsStepsAloud && isFocused;
   const timers = useTimers();
   const [handsFree] = useState(() => createHandsFree(app));
   const [isAvailable, setIsAvailable] = useState(false);
@@ -48,12 +51,12 @@ export function useHandsFree(stepText: string, handlers: CommandHandlers): Voice
   });
 
   useEffect(() => {
-    if (!isListening) return;
+    if (!isListening || !isFocused) return;
     return handsFree.listenForCommands(
       (command) => runCommand(command),
       () => setIsListening(false),
     );
-  }, [handsFree, isListening]);
+  }, [handsFree, isListening, isFocused]);
 
   return { isAvailable, isListening, setIsListening };
 }

@@ -93,7 +93,7 @@ export function SettingsScreen() {
             <BackupSection />
             <LinkRow
               icon={ShieldCheck}
-              label="Privacy policy"
+              label="Privacy and terms"
               detail="No account, and nothing collected"
               onPress={() => navigation.navigate('Privacy')}
             />
