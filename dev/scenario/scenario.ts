@@ -2,7 +2,7 @@ import { type BillingScenario, DEFAULT_BILLING_SCENARIO } from '../billing/billi
 
 export const SCENARIO_STORAGE_KEY = 'dev-scenario';
 
-/** The simulated state of the world outside the app. It survives a simulated fresh install. */
+/** The simulated state of the network, store and permissions. It survives a simulated fresh install. */
 export type Scenario = BillingScenario & {
   isOffline: boolean;
   isCatalogFailing: boolean;

@@ -19,21 +19,21 @@ export function StepList({ plan, steps, label, firstNumber = 1 }: StepListProps)
 
   return (
     <Column gap="xl" role="list" aria-label={label}>
-      {steps.map((planned, index) => {
-        const note = formatStepNote(plan, planned, tempFirst);
+      {steps.map((plannedStep, index) => {
+        const note = formatStepNote(plan, plannedStep, tempFirst);
         return (
-          <Row key={getStepKey(planned)} role="listitem" gap="md" style={styles.step}>
+          <Row key={getStepKey(plannedStep)} role="listitem" gap="md" style={styles.step}>
             <View style={[styles.number, { backgroundColor: colors.fill }]}>
               <Text variant="captionStrong">{firstNumber + index}</Text>
             </View>
             <Column gap="sm" style={LAYOUT_STYLES.fill}>
-              <Text>{formatStep(planned)}</Text>
+              <Text>{formatStep(plannedStep)}</Text>
               {note !== null && (
                 <Text variant="captionStrong" color="accent">
                   {note}
                 </Text>
               )}
-              <StepTimerControl plan={plan} planned={planned} />
+              <StepTimerControl plan={plan} plannedStep={plannedStep} />
             </Column>
           </Row>
         );

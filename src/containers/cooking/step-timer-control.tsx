@@ -16,10 +16,16 @@ import { SPACING } from '../../ui/theme';
 import { Countdown } from '../timers/countdown';
 import { AddMinuteButton, TimerStateButton } from '../timers/timer-buttons';
 
-export function StepTimerControl({ plan, planned }: { plan: CookPlan; planned: PlannedStep }) {
+export function StepTimerControl({
+  plan,
+  plannedStep,
+}: {
+  plan: CookPlan;
+  plannedStep: PlannedStep;
+}) {
   const app = useApp();
-  const timer = findStepTimer(useTimers(), plan.recipe.id, planned);
-  if (planned.timerSec === null) return null;
+  const timer = findStepTimer(useTimers(), plan.recipe.id, plannedStep);
+  if (plannedStep.timerSec === null) return null;
 
   if (timer) {
     return (
@@ -34,12 +40,12 @@ export function StepTimerControl({ plan, planned }: { plan: CookPlan; planned: P
     <Row wraps>
       <Button
         icon={Play}
-        label={`Start ${formatCountdown(planned.timerSec)}`}
-        onPress={() => startStepTimer(app, plan, planned)}
+        label={`Start ${formatCountdown(plannedStep.timerSec)}`}
+        onPress={() => startStepTimer(app, plan, plannedStep)}
       />
-      {planned.turns.length > 0 && (
+      {plannedStep.turns.length > 0 && (
         <Text variant="caption" color="muted" style={LAYOUT_STYLES.shrink}>
-          {formatTurns(planned.turns)}
+          {formatTurns(plannedStep.turns)}
         </Text>
       )}
     </Row>

@@ -27,7 +27,7 @@ function filterSteps(plan, kind) {
 }
 
 function listCookDurationsSec(plan) {
-  return filterSteps(plan, 'cook').map((planned) => planned.timerSec);
+  return filterSteps(plan, 'cook').map((plannedStep) => plannedStep.timerSec);
 }
 
 describe('batches', () => {
@@ -44,7 +44,9 @@ describe('batches', () => {
   test('each load step says how much to load', () => {
     const plan = buildPlan({ servings: 4 });
 
-    expect(plan.steps.flatMap((planned) => formatStepNote(plan, planned, 'F') ?? [])).toEqual([
+    expect(
+      plan.steps.flatMap((plannedStep) => formatStepNote(plan, plannedStep, 'F') ?? []),
+    ).toEqual([
       'Divide the food into 2 batches and load the first.',
       'Move the cooked batch to a clean plate, then load the rest.',
     ]);
@@ -93,9 +95,9 @@ describe('adjustments', () => {
   });
 
   test('the shake stays halfway through an adjusted step', () => {
-    const [planned] = filterSteps(buildPlan({ usesPreheat: false }), 'cook');
+    const [plannedStep] = filterSteps(buildPlan({ usesPreheat: false }), 'cook');
 
-    expect(planned.turns).toEqual([{ atSec: 720, action: 'shake' }]);
+    expect(plannedStep.turns).toEqual([{ atSec: 720, action: 'shake' }]);
   });
 
   test('"needed more" lengthens the timer', () => {
@@ -127,7 +129,7 @@ describe('adjustments', () => {
       fc.property(rawProteinOptions, (options) => {
         const plan = buildPlan(options);
         const requests = plan.steps.flatMap(
-          (planned) => createStepTimerRequest(plan, planned, 'F') ?? [],
+          (plannedStep) => createStepTimerRequest(plan, plannedStep, 'F') ?? [],
         );
         expect(requests.at(-1).endMessage).toContain(`Check for ${options.recipe.doneTempF} °F`);
       }),

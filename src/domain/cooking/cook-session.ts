@@ -26,12 +26,14 @@ export const cookSessionSchema = v.object({
 export type CookSession = v.InferOutput<typeof cookSessionSchema>;
 
 /** Unlike an index into the plan, the key keeps its meaning when the batch count changes. */
-export function getStepKey(planned: PlannedStep | undefined): string {
-  return planned ? `${planned.step.index}:${planned.batchIndex ?? 'all'}` : FINAL_STEP_KEY;
+export function getStepKey(plannedStep: PlannedStep | undefined): string {
+  return plannedStep
+    ? `${plannedStep.step.index}:${plannedStep.batchIndex ?? 'all'}`
+    : FINAL_STEP_KEY;
 }
 
 /** Returns an index into `plan.steps`, or its length for the doneness check. */
-export function getSessionPosition({ stepKey }: CookSession, plan: CookPlan): number {
+export function getSessionPlanIndex({ stepKey }: CookSession, plan: CookPlan): number {
   const stepKeys = [...plan.steps.map(getStepKey), FINAL_STEP_KEY];
   if (stepKeys.includes(stepKey)) return stepKeys.indexOf(stepKey);
 

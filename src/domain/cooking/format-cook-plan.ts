@@ -68,9 +68,10 @@ export function formatTurns(turns: readonly Turn[]): string {
 }
 
 /** Recipes describe one load, so the first step of each batch says how much to load. */
-function formatBatchInstruction(plan: CookPlan, planned: PlannedStep): string | null {
-  const { batchIndex } = planned;
-  const isFirstOfBatch = planned === plan.steps.find((other) => other.batchIndex === batchIndex);
+function formatBatchInstruction(plan: CookPlan, plannedStep: PlannedStep): string | null {
+  const { batchIndex } = plannedStep;
+  const isFirstOfBatch =
+    plannedStep === plan.steps.find((other) => other.batchIndex === batchIndex);
   if (plan.batchCount === 1 || batchIndex === null || !isFirstOfBatch) return null;
 
   if (batchIndex === 0)
@@ -82,9 +83,9 @@ function formatBatchInstruction(plan: CookPlan, planned: PlannedStep): string | 
 /** What the user does differently from the step as written, or null. */
 export function formatStepNote(
   plan: CookPlan,
-  planned: PlannedStep,
+  plannedStep: PlannedStep,
   scale: TemperatureScale,
 ): string | null {
-  const notes = [formatBatchInstruction(plan, planned), formatAdjustment([planned], scale)];
+  const notes = [formatBatchInstruction(plan, plannedStep), formatAdjustment([plannedStep], scale)];
   return notes.filter(Boolean).join(' ') || null;
 }

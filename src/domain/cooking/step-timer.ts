@@ -12,40 +12,48 @@ const TEXTS_BY_STEP_KIND: Record<Step['kind'], { label: string; endMessage: stri
   rest: { label: 'Rest', endMessage: 'Resting is done.' },
 };
 
-function formatEndMessage(plan: CookPlan, planned: PlannedStep, scale: TemperatureScale): string {
-  const { endMessage } = TEXTS_BY_STEP_KIND[planned.step.kind];
-  const isLastTimer = planned === plan.steps.filter((step) => step.timerSec !== null).at(-1);
-  const doneTempF = isLastTimer ? plan.recipe.doneTempF : planned.doneTempF;
+function formatEndMessage(
+  plan: CookPlan,
+  plannedStep: PlannedStep,
+  scale: TemperatureScale,
+): string {
+  const { endMessage } = TEXTS_BY_STEP_KIND[plannedStep.step.kind];
+  const isLastTimer = plannedStep === plan.steps.filter((step) => step.timerSec !== null).at(-1);
+  const doneTempF = isLastTimer ? plan.recipe.doneTempF : plannedStep.doneTempF;
   return doneTempF ? `${endMessage} ${formatDonenessReminder(doneTempF, scale)}` : endMessage;
 }
 
 /** Returns null for an untimed step. */
 export function createStepTimerRequest(
   plan: CookPlan,
-  planned: PlannedStep,
+  plannedStep: PlannedStep,
   tempFirst: TemperatureScale,
 ): TimerRequest | null {
-  if (planned.timerSec === null) return null;
+  if (plannedStep.timerSec === null) return null;
 
-  const { label } = TEXTS_BY_STEP_KIND[planned.step.kind];
-  const batchLabel = formatBatchLabel(plan, planned);
+  const { label } = TEXTS_BY_STEP_KIND[plannedStep.step.kind];
+  const batchLabel = formatBatchLabel(plan, plannedStep);
   return {
     name: plan.recipe.title,
     label: batchLabel ? `${label} · ${batchLabel}` : label,
-    durationSec: planned.timerSec,
-    cues: planned.turns.map(createTurnCue),
-    endMessage: formatEndMessage(plan, planned, tempFirst),
+    durationSec: plannedStep.timerSec,
+    cues: plannedStep.turns.map(createTurnCue),
+    endMessage: formatEndMessage(plan, plannedStep, tempFirst),
     recipeId: plan.recipe.id,
-    stepIndex: planned.step.index,
-    batchIndex: planned.batchIndex,
+    stepIndex: plannedStep.step.index,
+    batchIndex: plannedStep.batchIndex,
   };
 }
 
 export function findStepTimer(
   timers: readonly Timer[],
   recipeId: string,
-  planned: PlannedStep,
+  plannedStep: PlannedStep,
 ): Timer | undefined {
-  const reference = { recipeId, stepIndex: planned.step.index, batchIndex: planned.batchIndex };
+  const reference = {
+    recipeId,
+    stepIndex: plannedStep.step.index,
+    batchIndex: plannedStep.batchIndex,
+  };
   return timers.find((timer) => isSameStep(timer, reference));
 }

@@ -14,7 +14,7 @@ export type RecipeMatch = {
   missingCount: number;
 };
 
-function compareByEffort(left: RecipeMatch, right: RecipeMatch): number {
+function compareByMissingCountAndTime(left: RecipeMatch, right: RecipeMatch): number {
   return left.missingCount - right.missingCount || left.recipe.totalMin - right.recipe.totalMin;
 }
 
@@ -22,7 +22,7 @@ function compareByEffort(left: RecipeMatch, right: RecipeMatch): number {
 function sortMatches(matches: RecipeMatch[], isAdvanced: boolean): RecipeMatch[] {
   return [...groupByKey(matches, (match) => match.percent)]
     .sort(([leftPercent], [rightPercent]) => rightPercent - leftPercent)
-    .flatMap(([, bucket]) => (isAdvanced ? bucket.sort(compareByEffort) : bucket));
+    .flatMap(([, bucket]) => (isAdvanced ? bucket.sort(compareByMissingCountAndTime) : bucket));
 }
 
 /** Basic and advanced matching. Both sort by percentage, so each group is contiguous. */

@@ -25,9 +25,9 @@ function isSafeBeside(batch: ScheduledBatch, neighbor: ScheduledBatch): boolean 
   const cookSec = batch.endSec - batch.startSec;
   const isNearlyDone = sharedSec < Math.max(NEARLY_DONE_SEC, cookSec * NEARLY_DONE_FRACTION);
   const { doneTempF } = batch.dish;
-  const isDoneTooCool =
+  const isBelowSafeMinimum =
     doneTempF !== null && doneTempF < SAFE_MINIMUMS_BY_RAW_PROTEIN[rawProtein].doneTempF;
-  return !isNearlyDone && !isDoneTooCool;
+  return !isNearlyDone && !isBelowSafeMinimum;
 }
 
 /** Why one batch of each of `dishes` cannot share a basket, or null if they can. */

@@ -91,7 +91,7 @@ function compareSchedules(first: Schedule, second: Schedule, fryer: FryerProfile
     : waitCostDifference || -loadCountDifference || durationDifference;
 }
 
-/** Tries every grouping and order of `dishes`, and returns the schedule that keeps them best. */
+/** Tries every grouping and order of `dishes`, and returns the highest-ranked schedule. */
 export function scheduleDishes(dishes: Dish[], fryer: FryerProfile): Schedule {
   return listOrderedPartitions(dishes)
     .filter((groups) => groups.every((group) => findSharingConflict(group, fryer) === null))

@@ -11,9 +11,9 @@ import { useApp } from '../../state/use-app';
 import { Button, IconButton } from '../../ui/button';
 import { RADIUS } from '../../ui/theme';
 
-type CookModeControlsProps = { plan: CookPlan; position: number; timer?: Timer };
+type CookModeControlsProps = { plan: CookPlan; planIndex: number; timer?: Timer };
 
-export function CookModeControls({ plan, position, timer }: CookModeControlsProps) {
+export function CookModeControls({ plan, planIndex, timer }: CookModeControlsProps) {
   const app = useApp();
   const navigation = useAppNavigation();
   const buttonProps = { variant: 'tonal', size: 'large', style: styles.button } as const;
@@ -24,12 +24,12 @@ export function CookModeControls({ plan, position, timer }: CookModeControlsProp
         {...buttonProps}
         icon={ArrowLeft}
         label="Previous step"
-        disabled={position === 0}
+        disabled={planIndex === 0}
         onPress={() => moveCookSession(app, plan, -1)}
       />
       {timer && <TimerStateButton {...buttonProps} timer={timer} />}
       {timer && <AddMinuteButton {...buttonProps} timer={timer} />}
-      {position < plan.steps.length ? (
+      {planIndex < plan.steps.length ? (
         <IconButton
           {...buttonProps}
           icon={ArrowRight}

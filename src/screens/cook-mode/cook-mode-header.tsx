@@ -16,12 +16,12 @@ import type { VoiceControl } from './use-hands-free';
 
 type CookModeHeaderProps = {
   title: string;
-  position: number;
+  planIndex: number;
   stepCount: number;
   voice: VoiceControl;
 };
 
-export function CookModeHeader({ title, position, stepCount, voice }: CookModeHeaderProps) {
+export function CookModeHeader({ title, planIndex, stepCount, voice }: CookModeHeaderProps) {
   const app = useApp();
   const colors = useColors();
   const navigation = useAppNavigation();
@@ -63,7 +63,7 @@ export function CookModeHeader({ title, position, stepCount, voice }: CookModeHe
             key={index}
             style={[
               styles.segment,
-              { backgroundColor: index <= position ? colors.accent : colors.line },
+              { backgroundColor: index <= planIndex ? colors.accent : colors.line },
             ]}
           />
         ))}

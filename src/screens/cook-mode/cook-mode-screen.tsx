@@ -7,7 +7,7 @@ import { RecipeGate } from '../../containers/cooking/recipe-gate';
 import { Screen } from '../../containers/screen';
 import type { Recipe } from '../../domain/catalog/recipe';
 import { type CookPlan, formatBatchLabel } from '../../domain/cooking/cook-plan';
-import { getSessionPosition } from '../../domain/cooking/cook-session';
+import { getSessionPlanIndex } from '../../domain/cooking/cook-session';
 import { formatStepNote } from '../../domain/cooking/format-cook-plan';
 import { findStepTimer } from '../../domain/cooking/step-timer';
 import { pauseTimer, resumeTimer } from '../../domain/timers/transitions';
@@ -32,11 +32,11 @@ import { StepPage } from './step-page';
 import { SwipePage } from './swipe-page';
 import { useHandsFree } from './use-hands-free';
 
-function formatTitle(plan: CookPlan, position: number): string {
-  const planned = plan.steps[position];
-  if (!planned) return 'Is it done?';
-  const stepLabel = `Step ${position + 1} of ${plan.steps.length}`;
-  const batchLabel = formatBatchLabel(plan, planned);
+function formatTitle(plan: CookPlan, planIndex: number): string {
+  const plannedStep = plan.steps[planIndex];
+  if (!plannedStep) return 'Is it done?';
+  const stepLabel = `Step ${planIndex + 1} of ${plan.steps.length}`;
+  const batchLabel = formatBatchLabel(plan, plannedStep);
   return batchLabel ? `${stepLabel} · ${batchLabel}` : stepLabel;
 }
 
@@ -53,7 +53,7 @@ function useCookSession(plan: CookPlan): number {
   useEffect(() => app.ports.wakeLock.acquire(), [app]);
 
   const session = useStore(app.stores.cookSessions, () => findSession(app, recipeId));
-  return session ? getSessionPosition(session, plan) : 0;
+  return session ? getSessionPlanIndex(session, plan) : 0;
 }
 
 function CookMode({ recipe }: { recipe: Recipe }) {
@@ -61,15 +61,15 @@ function CookMode({ recipe }: { recipe: Recipe }) {
   const { tempFirst, readsStepsAloud } = useSettings();
   const isFocused = useIsFocused();
   const plan = useCookPlan(recipe);
-  const position = useCookSession(plan);
+  const planIndex = useCookSession(plan);
   const timers = useTimers();
   const formatStep = useStepFormatter(recipe);
 
-  const planned = plan.steps[position];
-  const timer = planned && findStepTimer(timers, recipe.id, planned);
-  const title = formatTitle(plan, position);
-  const text = planned ? formatStep(planned) : formatDonenessCheck(recipe, tempFirst);
-  const note = planned && formatStepNote(plan, planned, tempFirst);
+  const plannedStep = plan.steps[planIndex];
+  const timer = plannedStep && findStepTimer(timers, recipe.id, plannedStep);
+  const title = formatTitle(plan, planIndex);
+  const text = plannedStep ? formatStep(plannedStep) : formatDonenessCheck(recipe, tempFirst);
+  const note = plannedStep && formatStepNote(plan, plannedStep, tempFirst);
   const voice = useHandsFree(note ? `${text} ${note}` : text, {
     next: () => moveCookSession(app, plan, 1),
     back: () => moveCookSession(app, plan, -1),
@@ -85,17 +85,17 @@ function CookMode({ recipe }: { recipe: Recipe }) {
         title={`Cook Mode: ${recipe.title}`}
         width="wide"
         displayedTimerId={timer?.id}
-        footer={<CookModeControls plan={plan} position={position} timer={timer} />}
+        footer={<CookModeControls plan={plan} planIndex={planIndex} timer={timer} />}
       >
         <CookModeHeader
           title={title}
-          position={position}
+          planIndex={planIndex}
           stepCount={plan.steps.length}
           voice={voice}
         />
-        <SwipePage key={position} onSwipe={(offset) => moveCookSession(app, plan, offset)}>
-          {planned ? (
-            <StepPage plan={plan} planned={planned} text={text} timer={timer} />
+        <SwipePage key={planIndex} onSwipe={(offset) => moveCookSession(app, plan, offset)}>
+          {plannedStep ? (
+            <StepPage plan={plan} plannedStep={plannedStep} text={text} timer={timer} />
           ) : (
             <DonenessPage recipe={recipe} text={text} />
           )}

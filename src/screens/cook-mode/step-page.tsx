@@ -17,16 +17,16 @@ import { TimerRing } from './timer-ring';
 const MAX_TITLE_SIZE_LENGTH = 130;
 const MAX_RING_DIAMETER = 320;
 
-type StepPageProps = { plan: CookPlan; planned: PlannedStep; text: string; timer?: Timer };
+type StepPageProps = { plan: CookPlan; plannedStep: PlannedStep; text: string; timer?: Timer };
 
-export function StepPage({ plan, planned, text, timer }: StepPageProps) {
+export function StepPage({ plan, plannedStep, text, timer }: StepPageProps) {
   const { tempFirst } = useSettings();
   const { height } = useWindowDimensions();
   const { isLandscape, isShort, isNarrow } = useWindowLayout();
-  const isTimed = planned.timerSec !== null;
+  const isTimed = plannedStep.timerSec !== null;
   const temperatureText =
-    planned.tempF === null ? null : formatFryerTemperature(planned.tempF, tempFirst);
-  const note = formatStepNote(plan, planned, tempFirst) ?? temperatureText;
+    plannedStep.tempF === null ? null : formatFryerTemperature(plannedStep.tempF, tempFirst);
+  const note = formatStepNote(plan, plannedStep, tempFirst) ?? temperatureText;
   const ringDiameter = Math.min(MAX_RING_DIAMETER, height * (isLandscape ? 0.36 : 0.27));
   const phoneVariant = isTimed && text.length > MAX_TITLE_SIZE_LENGTH ? 'headline' : 'title';
   // In a narrow window the text would push the ring off screen, so a plain countdown precedes it.
@@ -53,7 +53,7 @@ export function StepPage({ plan, planned, text, timer }: StepPageProps) {
           {timer ? (
             <TimerRing timer={timer} diameter={ringDiameter} />
           ) : (
-            <StepTimerControl plan={plan} planned={planned} />
+            <StepTimerControl plan={plan} plannedStep={plannedStep} />
           )}
           {timer && <TimerStatus timer={timer} variant="bodyStrong" />}
         </Column>

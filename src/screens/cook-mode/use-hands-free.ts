@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { VoiceCommand } from '../../domain/cooking/voice-command';
 import { formatAttentionMessages } from '../../domain/timers/format-timer-status';
-import { createHandsFree } from '../../state/cooking/create-hands-free';
+import { createVoiceController } from '../../state/cooking/create-voice-controller';
 import { useSettings } from '../../state/settings';
 import { useTimers } from '../../state/timers/use-timers';
 import { useApp } from '../../state/use-app';
@@ -23,7 +23,7 @@ export function useHandsFree(stepText: string, handlers: CommandHandlers): Voice
   const isFocused = useIsFocused();
   const readsStepsAloud = useSettings().readsStepsAloud && isFocused;
   const timers = useTimers();
-  const [handsFree] = useState(() => createHandsFree(app));
+  const [voiceController] = useState(() => createVoiceController(app));
   const [isAvailable, setIsAvailable] = useState(false);
   const [isListening, setIsListening] = useState(false);
   const knownPromptsRef = useRef<string[]>([]);
@@ -34,29 +34,30 @@ export function useHandsFree(stepText: string, handlers: CommandHandlers): Voice
 
   useEffect(() => {
     if (!readsStepsAloud) return;
-    void handsFree.speakText(stepText);
+    void voiceController.speakText(stepText);
     return () => app.ports.speech.stop();
-  }, [app, handsFree, readsStepsAloud, stepText]);
+  }, [app, voiceController, readsStepsAloud, stepText]);
 
   useEffect(() => {
     const prompts = formatAttentionMessages(timers);
     const newPrompts = prompts.filter((prompt) => !knownPromptsRef.current.includes(prompt));
     knownPromptsRef.current = prompts;
-    if (readsStepsAloud && newPrompts.length > 0) void handsFree.speakText(newPrompts.join(' '));
-  }, [handsFree, readsStepsAloud, timers]);
+    if (readsStepsAloud && newPrompts.length > 0)
+      void voiceController.speakText(newPrompts.join(' '));
+  }, [voiceController, readsStepsAloud, timers]);
 
   const runCommand = useEffectEvent((command: VoiceCommand) => {
-    if (command === 'repeat') void handsFree.speakText(stepText);
+    if (command === 'repeat') void voiceController.speakText(stepText);
     else handlers[command]();
   });
 
   useEffect(() => {
     if (!isListening || !isFocused) return;
-    return handsFree.listenForCommands(
+    return voiceController.listenForCommands(
       (command) => runCommand(command),
       () => setIsListening(false),
     );
-  }, [handsFree, isListening, isFocused]);
+  }, [voiceController, isListening, isFocused]);
 
   return { isAvailable, isListening, setIsListening };
 }

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
-import { FigureField } from '../../containers/chart/figure-field';
+import { NumericField } from '../../containers/chart/numeric-field';
 import {
   extractNumberText,
   type OvenScale,
@@ -44,7 +44,7 @@ export function OvenSettingFields({ form }: { form: OvenForm }) {
         value={activeScale}
         onChange={selectScale}
       />
-      <FigureField
+      <NumericField
         label="Oven temperature"
         placeholder={PLACEHOLDERS_BY_SCALE[activeScale]}
         value={values.temperatureText}
@@ -54,7 +54,7 @@ export function OvenSettingFields({ form }: { form: OvenForm }) {
         submitBehavior="submit"
         onSubmitEditing={() => timeInputRef.current?.focus()}
       />
-      <FigureField
+      <NumericField
         ref={timeInputRef}
         label="Oven time"
         placeholder="25, 25-30 or 1h 15"

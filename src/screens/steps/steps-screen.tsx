@@ -23,11 +23,11 @@ type Section = { batchLabel: string | null; startIndex: number; steps: PlannedSt
 
 function splitByBatch(plan: CookPlan): Section[] {
   const sections: Section[] = [];
-  plan.steps.forEach((planned, index) => {
-    const batchLabel = formatBatchLabel(plan, planned);
+  plan.steps.forEach((plannedStep, index) => {
+    const batchLabel = formatBatchLabel(plan, plannedStep);
     const lastSection = sections.at(-1);
-    if (lastSection?.batchLabel === batchLabel) lastSection.steps.push(planned);
-    else sections.push({ batchLabel, startIndex: index, steps: [planned] });
+    if (lastSection?.batchLabel === batchLabel) lastSection.steps.push(plannedStep);
+    else sections.push({ batchLabel, startIndex: index, steps: [plannedStep] });
   });
   return sections;
 }

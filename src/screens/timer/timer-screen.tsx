@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FigureField } from '../../containers/chart/figure-field';
+import { NumericField } from '../../containers/chart/numeric-field';
 import { ShakeCountChips } from '../../containers/chart/shake-count-chips';
 import { StartTimerButton } from '../../containers/chart/start-timer-button';
 import { Screen, ScreenScroll } from '../../containers/screen';
@@ -50,7 +50,7 @@ export function TimerScreen() {
           value={durationText}
           onChange={setDurationText}
         />
-        <FigureField
+        <NumericField
           label="Minutes"
           selectTextOnFocus
           placeholder="12, 7:30 or 1h 15"

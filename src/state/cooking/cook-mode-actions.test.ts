@@ -1,7 +1,7 @@
 import { buildRecipe } from '../../../test/support/builders';
 import { createTestApp } from '../../../test/support/create-test-app';
 import { buildCookPlan } from '../../domain/cooking/cook-plan';
-import { getSessionPosition } from '../../domain/cooking/cook-session';
+import { getSessionPlanIndex } from '../../domain/cooking/cook-session';
 import { DEFAULT_FRYER_PROFILE } from '../../domain/fryer/fryer-profile';
 import { formatCountdown } from '../../domain/text/format-duration';
 import { getRemainingSec } from '../../domain/timers/timer';
@@ -17,7 +17,7 @@ import {
 import { canOpenRecipe, findInterruptedSession } from './cook-session';
 
 const MINUTE_MS = 60_000;
-const COOK_STEP_POSITION = 2;
+const COOK_STEP_INDEX = 2;
 const plan = buildCookPlan(buildRecipe(), {
   servings: 2,
   fryer: DEFAULT_FRYER_PROFILE,
@@ -32,8 +32,8 @@ function listCountdowns() {
     .items.map((timer) => formatCountdown(getRemainingSec(timer, Date.now())));
 }
 
-function getPosition() {
-  return getSessionPosition(findSession(app, plan.recipe.id), plan);
+function getPlanIndex() {
+  return getSessionPlanIndex(findSession(app, plan.recipe.id), plan);
 }
 
 function updateCookTimer(transition) {
@@ -76,7 +76,7 @@ test('swiping past a step uses up no timer', () => {
 test('a finished timer does not advance the step', () => {
   jest.advanceTimersByTime(30 * MINUTE_MS);
 
-  expect(getPosition()).toBe(COOK_STEP_POSITION);
+  expect(getPlanIndex()).toBe(COOK_STEP_INDEX);
 });
 
 test('a finished timer does not start again in the same cook', () => {
@@ -91,7 +91,7 @@ test('a restart resumes on the same step', () => {
   app = createTestApp({ ports: app.ports });
   openCookSession(app, plan);
 
-  expect(getPosition()).toBe(COOK_STEP_POSITION);
+  expect(getPlanIndex()).toBe(COOK_STEP_INDEX);
 });
 
 test('a closed session does not reopen at launch', () => {
@@ -105,7 +105,7 @@ test('an abandoned cook starts over the next day, without its old timer', () => 
 
   openCookSession(app, plan);
 
-  expect([getPosition(), listCountdowns()]).toEqual([0, ['3:00']]);
+  expect([getPlanIndex(), listCountdowns()]).toEqual([0, ['3:00']]);
 });
 
 test('reading ahead while the food cooks does not start the rest timer', () => {

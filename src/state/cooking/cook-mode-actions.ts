@@ -2,7 +2,7 @@ import type { CookPlan, PlannedStep } from '../../domain/cooking/cook-plan';
 import {
   type CookSession,
   FINAL_STEP_KEY,
-  getSessionPosition,
+  getSessionPlanIndex,
   getStepKey,
   isTimerCurrent,
 } from '../../domain/cooking/cook-session';
@@ -34,8 +34,10 @@ function saveSession(app: AppContext, session: Omit<CookSession, 'updatedAt'>): 
   app.stores.cookSessions.setState({ items });
 }
 
-function findTimer(app: AppContext, plan: CookPlan, planned?: PlannedStep): Timer | undefined {
-  return planned && findStepTimer(app.stores.timers.getState().items, plan.recipe.id, planned);
+function findTimer(app: AppContext, plan: CookPlan, plannedStep?: PlannedStep): Timer | undefined {
+  return (
+    plannedStep && findStepTimer(app.stores.timers.getState().items, plan.recipe.id, plannedStep)
+  );
 }
 
 function removeRecipeTimers(
@@ -48,25 +50,26 @@ function removeRecipeTimers(
   }
 }
 
-function isEarlierStepCooking(app: AppContext, plan: CookPlan, position: number): boolean {
-  return plan.steps.slice(0, position).some((planned) => {
-    const timer = findTimer(app, plan, planned);
-    return planned.step.kind === 'cook' && timer !== undefined && timer.state !== 'done';
+function isEarlierStepCooking(app: AppContext, plan: CookPlan, planIndex: number): boolean {
+  return plan.steps.slice(0, planIndex).some((plannedStep) => {
+    const timer = findTimer(app, plan, plannedStep);
+    return plannedStep.step.kind === 'cook' && timer !== undefined && timer.state !== 'done';
   });
 }
 
-/** Starts the timer of the step at `position`, once per cook, unless the user is reading ahead. */
+/** Starts the timer of the step at `planIndex`, once per cook, unless the user is reading ahead. */
 function enterStep(
   app: AppContext,
   plan: CookPlan,
-  position: number,
+  planIndex: number,
   { startedAt, startedStepKeys }: Pick<CookSession, 'startedAt' | 'startedStepKeys'>,
 ) {
-  const planned = plan.steps[position];
-  const stepKey = getStepKey(planned);
+  const plannedStep = plan.steps[planIndex];
+  const stepKey = getStepKey(plannedStep);
   const isStarting =
-    !startedStepKeys.includes(stepKey) && !isEarlierStepCooking(app, plan, position);
-  if (isStarting && planned && !findTimer(app, plan, planned)) startStepTimer(app, plan, planned);
+    !startedStepKeys.includes(stepKey) && !isEarlierStepCooking(app, plan, planIndex);
+  if (isStarting && plannedStep && !findTimer(app, plan, plannedStep))
+    startStepTimer(app, plan, plannedStep);
   saveSession(app, {
     recipeId: plan.recipe.id,
     stepKey,
@@ -91,10 +94,10 @@ export function openCookSession(app: AppContext, plan: CookPlan): void {
 export function moveCookSession(app: AppContext, plan: CookPlan, offset: 1 | -1): void {
   const session = findSession(app, plan.recipe.id);
   if (!session) return;
-  const position = getSessionPosition(session, plan);
-  if (position + offset < 0 || position + offset > plan.steps.length) return;
+  const planIndex = getSessionPlanIndex(session, plan);
+  if (planIndex + offset < 0 || planIndex + offset > plan.steps.length) return;
 
-  const timer = findTimer(app, plan, plan.steps[position]);
+  const timer = findTimer(app, plan, plan.steps[planIndex]);
   const nowMs = app.ports.system.getNowMs();
   const visitSec = (nowMs - Date.parse(session.updatedAt)) / 1000;
   const isSkipped = timer && Math.max(visitSec, getElapsedSec(timer, nowMs)) < SKIP_THRESHOLD_SEC;
@@ -103,7 +106,7 @@ export function moveCookSession(app: AppContext, plan: CookPlan, offset: 1 | -1)
   const startedStepKeys = isSkipped
     ? session.startedStepKeys.filter((stepKey) => stepKey !== session.stepKey)
     : session.startedStepKeys;
-  enterStep(app, plan, position + offset, { ...session, startedStepKeys });
+  enterStep(app, plan, planIndex + offset, { ...session, startedStepKeys });
 }
 
 /** Also acknowledges a due cue, which a hands-free user cannot tap. */

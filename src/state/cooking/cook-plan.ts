@@ -22,14 +22,18 @@ export function useCookPlan(recipe: Recipe): CookPlan {
 }
 
 /** Returns a function that formats a step of `recipe` in the user's units. */
-export function useStepFormatter(recipe: Recipe): (planned: PlannedStep) => string {
+export function useStepFormatter(recipe: Recipe): (plannedStep: PlannedStep) => string {
   const displayUnits = useSettings();
   const { ingredientsById } = useCatalog();
   return ({ step, servings }) =>
     formatStepText(step, { recipe, servings, displayUnits, ingredientsById });
 }
 
-export function startStepTimer(app: AppContext, plan: CookPlan, planned: PlannedStep): void {
-  const request = createStepTimerRequest(plan, planned, app.stores.settings.getState().tempFirst);
+export function startStepTimer(app: AppContext, plan: CookPlan, plannedStep: PlannedStep): void {
+  const request = createStepTimerRequest(
+    plan,
+    plannedStep,
+    app.stores.settings.getState().tempFirst,
+  );
   if (request) startTimer(app, request);
 }

@@ -11,7 +11,7 @@ function getTab(page, name) {
 }
 
 /** Presses `key` until `target` has the focus. */
-async function tabTo(page, target, key = 'Tab') {
+async function pressKeyUntilFocused(page, target, key = 'Tab') {
   const element = await target.elementHandle();
   for (let pressCount = 0; pressCount < MAX_TAB_PRESS_COUNT; pressCount++) {
     if (await element.evaluate((node) => node === document.activeElement)) break;
@@ -21,7 +21,7 @@ async function tabTo(page, target, key = 'Tab') {
 }
 
 async function activateControl(page, target, key) {
-  await tabTo(page, target, key);
+  await pressKeyUntilFocused(page, target, key);
   await page.keyboard.press('Enter');
 }
 
@@ -37,7 +37,7 @@ test('a recipe is found, listed, timed and shopped for with the keyboard alone',
   await openApp(page);
   await activateControl(page, getButton(page, 'Skip'));
   await activateControl(page, getTab(page, 'Search'));
-  await tabTo(page, page.getByRole('textbox', { name: 'Search recipes' }));
+  await pressKeyUntilFocused(page, page.getByRole('textbox', { name: 'Search recipes' }));
   await page.keyboard.insertText('lemon pepper wings');
   await expect(getButton(page, /^Paprika Chicken/)).toBeHidden();
   await activateControl(page, getButton(page, /^Lemon Pepper Wings/));
@@ -51,7 +51,7 @@ test('a recipe is found, listed, timed and shopped for with the keyboard alone',
   await activateControl(page, getButton(page, 'Back'), 'Shift+Tab');
   await activateControl(page, getTab(page, 'List'));
   const wingsLine = page.getByRole('checkbox', { name: 'chicken wings' });
-  await tabTo(page, wingsLine);
+  await pressKeyUntilFocused(page, wingsLine);
   await page.keyboard.press('Space');
 
   await expect(wingsLine).toBeChecked();
@@ -61,7 +61,7 @@ test('a recipe is found, listed, timed and shopped for with the keyboard alone',
 test('the focused control has a visible outline', async ({ page }) => {
   await openApp(page);
 
-  await tabTo(page, getButton(page, 'Settings'));
+  await pressKeyUntilFocused(page, getButton(page, 'Settings'));
 
   await expect(getButton(page, 'Settings')).toHaveCSS('outline-style', 'auto');
 });
@@ -82,7 +82,7 @@ test('the controls of an inactive tab are not focusable', async ({ page }) => {
   await openApp(page, '/list');
   await getButton(page, 'Browse recipes').waitFor();
   await activateControl(page, getTab(page, 'Plan'));
-  await tabTo(page, getButton(page, 'See Pro options'));
+  await pressKeyUntilFocused(page, getButton(page, 'See Pro options'));
 
   await page.keyboard.press('Tab');
 
@@ -110,7 +110,7 @@ test('Escape closes a sheet and returns the focus', async ({ page }) => {
 
 test('Page Down scrolls a virtualized list', async ({ page }) => {
   await openApp(page, '/search');
-  await tabTo(page, getButton(page, 'Sort: Relevance'));
+  await pressKeyUntilFocused(page, getButton(page, 'Sort: Relevance'));
 
   await page.keyboard.press('PageDown');
 
@@ -119,7 +119,7 @@ test('Page Down scrolls a virtualized list', async ({ page }) => {
 
 test('Tab visits the rows of a virtualized list from top to bottom', async ({ page }) => {
   await openApp(page, '/search');
-  await tabTo(page, getButton(page, 'Sort: Relevance'));
+  await pressKeyUntilFocused(page, getButton(page, 'Sort: Relevance'));
   const expectedTitles = readBuiltCatalog()
     .recipes.slice(0, 30)
     .map(({ title }) => title);

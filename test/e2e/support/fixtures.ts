@@ -3,7 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { SCENARIO_STORAGE_KEY } from '../../../dev/scenario/scenario';
 import { serializeStores } from '../../support/serialize-stores';
 
-export const STORAGE_KEY_PREFIX = 'user-data\\';
+const STORAGE_KEY_PREFIX = 'user-data\\';
 
 /** Fails a test in which the page throws an uncaught error. */
 export const test = base.extend({
@@ -16,7 +16,7 @@ export const test = base.extend({
 });
 
 /** Writes `valuesByKey` to localStorage before the first page load only, so a reload is a restart. */
-export async function seedLocalStorage(page, valuesByKey) {
+async function seedLocalStorage(page, valuesByKey) {
   await page.addInitScript(
     ({ entries, markerKey }) => {
       if (location.protocol !== 'http:' || localStorage.getItem(markerKey)) return;

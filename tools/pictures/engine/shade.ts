@@ -12,7 +12,7 @@ const CHANNELS = [
 ] as const;
 const SUBSURFACE_RADIUS = 3;
 const FOOD_GLOW_RADIUS = 14;
-/** The share of occluded light that bounces back in the surface's own color. */
+/** The fraction of occluded light that bounces back in the surface's own color. */
 const FOOD_BOUNCE = 0.72;
 const VESSEL_BOUNCE = 0.45;
 const EXPOSURE = { topLeft: 1.14, lossAcross: 0.13, lossDown: 0.15 };

@@ -25,7 +25,7 @@ function addRayLight(canvas: Canvas, shift: number, slope: number, visibility: F
   const dropPerRow = (getLength(shift, 1) * slope) / canvas.samplesPerPixel;
   const wholeShift = Math.floor(shift) | 0;
   const partialShift = shift - wholeShift;
-  const rayShare = 1 / WINDOW_RAYS.length;
+  const rayWeight = 1 / WINDOW_RAYS.length;
   const shadowHeights = new Float32Array(columnCount + ROW_PADDING);
   for (let row = 0; row < rowCount; row++) {
     // Right to left, so that the upstream entries still hold the previous row.
@@ -40,13 +40,13 @@ function addRayLight(canvas: Canvas, shift: number, slope: number, visibility: F
       const depth = shadowHeight > height ? shadowHeight - height : 0;
       shadowHeights[column + ROW_PADDING] = height + depth;
       if (depth < PENUMBRA_DEPTH) {
-        visibility[index] = (visibility[index] ?? 0) + (1 - depth / PENUMBRA_DEPTH) * rayShare;
+        visibility[index] = (visibility[index] ?? 0) + (1 - depth / PENUMBRA_DEPTH) * rayWeight;
       }
     }
   }
 }
 
-/** The share of the window that each sample sees, from 0 to 1. */
+/** The fraction of the window that each sample sees, from 0 to 1. */
 export function computeWindowVisibility(canvas: Canvas): Float32Array {
   const visibility = new Float32Array(canvas.heights.length);
   for (const { shift, slope } of WINDOW_RAYS) addRayLight(canvas, shift, slope, visibility);

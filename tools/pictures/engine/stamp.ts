@@ -86,7 +86,7 @@ function stampWithParts(canvas: Canvas, piece: Piece, pose: Pose, support: Suppo
   for (const part of piece.parts ?? []) {
     const partPose = combinePoses(pose, part.pose);
     if (part.elevation === undefined) {
-      restPiece(canvas, part.piece, partPose);
+      drawSupportedPiece(canvas, part.piece, partPose);
     } else {
       const baseHeight =
         support.baseHeight + (part.elevation + support.tilt * part.pose.x) * pose.scale;
@@ -113,21 +113,26 @@ function findRestingSupport(canvas: Canvas, piece: Piece, pose: Pose): Support {
 }
 
 /** Draws `piece` with its base at `baseHeight`. */
-export function stampPiece(canvas: Canvas, piece: Piece, pose: Pose, baseHeight: number): void {
+export function drawPiece(canvas: Canvas, piece: Piece, pose: Pose, baseHeight: number): void {
   stampWithParts(canvas, piece, pose, { ...FLAT_SUPPORT, baseHeight });
 }
 
 /** Draws `piece` lying on whatever is under it, tilted along its length. */
-export function restPiece(canvas: Canvas, piece: Piece, pose: Pose): void {
+export function drawSupportedPiece(canvas: Canvas, piece: Piece, pose: Pose): void {
   stampWithParts(canvas, piece, pose, findRestingSupport(canvas, piece, pose));
 }
 
 /** Draws a liquid that follows the surface of the pieces from `minimumCoveredId` on. */
-export function drapePiece(canvas: Canvas, piece: Piece, pose: Pose, minimumCoveredId = 0): void {
+export function drawSurfaceLayer(
+  canvas: Canvas,
+  piece: Piece,
+  pose: Pose,
+  minimumCoveredId = 0,
+): void {
   rasterizePiece(canvas, piece, pose, { ...FLAT_SUPPORT, isDraped: true, minimumCoveredId });
 }
 
 /** Draws `piece` only on empty samples, so that hidden parts of a backdrop cost nothing. */
-export function stampBackdrop(canvas: Canvas, piece: Piece, pose: Pose): void {
+export function drawBackdrop(canvas: Canvas, piece: Piece, pose: Pose): void {
   rasterizePiece(canvas, piece, pose, { ...FLAT_SUPPORT, maximumCoveredId: 0 });
 }

@@ -1,7 +1,7 @@
 import { createCanvas } from '../engine/canvas';
 import { createPose } from '../engine/piece';
 import { Random } from '../engine/random';
-import { restPiece } from '../engine/stamp';
+import { drawSupportedPiece } from '../engine/stamp';
 import { createCircleRegion } from '../layouts/region';
 import { createFoodPieces } from './food-pieces';
 import { GARNISHES, SHAPES, SIDES } from './registry';
@@ -17,13 +17,13 @@ function expectValidDrawing({ pieceIds, heights, reds, greens, blues, glosses })
 test.each(Object.entries(SHAPES))('the shape %s draws something', (name, shape) => {
   const canvas = createCanvas(0.1);
   const [{ piece }] = createFoodPieces([{ shape, count: 1 }], new Random(name));
-  restPiece(canvas, piece, createPose());
+  drawSupportedPiece(canvas, piece, createPose());
   expectValidDrawing(canvas);
 });
 
 test.each(Object.entries(GARNISHES))('the garnish %s draws something', (name, garnish) => {
   const canvas = createCanvas(0.1);
-  restPiece(canvas, garnish.createPiece(new Random(name)), createPose(0, 0, 0, 8));
+  drawSupportedPiece(canvas, garnish.createPiece(new Random(name)), createPose(0, 0, 0, 8));
   expectValidDrawing(canvas);
 });
 

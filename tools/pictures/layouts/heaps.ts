@@ -1,7 +1,7 @@
 import { measureFootprint } from '../engine/footprint';
 import { clampValue, sumValues } from '../engine/math';
 import { createPose } from '../engine/piece';
-import { restPiece } from '../engine/stamp';
+import { drawSupportedPiece } from '../engine/stamp';
 import { packLayer, type Placement } from './packing';
 import { insetRegion, measureRegion, spreadPositions, type Layout } from './region';
 
@@ -59,7 +59,7 @@ function createHeapLayout({ coverage, layers, overlapCost }: HeapOptions): Layou
         ...packLayer(stage, placements, { lowerLayers: packed, roundCount, overlapCost }),
       );
     }
-    for (const { piece, pose } of packed) restPiece(canvas, piece, pose);
+    for (const { piece, pose } of packed) drawSupportedPiece(canvas, piece, pose);
   };
 }
 

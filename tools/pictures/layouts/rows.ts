@@ -1,7 +1,7 @@
 import { measureFootprint } from '../engine/footprint';
 import { sumValues, type Vector } from '../engine/math';
 import { combinePoses, createPose, transformPosition, type Pose } from '../engine/piece';
-import { restPiece } from '../engine/stamp';
+import { drawSupportedPiece } from '../engine/stamp';
 import { measureRegion, type Layout, type Region } from './region';
 
 /** The preferred rotation of a row, rising to the right. */
@@ -12,7 +12,7 @@ const UPRIGHT_ROTATIONS = [-0.06];
 const CENTER_OFFSETS = [0, -20, 20, -45, 45];
 const MINIMUM_SCALE = 0.4;
 const SCALE_STEP = 0.04;
-/** The distance between neighbors, as a share of their width. */
+/** The distance between neighbors, as a fraction of their width. */
 const ROW_SPACING = 0.97;
 const ROW_STAGGER = 14;
 
@@ -60,7 +60,11 @@ function createRowLayout(maximumScale: number): Layout {
       maximumScale,
     );
     for (const { piece, size, pose } of placements) {
-      restPiece(canvas, piece, combinePoses({ ...rowPose, scale: rowPose.scale * size }, pose));
+      drawSupportedPiece(
+        canvas,
+        piece,
+        combinePoses({ ...rowPose, scale: rowPose.scale * size }, pose),
+      );
     }
   };
 }

@@ -3,7 +3,7 @@ import { blendDistances, getDomeProfile } from '../engine/distance';
 import { getLength, getStripeDistance, smoothStep, type Vector } from '../engine/math';
 import { Noise } from '../engine/noise';
 import { combinePoses, createPose, setFinish, type Piece } from '../engine/piece';
-import { restPiece } from '../engine/stamp';
+import { drawSupportedPiece } from '../engine/stamp';
 import type { Stage } from '../layouts/region';
 
 type Citrus = { pulp: Ramp; rind: Ramp };
@@ -31,15 +31,15 @@ function createWedge({ pulp, rind }: Citrus, noise: Noise): Piece {
     sinkDepth: 12,
     paintPoint(point) {
       const { x, y } = point;
-      const wobble = noise.sampleSmooth(x, y, 22);
-      const rindDistance = getLength(x, y - FRUIT_CENTER_Y) - FRUIT_RADIUS + wobble;
+      const noiseOffset = noise.sampleSmooth(x, y, 22);
+      const rindDistance = getLength(x, y - FRUIT_CENTER_Y) - FRUIT_RADIUS + noiseOffset;
       const farEdgeDistance = RIDGE_Y - 3 - 7 * (1 - (x / 80) ** 2) - y;
       const distance = -blendDistances(-rindDistance, -farEdgeDistance, 6);
       if (distance > 0) return false;
 
-      const angle = Math.atan2(y - RIDGE_Y + 8, 0.7 * x) + 0.04 * wobble;
+      const angle = Math.atan2(y - RIDGE_Y + 8, 0.7 * x) + 0.04 * noiseOffset;
       const radial = getLength(0.7 * x, y - RIDGE_Y + 8);
-      const ridgeDistance = Math.abs(y - RIDGE_Y + wobble);
+      const ridgeDistance = Math.abs(y - RIDGE_Y + noiseOffset);
       const membrane = smoothStep(
         1.8,
         0.2,
@@ -47,19 +47,19 @@ function createWedge({ pulp, rind }: Citrus, noise: Noise): Piece {
       );
       const flesh = smoothStep(-10, -13, rindDistance);
       const vesicle = noise.sampleCells(radial, angle, 15, 0.11);
-      const plumpness = smoothStep(0, 0.45, vesicle.borderDistance);
+      const heightFactor = smoothStep(0, 0.45, vesicle.borderDistance);
       point.height =
         22 -
         0.13 * ridgeDistance -
         0.4 * Math.max(0, RIDGE_Y - y) -
         0.001 * x * x +
         5 * getDomeProfile(distance, 5) +
-        flesh * (0.75 * plumpness + 1.1 * wobble);
+        flesh * (0.75 * heightFactor + 1.1 * noiseOffset);
       mixColor(point, PITH);
       mixRamp(
         point,
         pulp,
-        0.16 + 0.3 * vesicle.value + 0.2 * plumpness + radial / 220,
+        0.16 + 0.3 * vesicle.value + 0.2 * heightFactor + radial / 220,
         flesh * (1 - 0.7 * membrane),
       );
       mixRamp(
@@ -78,5 +78,9 @@ export function drawCitrus({ canvas, random }: Stage, center: Vector, citrus: Ci
   const rindOutward = Math.atan2(center.y, center.x) - Math.PI / 2;
   const pairPose = createPose(center.x, center.y, rindOutward + random.getOffset(0.5));
   for (const pose of WEDGE_POSES)
-    restPiece(canvas, createWedge(citrus, new Noise(random)), combinePoses(pairPose, pose));
+    drawSupportedPiece(
+      canvas,
+      createWedge(citrus, new Noise(random)),
+      combinePoses(pairPose, pose),
+    );
 }

@@ -6,13 +6,13 @@ import { insetRegion, measureRegion } from '../layouts/region';
 import { drawCitrus } from './citrus';
 import { drawDip } from './dip';
 import { drawFilling } from './filling';
-import { planFloor } from './floor-plan';
+import { planFloor } from './vessel-layout';
 import { scatterGarnish } from './garnish';
 import { drawDrips, drawDrizzle, drawSwoosh } from './sauces';
 import { drawSetting } from './setting';
 import type { Compartment } from './vessels/vessel';
 
-/** The border of a bed or swoosh that stays visible, as a share of the region's depth. */
+/** The border of a bed or swoosh that stays visible, as a fraction of the region's depth. */
 const BED_MARGIN = 0.11;
 
 function fillCompartment(

@@ -12,7 +12,7 @@ import {
 import { getLength, smoothStep, type Vector } from '../engine/math';
 import { Noise } from '../engine/noise';
 import { createPose, setFinish, type Piece } from '../engine/piece';
-import { stampPiece } from '../engine/stamp';
+import { drawPiece } from '../engine/stamp';
 import { PALETTES } from '../foods/general/palettes';
 import type { Stage } from '../layouts/region';
 import { CERAMIC_COLORS, createDish } from './vessels/ceramics';
@@ -62,6 +62,6 @@ export function drawDip({ canvas, random }: Stage, center: Vector, ramp: Ramp): 
   const cupColor = isPale ? CERAMIC_COLORS.teal : CERAMIC_COLORS.white;
   const baseHeight = getHeightAt(canvas, center) + CUP_FOOT_HEIGHT;
   const pose = createPose(center.x, center.y);
-  stampPiece(canvas, createDish(CUP_SIZE, cupColor, random), pose, baseHeight);
-  stampPiece(canvas, createSwirledSauce(ramp, new Noise(random)), pose, baseHeight + SAUCE_LEVEL);
+  drawPiece(canvas, createDish(CUP_SIZE, cupColor, random), pose, baseHeight);
+  drawPiece(canvas, createSwirledSauce(ramp, new Noise(random)), pose, baseHeight + SAUCE_LEVEL);
 }

@@ -2,7 +2,7 @@ import type { Canvas } from '../engine/canvas';
 import { smoothStep } from '../engine/math';
 import { createPose } from '../engine/piece';
 import type { Random } from '../engine/random';
-import { stampPiece } from '../engine/stamp';
+import { drawPiece } from '../engine/stamp';
 import { createShapeContext, type Finish } from '../foods/food-pieces';
 import { createSolid } from '../foods/builders/solid';
 import { FULL_FRAME } from '../layouts/region';
@@ -23,7 +23,7 @@ export function drawFilling(
     ...FULL_FRAME,
     thickness: 9,
     bevel: 26,
-    wobble: 1,
+    noiseOffset: 1,
     coreDepth: 50,
     getDistance(x, y) {
       scenePosition.x = x * TEXTURE_SCALE;
@@ -34,5 +34,5 @@ export function drawFilling(
       point.browning = 0.3 * smoothStep(-22, 0, distance);
     },
   });
-  stampPiece(canvas, piece, createPose(0, 0, 0, TEXTURE_SCALE), compartment.fillHeight - 8);
+  drawPiece(canvas, piece, createPose(0, 0, 0, TEXTURE_SCALE), compartment.fillHeight - 8);
 }

@@ -1,6 +1,6 @@
 import { getPieceIdAt } from '../engine/canvas';
 import { createPose } from '../engine/piece';
-import { restPiece } from '../engine/stamp';
+import { drawSupportedPiece } from '../engine/stamp';
 import type { Garnish } from '../foods/types';
 import {
   insetRegion,
@@ -40,6 +40,6 @@ export function scatterGarnish(
       random.getAngle(),
       random.getFloat(0.8, 1.2),
     );
-    restPiece(canvas, garnish.createPiece(random), pose);
+    drawSupportedPiece(canvas, garnish.createPiece(random), pose);
   }
 }

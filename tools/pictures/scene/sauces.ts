@@ -3,7 +3,7 @@ import { getDomeProfile } from '../engine/distance';
 import { getLength, getStripeDistance } from '../engine/math';
 import { Noise } from '../engine/noise';
 import { createPose, setFinish, type Piece, type SurfacePoint } from '../engine/piece';
-import { drapePiece } from '../engine/stamp';
+import { drawSurfaceLayer } from '../engine/stamp';
 import { createMound } from '../foods/general/sides/mound';
 import {
   FULL_FRAME,
@@ -14,7 +14,7 @@ import {
 } from '../layouts/region';
 
 const DROP_COUNT = 30;
-/** As a share of the region's depth. */
+/** As a fraction of the region's depth. */
 const DROP_MARGIN = 0.25;
 const DRIZZLE_SPACING = 66;
 
@@ -42,7 +42,7 @@ export function drawDrips({ canvas, random, region }: Stage, ramp: Ramp): void {
   );
   for (const { x, y } of random.shuffleItems(positions).slice(0, DROP_COUNT)) {
     const radius = 4 + 26 * random.getFloat() ** 2;
-    drapePiece(
+    drawSurfaceLayer(
       canvas,
       createDrop(radius, ramp, new Noise(random)),
       createPose(x, y, random.getAngle()),
@@ -60,9 +60,10 @@ export function drawDrizzle({ canvas, random }: Stage, ramp: Ramp, firstFoodId: 
   const noise = new Noise(random);
   const paintPoint = (point: SurfacePoint) => {
     const { x, y } = point;
-    const sway = 30 * noise.sampleSmooth(x, y, 110, 170) + 3 * noise.sampleSmooth(x, y, 34);
+    const lateralOffset =
+      30 * noise.sampleSmooth(x, y, 110, 170) + 3 * noise.sampleSmooth(x, y, 34);
     const halfThickness = 5 + 4.4 * noise.sampleSmooth(x, y, 48);
-    const distance = getStripeDistance(x + sway, DRIZZLE_SPACING) - halfThickness;
+    const distance = getStripeDistance(x + lateralOffset, DRIZZLE_SPACING) - halfThickness;
     if (distance > 0) return false;
     point.height = 1 + 3.6 * getDomeProfile(distance, 5);
     mixRamp(point, ramp, BASE_TONE);
@@ -70,7 +71,7 @@ export function drawDrizzle({ canvas, random }: Stage, ramp: Ramp, firstFoodId: 
     return true;
   };
   const { halfLength } = FULL_FRAME;
-  drapePiece(
+  drawSurfaceLayer(
     canvas,
     { halfLength, halfWidth: halfLength, paintPoint },
     createPose(0, 0, random.getFloat(0, 0.5)),

@@ -4,7 +4,7 @@ import { getBaseColor, getColorDistance, type Color } from '../engine/color';
 import { Noise } from '../engine/noise';
 import { createPose } from '../engine/piece';
 import { Random } from '../engine/random';
-import { stampBackdrop } from '../engine/stamp';
+import { drawBackdrop } from '../engine/stamp';
 import { CLOTH_COLORS, createCloth } from './cloth';
 import { TABLES } from './tables';
 import type { Compartment } from './vessels/vessel';
@@ -61,9 +61,9 @@ export function drawSetting(canvas: Canvas, description: Description, seed: stri
       signY * CLOTH_CENTER.y,
       -signX * signY * random.getFloat(0.8, 1.2),
     );
-    stampBackdrop(canvas, createCloth(cloth, random), pose);
+    drawBackdrop(canvas, createCloth(cloth, random), pose);
   }
-  stampBackdrop(
+  drawBackdrop(
     canvas,
     table.createPiece(new Noise(random)),
     createPose(0, 0, random.getOffset(0.25)),

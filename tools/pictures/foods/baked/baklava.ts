@@ -20,7 +20,7 @@ function createRoll(context: ShapeContext): Piece {
     halfWidth: RADIUS,
     thickness: 4,
     bevel: 5,
-    wobble: 2,
+    noiseOffset: 2,
     getDistance: (x, y) => getBoxDistance(x, y, HALF_LENGTH, RADIUS, 9),
     addRelief(point) {
       const pleat = noise.sampleSmooth(point.x, point.y, 6, 44);

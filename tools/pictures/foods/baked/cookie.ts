@@ -60,7 +60,7 @@ export const cookie: Shape = {
       radius: RADIUS,
       thickness: 14,
       bevel: 22,
-      wobble: 4,
+      noiseOffset: 4,
       addRelief(point, distance) {
         const ripple =
           Math.sin(distance / 5.2 + 5 * noise.sampleSmooth(point.x, point.y, 48)) *

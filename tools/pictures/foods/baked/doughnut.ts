@@ -16,7 +16,7 @@ export const doughnut: Shape = {
       halfWidth: RING_RADIUS + TUBE_RADIUS,
       thickness: 34,
       bevel: TUBE_RADIUS,
-      wobble: 2,
+      noiseOffset: 2,
       coreDepth: TUBE_RADIUS,
       getDistance: (x, y) => Math.abs(getLength(x, y) - RING_RADIUS) - TUBE_RADIUS,
       addRelief(point) {

@@ -36,7 +36,7 @@ function createFruitHalfShape(color: Ramp, skin: Ramp, paintHollow: HollowPainte
         halfWidth: HALF_RADIUS,
         thickness: 34,
         bevel: 16,
-        wobble: 2,
+        noiseOffset: 2,
         getDistance: (x, y) =>
           getLength(x, y) - HALF_RADIUS + (x > 0 ? 10 : 4) * smoothStep(26, 0, Math.abs(y)),
         addRelief(point, distance) {
@@ -101,7 +101,7 @@ export const openedFig: Shape = {
       halfWidth: FIG_RADIUS + 4,
       thickness: 22,
       bevel: 14,
-      wobble: 3,
+      noiseOffset: 3,
       getDistance: (x, y) => Math.min(getPetalDistance(x, y), getLength(x, y) - 78),
       addDetail(point) {
         const { x, y } = point;
@@ -130,7 +130,7 @@ export const glazedPineappleRing: Shape = {
       halfWidth: RING_RADIUS + RING_HALF_WIDTH + 2,
       thickness: 14,
       bevel: 6,
-      wobble: 2.5,
+      noiseOffset: 2.5,
       getDistance: (x, y) => Math.abs(getLength(x, y) - RING_RADIUS) - RING_HALF_WIDTH,
       addRelief(point, distance) {
         const { x, y } = point;
@@ -153,7 +153,7 @@ export const pressedBanana: Shape = {
       halfWidth: 52,
       thickness: 20,
       bevel: 24,
-      wobble: 1.5,
+      noiseOffset: 1.5,
       coreDepth: 32,
       getDistance: (x, y) =>
         getBoxDistance(x, getAcross(x, y), 112, 33 - 22 * smoothStep(30, 135, x), 13),

@@ -32,7 +32,7 @@ function createUncutLoaf(context: ShapeContext): Piece {
     halfWidth: HALF_WIDTH,
     thickness: 34,
     bevel: 14,
-    wobble: 2,
+    noiseOffset: 2,
     getDistance: (x, y) => getBoxDistance(x, y, LOAF_HALF_LENGTH, HALF_WIDTH, x < 0 ? 30 : 5),
     addRelief(point) {
       point.height += 30 * (1 - (point.y / HALF_WIDTH) ** 2) * smoothStep(-130, -50, point.x);
@@ -60,7 +60,7 @@ function createLoafSlice(context: ShapeContext): Piece {
     halfWidth: HALF_WIDTH + 4,
     thickness: 8,
     bevel: 5,
-    wobble: 2,
+    noiseOffset: 2,
     getDistance: (x, y) =>
       blendDistances(
         getBoxDistance(x - 14, y, SLICE_HALF_HEIGHT - 14, HALF_WIDTH - 6 - 0.08 * x, 12),

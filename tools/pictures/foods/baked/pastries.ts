@@ -29,7 +29,7 @@ export const churro: Shape = {
       halfWidth: CHURRO_RADIUS + 12,
       thickness: 16,
       bevel: CHURRO_RADIUS,
-      wobble: 1.5,
+      noiseOffset: 1.5,
       coreDepth: CHURRO_RADIUS,
       getDistance: (x, y) =>
         getBoxDistance(x, getAcross(x, y), CHURRO_HALF_LENGTH, CHURRO_RADIUS, 10),
@@ -63,7 +63,7 @@ export const palmier: Shape = {
       halfWidth: 68,
       thickness: 10,
       bevel: 8,
-      wobble: 2,
+      noiseOffset: 2,
       getDistance: getLobeDistance,
       addRelief(point, distance) {
         const { x, y } = point;

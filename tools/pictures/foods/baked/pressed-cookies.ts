@@ -26,7 +26,7 @@ export const crisscrossCookie: Shape = {
       radius: 88,
       thickness: 20,
       bevel: 26,
-      wobble: 5,
+      noiseOffset: 5,
       addRelief(point, distance) {
         const { x, y } = point;
         const warp = 2.5 * context.noise.sampleSmooth(x, y, 30);

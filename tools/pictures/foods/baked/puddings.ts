@@ -59,7 +59,7 @@ function createFlow(noise: Noise, ramp: Ramp): Piece {
   };
 }
 
-/** How far the sauce has run down the wall at `x`, as a share of the wall's height. */
+/** How far the sauce has run down the wall at `x`, as a fraction of the wall's height. */
 function getDripLength(x: number, noise: Noise): number {
   const wave = Math.sin(x / 8 + 2 * noise.sampleSmooth(x, 0, 40));
   return 0.16 + smoothStep(-1.1, 1.15, wave) * (0.36 + 0.5 * noise.sampleSmooth(x, 90, 70));

@@ -30,7 +30,7 @@ export const iceCreamScoop: Shape = {
       radius: 66,
       thickness: 10,
       bevel: 10,
-      wobble: 6,
+      noiseOffset: 6,
       addRelief(point) {
         const { x, y } = point;
         const dome = getDomeProfile(
@@ -50,7 +50,7 @@ function createOval(context: ShapeContext, radiusX: number, radiusY: number): Pi
     halfWidth: radiusY,
     thickness: 0.55 * radiusY,
     bevel: radiusY,
-    wobble: 4,
+    noiseOffset: 4,
     getDistance: (x, y) => getEllipseDistance(x, y, radiusX, radiusY),
     addRelief(point) {
       point.height += 3.5 * context.noise.sampleSmooth(point.x, point.y, 24);

@@ -20,7 +20,7 @@ export const bacon: Shape = {
       halfWidth: 35,
       thickness: 4,
       bevel: 4,
-      wobble: 3,
+      noiseOffset: 3,
       coreDepth: 27,
       getDistance: (x, y) => getBoxDistance(x, y - getCenterY(x), HALF_LENGTH, 27, 8),
       addRelief(point) {

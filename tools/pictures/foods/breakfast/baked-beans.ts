@@ -20,7 +20,7 @@ export const bakedBeans: Shape = {
       radius: POOL_RADIUS,
       thickness: 4,
       bevel: 8,
-      wobble: 7,
+      noiseOffset: 7,
     });
     const parts = Array.from({ length: BEAN_COUNT }, (_, index) => {
       const reach = 0.87 * POOL_RADIUS * Math.sqrt(index / BEAN_COUNT);

@@ -25,7 +25,7 @@ function createCutFruitShape({ radius, thickness, color, paintFace }: CutFruitOp
         radius,
         thickness,
         bevel: 7,
-        wobble: 1.5,
+        noiseOffset: 1.5,
         addDetail: (point, distance) => paintFace(point, distance, context),
       }),
   };

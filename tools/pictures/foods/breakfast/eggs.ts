@@ -44,7 +44,7 @@ export const wholeEgg: Shape = {
       halfWidth: HALF_WIDTH + 2,
       thickness: 38,
       bevel: HALF_WIDTH,
-      wobble: 0,
+      noiseOffset: 0,
       getDistance: getEggDistance,
       addDetail(point) {
         point.height = point.bareHeight;
@@ -63,7 +63,7 @@ export const eggHalf: Shape = {
       halfWidth: HALF_WIDTH + 2,
       thickness: 18,
       bevel: 4,
-      wobble: 0.6,
+      noiseOffset: 0.6,
       getDistance: getEggDistance,
       addDetail: (point) => paintFirmYolk(point, context.noise),
     }),
@@ -82,7 +82,7 @@ export const scotchEggHalf: Shape = {
       halfWidth,
       thickness: 24,
       bevel: CRUST_THICKNESS,
-      wobble: 2,
+      noiseOffset: 2,
       getDistance: (x, y) => getEllipseDistance(x, y, halfLength, halfWidth),
       addDetail(point, distance) {
         if (distance > -CRUST_THICKNESS) return;
@@ -110,7 +110,7 @@ export const friedEgg: Shape = {
       radius: FRIED_RADIUS,
       thickness: 4,
       bevel: 10,
-      wobble: 9,
+      noiseOffset: 9,
       addDetail(point, distance) {
         const { x, y } = point;
         const lace = noise.sampleFractal(x, y, 13);

@@ -38,7 +38,7 @@ function createDomedTop(context: ShapeContext): Piece {
     halfWidth: 72,
     thickness: 30,
     bevel: 52,
-    wobble: 4,
+    noiseOffset: 4,
     getDistance: (x, y) => getEllipseDistance(x, y > 0 ? 1.45 * y : y, TOP_RADIUS, 70),
     addRelief(point, distance) {
       const lump = Math.abs(noise.sampleFractal(point.x, point.y, 38));

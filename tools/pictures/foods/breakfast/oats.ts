@@ -16,7 +16,7 @@ function createOatFlake(context: ShapeContext): Piece {
     halfWidth: 10,
     thickness: 2.5,
     bevel: 3,
-    wobble: 1,
+    noiseOffset: 1,
     getDistance: (x, y) => getEllipseDistance(x, y, 16, 10),
     addRelief(point) {
       point.browning += doneness;

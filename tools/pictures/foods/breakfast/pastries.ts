@@ -24,7 +24,7 @@ function createCroissantSegment(context: ShapeContext, segmentIndex: number): Pa
     halfWidth,
     thickness: 0.6 * halfWidth,
     bevel: 0.6 * halfWidth,
-    wobble: 2,
+    noiseOffset: 2,
     coreDepth: 0.6 * halfWidth,
     getDistance: (x, y) => getBoxDistance(x, y, halfLength, halfWidth, 0.55 * halfWidth + 4),
     addRelief(point) {
@@ -45,7 +45,7 @@ function createRuffledSlice({ random }: ShapeContext, color: Ramp): Piece {
     halfWidth: 80,
     thickness: 4,
     bevel: 4,
-    wobble: 3,
+    noiseOffset: 3,
     getDistance: (x, y) =>
       getBoxDistance(x, y + 26 - 0.004 * x * x + 9 * getRuffle(x), 134, 32, 30),
     addRelief(point) {
@@ -81,7 +81,7 @@ export const biscuit: Shape = {
       halfWidth: 78,
       thickness: 16,
       bevel: 16,
-      wobble: 4,
+      noiseOffset: 4,
       getDistance: (x, y) =>
         getBoxDistance(x, y, 76, 76, 26) +
         3 * smoothStep(0, 30, y) * noise.sampleSmooth(x, y, 80, 9),
@@ -112,7 +112,7 @@ export const flatbread: Shape = {
       radius: 170,
       thickness: 15,
       bevel: 16,
-      wobble: 5,
+      noiseOffset: 5,
       coreDepth: 100,
       addRelief(point, distance) {
         const bubble = context.noise.sampleSmooth(point.x, point.y, 40);

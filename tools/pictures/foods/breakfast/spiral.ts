@@ -28,7 +28,7 @@ export const spiral: Shape = {
       halfWidth: RADIUS + TAIL_WIDTH,
       thickness: 18,
       bevel: 18,
-      wobble: 2,
+      noiseOffset: 2,
       coreDepth: RADIUS,
       getDistance: (x, y) => getLength(x, y) - RADIUS - TAIL_WIDTH * getTurn(x, y),
       addRelief(point) {

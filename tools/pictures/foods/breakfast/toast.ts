@@ -30,7 +30,7 @@ export const toasted: Coating = {
 type ToastOutline = {
   halfLength: number;
   halfWidth: number;
-  /** Toppings leave a share of this depth bare, so a small value spreads them to the crust. */
+  /** Toppings leave a fraction of this depth bare, so a small value spreads them to the crust. */
   coreDepth: number;
   getDistance: (x: number, y: number) => number;
 };
@@ -44,7 +44,7 @@ function createToastShape(outline: ToastOutline): Shape {
         ...outline,
         thickness: 16,
         bevel: 7,
-        wobble: 2.5,
+        noiseOffset: 2.5,
         addRelief(point, distance) {
           const crust = smoothStep(-CRUST_WIDTH, -0.4 * CRUST_WIDTH, distance);
           point.browning = 0.48 * crust + 0.26 * smoothStep(-10, -44, distance);

@@ -124,7 +124,7 @@ export function createPatty(context: ShapeContext, halfThickness: number): Piece
     halfWidth: FORESHORTENING * PATTY_RADIUS + halfThickness,
     thickness: 10,
     bevel: 18,
-    wobble: 4,
+    noiseOffset: 4,
     getDistance: (x, y) => getDiskDistance(x, y, PATTY_RADIUS, halfThickness),
     addRelief(point) {
       point.browning = 0.04;

@@ -39,7 +39,7 @@ function createSlice(
       halfWidth: halfWidth + 8,
       thickness: 6,
       bevel: 9,
-      wobble: 3,
+      noiseOffset: 3,
       getDistance,
       addRelief(point) {
         point.height += LEAN_SLOPE * (Math.min(point.y, halfWidth - CRUST_WIDTH) + halfWidth);

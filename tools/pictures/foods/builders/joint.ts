@@ -12,7 +12,7 @@ import {
 import type { ShapeContext } from '../types';
 import { createSolid } from './solid';
 
-/** The width of a cut face as a share of its height, on the joint and on a fallen slice. */
+/** The width of a cut face as a fraction of its height, on the joint and on a fallen slice. */
 const END_FORESHORTENING = 0.6;
 const SLICE_FORESHORTENING = 0.8;
 const SLICE_THICKNESS = 10;
@@ -48,7 +48,7 @@ export function createJoint(context: ShapeContext, options: JointOptions): Piece
     halfWidth: radius,
     thickness: 0.55 * radius,
     bevel: 0.9 * radius,
-    wobble: 4,
+    noiseOffset: 4,
     getDistance: (x, y) =>
       getSectionDistance((x - clampValue(x, -faceX, faceX)) / END_FORESHORTENING, y, options),
     addRelief,
@@ -77,7 +77,7 @@ function createFallenSlice(context: ShapeContext, options: JointOptions): Piece 
       halfWidth: options.radius,
       thickness: 6,
       bevel: 9,
-      wobble: 4,
+      noiseOffset: 4,
       getDistance: (x, y) => getFaceDistance(x - clampValue(x, 0, SLICE_THICKNESS), y),
       addRelief(point) {
         point.height += 0.2 * (point.x + faceHalfWidth) - 8;

@@ -27,7 +27,7 @@ export function createPrism(context: ShapeContext, options: PrismOptions): Piece
     halfWidth: halfWidth + wallWidth,
     thickness: 4,
     bevel: 4,
-    wobble: 1.5,
+    noiseOffset: 1.5,
     getDistance(x, y) {
       let distance = Infinity;
       for (let offset = 0; offset <= wallWidth; offset += EXTRUSION_STEP)

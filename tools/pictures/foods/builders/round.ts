@@ -3,7 +3,7 @@ import type { Piece } from '../../engine/piece';
 import type { ShapeContext } from '../types';
 import { createSolid, type SolidOptions } from './solid';
 
-type RoundOptions = { radius: number; wobble?: number } & Pick<
+type RoundOptions = { radius: number; noiseOffset?: number } & Pick<
   SolidOptions,
   'thickness' | 'bevel' | 'coreDepth' | 'addRelief' | 'addDetail'
 >;
@@ -11,13 +11,13 @@ type RoundOptions = { radius: number; wobble?: number } & Pick<
 /** A solid with a roughly circular outline. */
 export function createRound(
   context: ShapeContext,
-  { radius, wobble = 3, ...options }: RoundOptions,
+  { radius, noiseOffset = 3, ...options }: RoundOptions,
 ): Piece {
   return createSolid(context, {
     ...options,
     halfLength: radius,
     halfWidth: radius,
-    wobble,
+    noiseOffset,
     getDistance: (x, y) => getLength(x, y) - radius,
   });
 }

@@ -3,7 +3,7 @@ import { clampValue, smoothStep } from '../../engine/math';
 import type { Piece, SurfacePoint } from '../../engine/piece';
 import type { ShapeContext } from '../types';
 
-const WOBBLE_SIZE = 45;
+const NOISE_OFFSET_SCALE = 45;
 const RAGGED_SIZE = 7;
 const UNDERSIDE_HEIGHT = 11;
 const EDGE_BROWNING = 0.12;
@@ -16,7 +16,7 @@ export type SolidOptions = {
   thickness: number;
   bevel: number;
   /** How many pixels noise moves the outline by. */
-  wobble: number;
+  noiseOffset: number;
   /** The distance from the outline to the middle of the food. Defaults to `halfWidth`. */
   coreDepth?: number;
   getDistance: (x: number, y: number) => number;
@@ -32,13 +32,13 @@ export function createSolid(context: ShapeContext, options: SolidOptions): Piece
   const {
     thickness,
     bevel,
-    wobble,
+    noiseOffset,
     coreDepth = options.halfWidth,
     getDistance,
     addRelief,
     addDetail,
   } = options;
-  const margin = wobble + raggedness;
+  const margin = noiseOffset + raggedness;
   return {
     halfLength: options.halfLength + 2 * margin,
     halfWidth: options.halfWidth + margin,
@@ -47,7 +47,7 @@ export function createSolid(context: ShapeContext, options: SolidOptions): Piece
       const { x, y } = point;
       let distance = getDistance(x, y);
       if (distance > margin) return false;
-      distance += wobble * noise.sampleSmooth(x, y, WOBBLE_SIZE);
+      distance += noiseOffset * noise.sampleSmooth(x, y, NOISE_OFFSET_SCALE);
       const edgeWeight = smoothStep(-14, -3, distance);
       if (edgeWeight > 0)
         distance += edgeWeight * raggedness * noise.sampleSmooth(x, y, RAGGED_SIZE);

@@ -28,7 +28,7 @@ export const chop: Shape = {
       halfWidth: 96,
       thickness: 22,
       bevel: 17,
-      wobble: 3,
+      noiseOffset: 3,
       coreDepth: 76,
       getDistance(x, y) {
         const meat = blendDistances(

@@ -24,7 +24,7 @@ const rollHalf: Shape = {
       halfWidth: 32,
       thickness: 22,
       bevel: 28,
-      wobble: 1.5,
+      noiseOffset: 1.5,
       getDistance: (x, y) => getBoxDistance(x, y, ROLL_HALF_LENGTH, 31, 31),
       addRelief(point) {
         point.browning = 0.14;

@@ -19,7 +19,7 @@ export const hamSteak: Shape = {
       halfWidth: 136,
       thickness: 10,
       bevel: 10,
-      wobble: 5,
+      noiseOffset: 5,
       getDistance: (x, y) => getEllipseDistance(x, y, 176, 126 - 0.08 * x),
       addRelief(point, distance) {
         const warp = 12 * noise.sampleSmooth(point.x, point.y, 50);

@@ -28,7 +28,7 @@ export const lambLoinChop: Shape = {
       halfWidth: 90,
       thickness: 26,
       bevel: 16,
-      wobble: 5,
+      noiseOffset: 5,
       coreDepth: 56,
       getDistance: (x, y) => getBoxDistance(x, y - 0.002 * (x + 30) ** 2 + 6, 98, 58 - 0.3 * x, 36),
       addDetail(point, distance) {
@@ -68,7 +68,7 @@ export const lambRackChop: Shape = {
       halfWidth: 62,
       thickness: 18,
       bevel: 14,
-      wobble: 2,
+      noiseOffset: 2,
       getDistance: (x, y) =>
         blendDistances(getFaceDistance(x, y), getFaceDistance(x + 3, y + 18), 10),
       addDetail(point) {

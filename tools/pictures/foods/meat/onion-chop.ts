@@ -18,7 +18,7 @@ const loinChop: Shape = {
       halfWidth: 90,
       thickness: 26,
       bevel: 18,
-      wobble: 4,
+      noiseOffset: 4,
       getDistance: (x, y) => getEllipseDistance(x, y - 0.001 * x * x, 126, 80 - 0.12 * x),
       addRelief(point, distance) {
         const fatSeam = smoothStep(5, 0, Math.abs(distance + 17)) * smoothStep(10, -20, point.y);

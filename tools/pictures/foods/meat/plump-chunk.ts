@@ -21,7 +21,7 @@ export const plumpChunk: Shape = {
       halfWidth,
       thickness: 12,
       bevel: 12,
-      wobble: 6,
+      noiseOffset: 6,
       getDistance: (x, y) => getBoxDistance(x + slant * y, y, halfLength, halfWidth, 17),
       addRelief(point) {
         const { x, y } = point;

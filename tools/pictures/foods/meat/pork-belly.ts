@@ -31,7 +31,7 @@ export const cracklingCube: Shape = {
       halfWidth: 72,
       thickness: 3,
       bevel: 4,
-      wobble: 1.5,
+      noiseOffset: 1.5,
       getDistance: (x, y) =>
         Math.max(Math.abs(x) - 52, getWallDepth(x, y) - WALL_WIDTH, TOP_Y - getEdgeOffset(-x) - y),
       addRelief(point) {

@@ -48,7 +48,7 @@ function createRibSection(context: ShapeContext, ribCount: number): Piece {
       halfWidth: RIB_HALF_LENGTH + 5,
       thickness: 24,
       bevel: 20,
-      wobble: 3,
+      noiseOffset: 3,
       getDistance: (x, y) =>
         getBoxDistance(getCurvedX(x, y), y, halfLength, RIB_HALF_LENGTH + 4 * getRidge(x, y), 16),
       addRelief(point) {

@@ -19,7 +19,7 @@ export const shavedMeat: Shape = {
       halfWidth: 48,
       thickness: 5,
       bevel: 5,
-      wobble: 9,
+      noiseOffset: 9,
       coreDepth: 30,
       getDistance: (x, y) => getBoxDistance(x + 0.3 * y, y + curvature * x * x, halfLength, 29, 18),
       addRelief(point, distance) {
@@ -43,7 +43,7 @@ export const koftaLog: Shape = {
       halfWidth: 34,
       thickness: 26,
       bevel: 30,
-      wobble: 3,
+      noiseOffset: 3,
       getDistance: (x, y) =>
         getBoxDistance(x, y, 84, 31 - 0.001 * x * x, 24) - 1.3 * getRidge(x, y),
       addRelief(point) {

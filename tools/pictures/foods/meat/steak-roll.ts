@@ -30,7 +30,7 @@ function createThinSteak(context: ShapeContext): Piece {
       halfWidth: FORESHORTENING * STEAK_RADIUS + 10,
       thickness: 7,
       bevel: 10,
-      wobble: 13,
+      noiseOffset: 13,
       getDistance: (x, y) => getDiskDistance(x, y, STEAK_RADIUS, 9),
     },
   );

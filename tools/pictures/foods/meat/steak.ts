@@ -17,7 +17,7 @@ export const steak: Shape = {
       halfWidth: 108,
       thickness: 26,
       bevel: 20,
-      wobble: 6,
+      noiseOffset: 6,
       coreDepth: 80,
       getDistance: (x, y) => getBoxDistance(x, y - 0.0013 * x * x + 10, 154, 82 - 0.14 * x, 62),
       addRelief(point) {

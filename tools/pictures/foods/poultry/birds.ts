@@ -31,7 +31,7 @@ function createBody(context: ShapeContext, thickness: number): Piece {
     halfWidth: 116,
     thickness: 6,
     bevel: 10,
-    wobble: 2,
+    noiseOffset: 2,
     getDistance: (x, y) => getEllipseDistance(x + 14, y, 144, 98 - 0.17 * x),
     addRelief(point) {
       const { x, y } = point;

@@ -18,7 +18,7 @@ export const bonelessThigh: Shape = {
       halfWidth: 84,
       thickness: 27,
       bevel: 36,
-      wobble: 8,
+      noiseOffset: 8,
       coreDepth: 62,
       getDistance: (x, y) =>
         blendDistances(

@@ -26,7 +26,7 @@ function createStrip(context: ShapeContext, centerX: number): Piece {
     halfWidth: CUTLET_HALF_WIDTH + 12,
     thickness: 3,
     bevel: 4,
-    wobble: 1,
+    noiseOffset: 1,
     getDistance: (x, y) => Math.max(Math.abs(x) - halfWidth, getRimDistance(x, y)),
     addRelief(point) {
       point.height += 20 * getDomeProfile(getRimDistance(point.x, point.y), 30);

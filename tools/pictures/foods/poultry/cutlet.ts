@@ -15,9 +15,9 @@ export const cutlet: Shape = {
     paintPoint(point) {
       const { x, y } = point;
       const along = x / HALF_LENGTH;
-      const wobble =
+      const noiseOffset =
         5 * noise.sampleSmooth(x, y, 55) + 0.5 * raggedness * noise.sampleSmooth(x, y, 8);
-      const across = (y + 26 * along * along - 10 + wobble) / (80 - 28 * along);
+      const across = (y + 26 * along * along - 10 + noiseOffset) / (80 - 28 * along);
       const fullness = 1 - along * along - across * across;
       if (fullness < 0) return false;
       point.height = 11 + 34 * Math.sqrt(fullness);

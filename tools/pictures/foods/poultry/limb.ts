@@ -6,7 +6,7 @@ import type { ShapeContext } from '../types';
 
 /** The fillet between segments, in squared pixels. */
 const BLEND_RADIUS = 260;
-const WOBBLE = 4;
+const NOISE_OFFSET = 4;
 
 export type Joint = readonly [x: number, y: number, radius: number];
 export type Chains = readonly (readonly Joint[])[];
@@ -27,12 +27,12 @@ export function createLimb(context: ShapeContext, chains: Chains): Piece {
   );
   const largestRadius = Math.max(...joints.map(([, , radius]) => radius));
   return {
-    halfLength: Math.max(...joints.map(([x, , radius]) => Math.abs(x) + radius)) + 3 * WOBBLE,
-    halfWidth: Math.max(...joints.map(([, y, radius]) => Math.abs(y) + radius)) + 3 * WOBBLE,
+    halfLength: Math.max(...joints.map(([x, , radius]) => Math.abs(x) + radius)) + 3 * NOISE_OFFSET,
+    halfWidth: Math.max(...joints.map(([, y, radius]) => Math.abs(y) + radius)) + 3 * NOISE_OFFSET,
     sinkDepth: 12,
     paintPoint(point) {
-      const x = point.x + WOBBLE * noise.sampleSmooth(point.x, point.y, 45);
-      const y = point.y + WOBBLE * noise.sampleSmooth(point.y, point.x, 50);
+      const x = point.x + NOISE_OFFSET * noise.sampleSmooth(point.x, point.y, 45);
+      const y = point.y + NOISE_OFFSET * noise.sampleSmooth(point.y, point.x, 50);
       let squaredThickness = -Infinity;
       for (const segment of segments) {
         const { deltaX, deltaY } = segment;

@@ -62,7 +62,7 @@ export const taquito: Shape = {
       halfWidth: TAQUITO_RADIUS,
       thickness: TAQUITO_RADIUS,
       bevel: TAQUITO_RADIUS,
-      wobble: 1.5,
+      noiseOffset: 1.5,
       getDistance: (x, y) => getBoxDistance(x, y, TAQUITO_HALF_LENGTH, TAQUITO_RADIUS, 18),
       addRelief(point) {
         const flapDepth = 12 - 0.003 * point.x ** 2 - point.y;

@@ -23,7 +23,7 @@ export const thigh: Shape = {
       halfWidth: 84,
       thickness: 36,
       bevel: 52,
-      wobble: 6,
+      noiseOffset: 6,
       coreDepth: 66,
       getDistance(x, y) {
         const meat = getBoxDistance(x + skew * y, y + 0.0012 * x * x - 4, 94, 68 - taper * x, 50);

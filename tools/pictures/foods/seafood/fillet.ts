@@ -48,7 +48,7 @@ export const fillet: Shape = {
       halfWidth: 84,
       thickness: 24,
       bevel: 20,
-      wobble: 4.5,
+      noiseOffset: 4.5,
       coreDepth: 64,
       getDistance: (x, y) =>
         getBoxDistance(x + endSlant * y, y + 0.0005 * x * x - 5, HALF_LENGTH, 64 - 0.09 * x, 26),

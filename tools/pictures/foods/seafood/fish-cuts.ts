@@ -22,7 +22,7 @@ export const taperedFillet: Shape = {
       halfWidth: 80,
       thickness: 16,
       bevel: 26,
-      wobble: 4,
+      noiseOffset: 4,
       coreDepth: 50,
       getDistance(x, y) {
         const radius = 72 - 0.00095 * (x + 60) ** 2;
@@ -57,7 +57,7 @@ export const fishSteak: Shape = {
       halfWidth: 86,
       thickness: 20,
       bevel: 12,
-      wobble: 3,
+      noiseOffset: 3,
       coreDepth: 64,
       getDistance: (x, y) => -blendDistances(-getSkinDistance(x, y), 70 - y + 0.0004 * x * x, 44),
       addRelief(point, distance) {
@@ -96,7 +96,7 @@ export const quenelle: Shape = {
       halfWidth: 40,
       thickness: 18,
       bevel: 26,
-      wobble: 2,
+      noiseOffset: 2,
       getDistance: (x, y) => getLength(x, getLength(y, 8) + 66) - 106,
       addRelief(point) {
         const ridgeDistance = getLength(point.y + 9 - 0.0016 * point.x ** 2, 3);

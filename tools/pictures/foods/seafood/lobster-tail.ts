@@ -22,7 +22,7 @@ const fanBlade: Shape = {
       halfWidth: 24,
       thickness: 5,
       bevel: 12,
-      wobble: 1,
+      noiseOffset: 1,
       getDistance: (x, y) => getBoxDistance(x, y, 40, 15 + 0.16 * x, 15),
       addRelief(point) {
         const rib = Math.sin((70 * point.y) / (point.x + 70));
@@ -43,7 +43,7 @@ const segmentedShell: Shape = {
       halfWidth: 80,
       thickness: 22,
       bevel: 36,
-      wobble: 1,
+      noiseOffset: 1,
       getDistance: (x, y) =>
         getBoxDistance(
           x + 8,
@@ -71,7 +71,7 @@ function createLobsterMeat(context: ShapeContext): Piece {
     halfWidth: 56,
     thickness: 22,
     bevel: 28,
-    wobble: 4,
+    noiseOffset: 4,
     getDistance: (x, y) => getEllipseDistance(x, y, 94, 43 - 0.12 * x) - 3 * getLobe(x, y),
     addRelief(point) {
       const lobe = getLobe(point.x, point.y);

@@ -27,7 +27,7 @@ const cutFishFinger: Shape = {
       halfWidth: 23,
       thickness: 4,
       bevel: 6,
-      wobble: 1.5,
+      noiseOffset: 1.5,
       getDistance: (x, y) => getBoxDistance(x, y, 35, 23, 12),
       addDetail(point, distance) {
         if (distance > -7) return;
@@ -80,7 +80,7 @@ const drapedCheese: Shape = {
       halfWidth: 66,
       thickness: 8,
       bevel: 30,
-      wobble: 12,
+      noiseOffset: 12,
       getDistance: (x, y) => getBoxDistance(x, y, 62, 60, 24),
       addRelief(point) {
         point.browning = 0.26 * point.centrality - 0.08;

@@ -20,7 +20,7 @@ export const seaScallop: Shape = {
       halfWidth: RADIUS,
       thickness: 22,
       bevel: 14,
-      wobble: 3,
+      noiseOffset: 3,
       getDistance: (x, y) => getLength(x, 1.08 * y) - RADIUS,
       addRelief(point) {
         const radialNoise = context.noise.sampleSmooth(

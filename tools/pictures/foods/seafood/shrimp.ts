@@ -69,7 +69,7 @@ export const shrimp: Shape = {
       halfWidth: 88,
       thickness: 24,
       bevel: 28,
-      wobble: 1.5,
+      noiseOffset: 1.5,
       coreDepth: 30,
       getDistance(x, y) {
         const angle = getSpineAngle(x, y);

@@ -11,7 +11,7 @@ const FIN = parseRamp('d8b474 a07840 604424 2c1c10');
 const EYE = parseRamp('1c1814 2c241c f0e8d4 e4d8bc 5c4428');
 const FIN_HALF_ANGLE = 0.52;
 
-/** A fan of rays along x. `forkDepth` is the share of `length` that is missing in the middle. */
+/** A fan of rays along x. `forkDepth` is the fraction of `length` that is missing in the middle. */
 function createFin(noise: Noise, length: number, forkDepth: number): Piece {
   return {
     halfLength: 1.3 * length,
@@ -64,7 +64,7 @@ function createWholeFish(halfLength: number, halfWidth: number, color: Ramp): Sh
         halfWidth: 1.05 * halfWidth,
         thickness: 0.45 * halfWidth,
         bevel: halfWidth,
-        wobble: 1.2,
+        noiseOffset: 1.2,
         getDistance(x, y) {
           const along = clampValue((x - noseX) / (tailX - noseX));
           const profile = 0.24 * along + 0.9 * Math.abs(Math.sin(Math.PI * along ** 0.72));

@@ -56,7 +56,7 @@ export const riceBallHalf: Shape = {
       radius: BALL_RADIUS,
       thickness: 26,
       bevel: CRUST_THICKNESS,
-      wobble: 2,
+      noiseOffset: 2,
       addDetail(point, distance) {
         if (distance > -CRUST_THICKNESS) return;
         const flow = context.noise.sampleSmooth(point.x, point.y, 18);

@@ -22,7 +22,7 @@ export const triangleChip: Shape = {
       halfWidth: 68,
       thickness: 3,
       bevel: 3,
-      wobble: 1.5,
+      noiseOffset: 1.5,
       coreDepth: 42,
       getDistance: (x, y) => getTriangleDistance(x, y + 0.002 * x * x, 68, 66),
       addRelief(point) {
@@ -50,7 +50,7 @@ export const kaleChip: Shape = {
       halfWidth: 58,
       thickness: 3,
       bevel: 3,
-      wobble: 10,
+      noiseOffset: 10,
       coreDepth: 44,
       getDistance: (x, y) =>
         getEllipseDistance(x, y, 62, 44) - 13 * Math.abs(noise.sampleFractal(x, y, 20)),
@@ -83,7 +83,7 @@ export const pickleChip: Shape = {
       halfWidth: 48,
       thickness: 9,
       bevel: 9,
-      wobble: 2,
+      noiseOffset: 2,
       getDistance: (x, y) => getEllipseDistance(x, y, 54, 48),
       addRelief(point) {
         point.height += 1.5 * Math.sin(point.x / 2.4);

@@ -18,7 +18,7 @@ function createKnotLoop(context: ShapeContext): Piece {
     halfWidth: 64,
     thickness: 22,
     bevel: ROPE_RADIUS,
-    wobble: 2,
+    noiseOffset: 2,
     coreDepth: ROPE_RADIUS,
     getDistance: (x, y) => getBoxDistance(x, y + 34 - 0.008 * x * x, 64, ROPE_RADIUS, ROPE_RADIUS),
     addRelief(point) {
@@ -49,7 +49,7 @@ export const doughKnot: Shape = {
       halfWidth: 21,
       thickness: 20,
       bevel: 21,
-      wobble: 2,
+      noiseOffset: 2,
       getDistance: (x, y) => getEllipseDistance(x, y, 26, 21),
       addRelief(point) {
         point.browning = 0.45 * point.centrality - 0.1;
@@ -73,7 +73,7 @@ export const pretzelBite: Shape = {
       halfWidth: 33,
       thickness: 27,
       bevel: 30,
-      wobble: 2,
+      noiseOffset: 2,
       getDistance: (x, y) => getBoxDistance(x, y, halfLength, 33 - 0.002 * x * x, 19),
       addRelief(point) {
         point.browning = 0.3 * point.centrality - 0.05;

@@ -24,7 +24,7 @@ export const edamamePod: Shape = {
       halfWidth: 28,
       thickness: 6,
       bevel: 8,
-      wobble: 1,
+      noiseOffset: 1,
       getDistance: (x, y) =>
         blendDistances(getBeanDistance(x, y), getEllipseDistance(x, getAcross(x, y), 70, 16), 7),
       addRelief(point) {

@@ -20,7 +20,7 @@ function createOnionStrand(context: ShapeContext): Piece {
     halfWidth: 34,
     thickness: 5,
     bevel: 5,
-    wobble: 1.5,
+    noiseOffset: 1.5,
     getDistance: (x, y) => getBoxDistance(x, y + 6 - bend * x * x, halfLength, 5.5, 5),
     addRelief(point) {
       const tip = (point.x / halfLength) ** 2;
@@ -63,7 +63,7 @@ export const toston: Shape = {
       halfWidth: TOSTON_RADIUS + 4,
       thickness: 9,
       bevel: 9,
-      wobble: 7,
+      noiseOffset: 7,
       getDistance: (x, y) =>
         getLength(x, y) - TOSTON_RADIUS + 9 * getSplit(x, y) + 3 * noise.sampleSmooth(x, y, 13),
       addRelief(point) {

@@ -31,7 +31,7 @@ function createHalfMoon(context: ShapeContext, options: HalfMoonOptions): Piece 
     halfWidth: 62,
     thickness: 4,
     bevel: 5,
-    wobble: 2,
+    noiseOffset: 2,
     getDistance: (x, y) =>
       -blendDistances(getCrimp(x, y) - getArcDistance(x, y), -getFoldDistance(x, y), 12),
     addRelief(point, distance) {

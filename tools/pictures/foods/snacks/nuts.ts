@@ -21,7 +21,7 @@ export const wholeAlmond: Shape = {
       halfWidth: 23,
       thickness: 12,
       bevel: 18,
-      wobble: 0.6,
+      noiseOffset: 0.6,
       getDistance: (x, y) => getEllipseDistance(x, y / (1 - 0.013 * x), 35, 19),
       addRelief(point) {
         const groove = context.noise.sampleSmooth(point.x, point.y, 44, 4);
@@ -40,7 +40,7 @@ export const wholeCashew: Shape = {
       halfWidth: 30,
       thickness: 10,
       bevel: 11,
-      wobble: 1,
+      noiseOffset: 1,
       coreDepth: 14,
       getDistance(x, y) {
         const angle = clampValue(Math.atan2(x, 14 - y), -CASHEW_HALF_ANGLE, CASHEW_HALF_ANGLE);
@@ -64,7 +64,7 @@ export const pecanHalf: Shape = {
       halfWidth: 28,
       thickness: 12,
       bevel: 16,
-      wobble: 1.5,
+      noiseOffset: 1.5,
       getDistance: (x, y) => getEllipseDistance(x, y, 45, 27),
       addRelief(point) {
         const { x, y } = point;
@@ -88,7 +88,7 @@ export const roastedChestnut: Shape = {
       halfWidth: 54,
       thickness: 32,
       bevel: 42,
-      wobble: 2,
+      noiseOffset: 2,
       getDistance: (x, y) =>
         getEllipseDistance(x, y, 49, 43) - (y < 0 ? 9 * smoothStep(26, -8, Math.abs(x)) : 0),
       addRelief(point) {
@@ -124,7 +124,7 @@ export const roastedChickpea: Shape = {
       halfWidth: 27,
       thickness: 21,
       bevel: 26,
-      wobble: 2,
+      noiseOffset: 2,
       getDistance: (x, y) => blendDistances(getLength(x, y) - 26, getLength(x - 26, y) - 6, 8),
       addRelief(point) {
         const crease = smoothStep(5, 0, Math.abs(point.y)) * smoothStep(-14, 8, point.x);

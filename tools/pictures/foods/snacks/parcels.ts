@@ -22,7 +22,7 @@ export const samosa: Shape = {
       halfWidth: 82,
       thickness: 5,
       bevel: 6,
-      wobble: 3,
+      noiseOffset: 3,
       coreDepth: 54,
       getDistance: (x, y) => getTriangleDistance(x, y, 86, 76) - 5,
       addRelief(point, distance) {
@@ -53,7 +53,7 @@ export const triangleParcel: Shape = {
       halfWidth: 60,
       thickness: 20,
       bevel: 26,
-      wobble: 2,
+      noiseOffset: 2,
       coreDepth: 46,
       getDistance: (x, y) => getTriangleDistance(x, y, 112, 58),
       addRelief(point) {
@@ -73,7 +73,7 @@ export const wonton: Shape = {
       halfWidth: 58,
       thickness: 3,
       bevel: 3,
-      wobble: 3,
+      noiseOffset: 3,
       coreDepth: 44,
       getDistance: (x, y) => getTriangleDistance(x, y, 108, 56),
       addRelief(point, distance) {
@@ -101,7 +101,7 @@ export const squareParcel: Shape = {
       halfWidth: 72,
       thickness: 22,
       bevel: 24,
-      wobble: 3,
+      noiseOffset: 3,
       getDistance: (x, y) => getBoxDistance(x, y, 100, 72, 14),
       addRelief(point) {
         point.browning = 0.3 * smoothStep(56, 122, getLength(point.x, point.y));
@@ -126,7 +126,7 @@ export const cutParcel: Shape = {
       halfWidth: 70,
       thickness: 22,
       bevel: 28,
-      wobble: 2,
+      noiseOffset: 2,
       getDistance: (x, y) =>
         y > OPEN_FACE_Y ? getOpenFaceDistance(x, y) : getTriangleDistance(x, y, 92, 68),
       addRelief(point) {

@@ -44,7 +44,7 @@ export const sausageRoll: Shape = {
       halfWidth: HALF_WIDTH,
       thickness: 12,
       bevel: 12,
-      wobble: 2,
+      noiseOffset: 2,
       getDistance: (x, y) =>
         x > FACE_X
           ? getFaceDistance(x, y)

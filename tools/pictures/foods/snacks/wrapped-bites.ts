@@ -33,7 +33,7 @@ function createToothpick({ pieceIndex, random }: ShapeContext): Piece {
     halfWidth: 3,
     thickness: 2,
     bevel: 2,
-    wobble: 0,
+    noiseOffset: 0,
     getDistance: (x, y) => getBoxDistance(x, y, 60, 2.2, 2),
   });
 }
@@ -50,7 +50,7 @@ export const pigInBlanket: Shape = {
       halfWidth: 38,
       thickness: 26,
       bevel: 26,
-      wobble: 1.5,
+      noiseOffset: 1.5,
       getDistance: (x, y) =>
         getBoxDistance(x + 0.25 * y, y, 37, 33 + 3 * getRidge(x, y) - 0.005 * x * x, 12),
       addRelief(point) {
@@ -76,7 +76,7 @@ export const baconWrappedDate: Shape = {
       halfWidth: 34,
       thickness: 8,
       bevel: 6,
-      wobble: 3,
+      noiseOffset: 3,
       getDistance: (x, y) => getBoxDistance(x + 0.2 * y, y, 31, 33, 9),
       addRelief(point) {
         const overlap = getFraction((point.x + 0.3 * point.y) / 40);

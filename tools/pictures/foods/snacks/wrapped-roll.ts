@@ -33,7 +33,7 @@ export const wrappedRoll: Shape = {
       halfWidth: RADIUS,
       thickness: 0.9 * RADIUS,
       bevel: RADIUS,
-      wobble: 1.8,
+      noiseOffset: 1.8,
       getDistance: (x, y) => getBoxDistance(x, y, HALF_LENGTH, RADIUS, 19),
       addRelief(point) {
         const end = smoothStep(HALF_LENGTH - 34, HALF_LENGTH, Math.abs(point.x));
@@ -63,7 +63,7 @@ function createCutRollShape({ halfLength, radius, faceRadius, chunkSize }: CutRo
         halfWidth: radius,
         thickness,
         bevel: radius,
-        wobble: 1.5,
+        noiseOffset: 1.5,
         getDistance: (x, y) =>
           x > faceX
             ? getFaceDistance(x, y)

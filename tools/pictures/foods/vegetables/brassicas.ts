@@ -58,7 +58,7 @@ export const cauliflowerSteak: Shape = {
       halfWidth: 158,
       thickness: 12,
       bevel: 14,
-      wobble: 3,
+      noiseOffset: 3,
       getDistance: (x, y) =>
         getCrownDistance(x, y) + 34 * noise.sampleCells(x, y, 40).centerDistance ** 2 - 10,
       addRelief(point) {
@@ -72,7 +72,7 @@ export const cauliflowerSteak: Shape = {
       halfWidth: 130,
       thickness: 5,
       bevel: 5,
-      wobble: 2,
+      noiseOffset: 2,
       getDistance(x, y) {
         const radius = getLength(x - BRANCH_ORIGIN_X, y);
         const angle = Math.atan2(y, x - BRANCH_ORIGIN_X) + 0.09 * noise.sampleSmooth(x, y, 50);
@@ -104,7 +104,7 @@ export const bokChoy: Shape = {
       halfWidth: 44,
       thickness: 14,
       bevel: 12,
-      wobble: 2,
+      noiseOffset: 2,
       getDistance: (x, y) =>
         getBoxDistance(x + 30, y, 100, getHalfWidth(x), 0.85 * getHalfWidth(x)),
       addRelief(point) {

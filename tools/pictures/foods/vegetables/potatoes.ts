@@ -32,7 +32,7 @@ export const roughChunk: Shape = {
       halfWidth: 62,
       thickness: 8,
       bevel: 7,
-      wobble: 3,
+      noiseOffset: 3,
       coreDepth: 40,
       getDistance: (x, y) => getOutlineDistance(x, y, 12),
       addRelief(point, distance) {
@@ -55,7 +55,7 @@ export const hasselbackPotato: Shape = {
       halfWidth: 72,
       thickness: 44,
       bevel: 66,
-      wobble: 4,
+      noiseOffset: 4,
       getDistance: (x, y) =>
         (getEllipseDistance(x, y, 112, 72) + getBoxDistance(x, y, 112, 72, 70)) / 2,
       addRelief(point) {
@@ -73,7 +73,7 @@ export const hasselbackPotato: Shape = {
     }),
 };
 
-/** `openingRadius` is the size of the hole where the cracks meet, as a share of the potato. */
+/** `openingRadius` is the size of the hole where the cracks meet, as a fraction of the potato. */
 type BurstOptions = {
   halfLength: number;
   halfWidth: number;
@@ -94,7 +94,7 @@ function createBurstPotato(options: BurstOptions): Shape {
         halfWidth,
         thickness: 0.5 * halfWidth,
         bevel: 0.8 * halfWidth,
-        wobble: 5,
+        noiseOffset: 5,
         getDistance: (x, y) => getEllipseDistance(x, y, halfLength, halfWidth),
         addDetail(point) {
           const { x, y, centrality } = point;
@@ -140,7 +140,7 @@ export const gnocchi: Shape = {
       halfWidth: 30,
       thickness: 22,
       bevel: 28,
-      wobble: 2,
+      noiseOffset: 2,
       getDistance: (x, y) => getBoxDistance(x, y, 46, 30, 26),
       addRelief(point) {
         const ridge = Math.cos(point.x / 2.3) * smoothStep(0, 0.5, point.centrality);

@@ -49,7 +49,7 @@ export const spear: Shape = {
       halfWidth: 21,
       thickness: 10,
       bevel: 10,
-      wobble: 0.6,
+      noiseOffset: 0.6,
       coreDepth: 10,
       getDistance: (x, y) =>
         getBoxDistance(x, y - curvature * x * x, halfLength, 11.5 - (2.6 * x) / halfLength, 4),

@@ -51,9 +51,9 @@ function paintOuterLeaves(
   { noise, color, applyCoating }: ShapeContext,
 ): void {
   const { x, y } = point;
-  const wobble = 7 * noise.sampleSmooth(x, y, 30);
+  const noiseOffset = 7 * noise.sampleSmooth(x, y, 30);
   const leafDepth =
-    wobble + Math.max(y - 10 + 0.008 * x * x - 0.35 * x, -y - 20 + 0.3 * x + 0.004 * x * x);
+    noiseOffset + Math.max(y - 10 + 0.008 * x * x - 0.35 * x, -y - 20 + 0.3 * x + 0.004 * x * x);
   const leafEdge = leafDepth > 0 ? Math.exp(-leafDepth / 16) : 0;
   const vein = smoothStep(0.16, 0, Math.abs(noise.sampleSmooth(Math.atan2(y, x + 58), x, 0.2, 70)));
   point.height = 8 + 32 * getDomeProfile(distance, 42) + 3 * leafEdge + 0.5 * vein;

@@ -18,7 +18,7 @@ export const strip: Shape = {
       halfWidth: halfWidth + bend / 2,
       thickness: 9,
       bevel: 9,
-      wobble: 2,
+      noiseOffset: 2,
       coreDepth: halfWidth,
       getDistance: (x, y) =>
         getBoxDistance(x, y + bend * ((x / halfLength) ** 2 - 0.5), halfLength, halfWidth, 6),

@@ -5,7 +5,7 @@ import { getLength, smoothStep, type Vector } from '../../engine/math';
 import { Noise } from '../../engine/noise';
 import { createPose, setFinish, type Piece } from '../../engine/piece';
 import type { Random } from '../../engine/random';
-import { stampPiece } from '../../engine/stamp';
+import { drawPiece } from '../../engine/stamp';
 import { createCircleRegion } from '../../layouts/region';
 import { VESSEL_BASE_HEIGHT, type Vessel } from './vessel';
 
@@ -54,7 +54,7 @@ function createDishSet(size: DishSize, floorRadius: number, centers: readonly Ve
     colors: Object.values(CERAMIC_COLORS),
     drawVessel: (canvas: Canvas, color, random) =>
       centers.map((center) => {
-        stampPiece(
+        drawPiece(
           canvas,
           createDish(size, color, random),
           createPose(center.x, center.y),

@@ -4,7 +4,7 @@ import { getBoxDistance } from '../../engine/distance';
 import { Noise } from '../../engine/noise';
 import { createPose, setFinish, type SurfacePoint } from '../../engine/piece';
 import type { Random } from '../../engine/random';
-import { stampPiece } from '../../engine/stamp';
+import { drawPiece } from '../../engine/stamp';
 import type { Region } from '../../layouts/region';
 
 /** One container. Food lies on `floor`; a filling reaches the walls of `interior` at `fillHeight`. */
@@ -51,7 +51,7 @@ export function createTray(options: TrayOptions): Vessel {
         setFinish(point, gloss, 0);
         return distance < 0 && paintSurface(point, distance, noise);
       };
-      stampPiece(
+      drawPiece(
         canvas,
         { halfLength, halfWidth, paintPoint },
         createPose(0, 0, rotation),

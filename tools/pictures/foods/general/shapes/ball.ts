@@ -14,7 +14,7 @@ export const ball: Shape = {
       radius: RADIUS,
       thickness: 0.9 * RADIUS,
       bevel: RADIUS,
-      wobble: 3,
+      noiseOffset: 3,
       addRelief(point) {
         point.browning = 0.14 * point.centrality - 0.04;
       },

@@ -22,7 +22,7 @@ export const baton: Shape = {
       halfWidth: halfWidth + 8,
       thickness: 4,
       bevel: 4,
-      wobble: 1.4,
+      noiseOffset: 1.4,
       coreDepth: halfWidth,
       getDistance(x, y) {
         const bentY = y + curvature * x * x;

@@ -15,7 +15,7 @@ export function createCylinder(context: ShapeContext, options: CylinderOptions):
     halfWidth: radius + bend / 2,
     thickness: 0.9 * radius,
     bevel: radius,
-    wobble: 1.6,
+    noiseOffset: 1.6,
     getDistance: (x, y) =>
       getBoxDistance(x, y + bend * ((x / halfLength) ** 2 - 0.5), halfLength, radius, endRadius),
     addRelief(point) {

@@ -52,7 +52,7 @@ export const toastedSliver: Shape = {
       halfWidth: 11,
       thickness: 1.5,
       bevel: 2,
-      wobble: 0.5,
+      noiseOffset: 0.5,
       getDistance: (x, y) => getEllipseDistance(x, y, 16, 8.5 - 0.16 * x),
       addRelief(point, distance) {
         point.browning = 0.5 * smoothStep(-2.6, 0, distance) - 0.1;

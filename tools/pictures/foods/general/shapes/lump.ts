@@ -17,7 +17,7 @@ export const lump: Shape = {
       halfWidth: halfWidth + 5,
       thickness: 24,
       bevel: 28,
-      wobble: 8,
+      noiseOffset: 8,
       getDistance: (x, y) => getBoxDistance(x, y, halfLength, halfWidth + taper * x, 32),
     });
   },

@@ -18,7 +18,7 @@ export const openTortilla: Shape = {
       halfWidth: TORTILLA_RADIUS,
       thickness: 2,
       bevel: 3,
-      wobble: 3,
+      noiseOffset: 3,
       getDistance: (x, y) => getLength(x, 1.12 * y) - TORTILLA_RADIUS,
       addRelief(point) {
         point.height += 30 * Math.abs(point.y / TORTILLA_RADIUS) ** 3;
@@ -38,7 +38,7 @@ export const lettuceCup: Shape = {
       halfWidth: 116,
       thickness: 2,
       bevel: 3,
-      wobble: 5,
+      noiseOffset: 5,
       getDistance: (x, y) => getEllipseDistance(x, y, 130, 96 + 0.14 * x) + 7 * getFrill(x, y),
       addRelief(point, distance) {
         const { x, y } = point;

@@ -14,7 +14,7 @@ export const puck: Shape = {
       radius: RADIUS,
       thickness: 24,
       bevel: 22,
-      wobble: 5,
+      noiseOffset: 5,
       addRelief(point) {
         point.browning = 0.8 * Math.min(point.centrality, 0.28) - 0.1;
       },

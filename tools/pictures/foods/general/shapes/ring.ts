@@ -17,7 +17,7 @@ export const ring: Shape = {
       halfWidth: radius + TUBE_RADIUS,
       thickness: 15,
       bevel: TUBE_RADIUS,
-      wobble: 2.5,
+      noiseOffset: 2.5,
       coreDepth: TUBE_RADIUS,
       getDistance: (x, y) => Math.abs(getLength(x, 1.08 * y) - radius) - TUBE_RADIUS,
     });

@@ -20,7 +20,7 @@ export const slice: Shape = {
       halfWidth,
       thickness: 4,
       bevel: 4,
-      wobble: 3,
+      noiseOffset: 3,
       getDistance: (x, y) => getEllipseDistance(x, y, halfLength, halfWidth),
       addRelief(point, distance) {
         point.height +=

@@ -17,7 +17,7 @@ export const tender: Shape = {
       halfWidth: 42,
       thickness: 20,
       bevel: 24,
-      wobble: 6,
+      noiseOffset: 6,
       coreDepth: 30,
       getDistance(x, y) {
         const radius = 31 - 15 * smoothStep(-30, halfLength, x);

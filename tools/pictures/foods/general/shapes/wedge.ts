@@ -20,7 +20,7 @@ export const wedge: Shape = {
       halfWidth: 35,
       thickness: 5,
       bevel: 5,
-      wobble: 2,
+      noiseOffset: 2,
       getDistance: (x, y) =>
         -blendDistances(-getPeelDistance(x, y), 330 - getLength(x, y - 300), 10),
       addRelief(point, distance) {

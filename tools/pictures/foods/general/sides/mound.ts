@@ -2,7 +2,7 @@ import { BASE_TONE, getBaseColor, mixRamp, type Ramp } from '../../../engine/col
 import { getDomeProfile } from '../../../engine/distance';
 import { Noise } from '../../../engine/noise';
 import { createPose, setFinish } from '../../../engine/piece';
-import { drapePiece } from '../../../engine/stamp';
+import { drawSurfaceLayer } from '../../../engine/stamp';
 import { FULL_FRAME } from '../../../layouts/region';
 import type { Side } from '../../types';
 
@@ -16,7 +16,7 @@ export function createMound({ color, thickness, grainHeight, gloss }: MoundOptio
     dominantColor: getBaseColor(color),
     drawSide({ canvas, random, region }) {
       const noise = new Noise(random);
-      drapePiece(
+      drawSurfaceLayer(
         canvas,
         {
           ...FULL_FRAME,

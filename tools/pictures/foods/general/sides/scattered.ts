@@ -3,7 +3,7 @@ import { getBaseColor, type Ramp } from '../../../engine/color';
 import { smoothStep } from '../../../engine/math';
 import { createPose, type Piece } from '../../../engine/piece';
 import type { Random } from '../../../engine/random';
-import { stampPiece } from '../../../engine/stamp';
+import { drawPiece } from '../../../engine/stamp';
 import { insetRegion, listRegionPositions } from '../../../layouts/region';
 import type { Side } from '../../types';
 
@@ -35,7 +35,7 @@ export function createScatteredSide(options: ScatteredOptions): Side {
         return { pose, baseHeight: getHeightAt(canvas, pose) + lift };
       });
       for (const { pose, baseHeight } of placements)
-        stampPiece(canvas, createPiece(random), pose, baseHeight);
+        drawPiece(canvas, createPiece(random), pose, baseHeight);
     },
   };
 }

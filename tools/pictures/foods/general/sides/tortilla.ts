@@ -3,7 +3,7 @@ import { getDomeProfile } from '../../../engine/distance';
 import { smoothStep } from '../../../engine/math';
 import { Noise } from '../../../engine/noise';
 import { createPose, setFinish, type SurfacePoint } from '../../../engine/piece';
-import { drapePiece } from '../../../engine/stamp';
+import { drawSurfaceLayer } from '../../../engine/stamp';
 import { FULL_FRAME } from '../../../layouts/region';
 import type { Side } from '../../types';
 
@@ -23,7 +23,7 @@ export const tortilla: Side = {
   dominantColor: getBaseColor(TORTILLA),
   drawSide({ canvas, random, region }) {
     const noise = new Noise(random);
-    drapePiece(
+    drawSurfaceLayer(
       canvas,
       {
         ...FULL_FRAME,

@@ -67,7 +67,7 @@ export const greenBean: Shape = {
       halfWidth: 12 + bend / 2,
       thickness: 9,
       bevel: 10,
-      wobble: 1,
+      noiseOffset: 1,
       coreDepth: 10,
       getDistance(x, y) {
         const radius = 10 + 0.8 * Math.sin(x / 5) - 8 * smoothStep(halfLength - 30, halfLength, x);
@@ -95,7 +95,7 @@ export const okraSliver: Shape = {
       halfWidth: 32,
       thickness: 7,
       bevel: 8,
-      wobble: 1.5,
+      noiseOffset: 1.5,
       getDistance(x, y) {
         const halfWidth = 16 - 15 * smoothStep(-10, 1.1 * halfLength, x);
         return getBoxDistance(x, y + curvature * x * x, halfLength, halfWidth, 4);

@@ -36,7 +36,7 @@ function createGratinSlice(context: ShapeContext): Piece {
       halfWidth: 42,
       thickness: 3,
       bevel: 4,
-      wobble: 4,
+      noiseOffset: 4,
       getDistance: (x, y) => getEllipseDistance(x, y, 46, 42),
       addRelief(point, distance) {
         const heat = noise.sampleFractal(point.x, point.y, 36, 3);

@@ -24,7 +24,7 @@ export const currywurst: Shape = {
       halfWidth: RADIUS + 14,
       thickness: 28,
       bevel: RADIUS,
-      wobble: 1,
+      noiseOffset: 1,
       getDistance: (x, y) => getBoxDistance(x, getBentY(x, y), HALF_LENGTH, RADIUS, RADIUS),
       addDetail(point) {
         const { x, y } = point;

@@ -20,7 +20,7 @@ function createWholeParcel(context: ShapeContext): Piece {
     halfWidth: 96,
     thickness: 46,
     bevel: 80,
-    wobble: 4,
+    noiseOffset: 4,
     getDistance: (x, y) => getBoxDistance(x, y, 100, 96, 80),
     addRelief(point) {
       const radius = getLength(point.x, point.y);

@@ -52,7 +52,7 @@ export const pizza: Shape = {
       radius: RADIUS,
       thickness: 16,
       bevel: 18,
-      wobble: 4,
+      noiseOffset: 4,
       addRelief(point, distance) {
         point.height -= 11 * smoothStep(-16, -RIM_WIDTH - 4, distance);
         point.browning = 0.2 * smoothStep(18, 2, Math.abs(distance + 15)) - 0.06;

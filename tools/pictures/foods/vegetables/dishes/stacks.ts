@@ -106,7 +106,7 @@ function createRollHalf(context: ShapeContext): Piece {
     halfWidth: 46,
     thickness: 28,
     bevel: 42,
-    wobble: 2,
+    noiseOffset: 2,
     getDistance: (x, y) =>
       (getBoxDistance(x, y, 190, 46, 46) + getEllipseDistance(x, y, 190, 46)) / 2,
     addRelief(point) {

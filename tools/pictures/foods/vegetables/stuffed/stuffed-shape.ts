@@ -32,7 +32,7 @@ export function createStuffedShape(options: StuffedOptions): Shape {
         halfWidth,
         thickness: WALL_HEIGHT,
         bevel: 1.2 * wallWidth,
-        wobble: 4,
+        noiseOffset: 4,
         getDistance,
         addRelief(point, distance) {
           point.height -= 8 * smoothStep(-wallWidth, -wallWidth - 10, distance);
@@ -43,7 +43,7 @@ export function createStuffedShape(options: StuffedOptions): Shape {
         halfWidth: halfWidth - wallWidth / 2,
         thickness: 0.3 * (halfWidth - wallWidth),
         bevel: halfWidth - wallWidth,
-        wobble: 0.3 * wallWidth,
+        noiseOffset: 0.3 * wallWidth,
         coreDepth: 0.9 * (halfWidth - wallWidth),
         getDistance: (x, y) => getDistance(x, y) + wallWidth,
       });

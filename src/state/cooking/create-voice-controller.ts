@@ -13,8 +13,8 @@ const MESSAGES_BY_FAILURE = {
   unavailable: 'Voice control stopped. Tap the microphone to try again.',
 };
 
-/** Couples speech with recognition, so that the app never obeys its own voice. */
-export function createHandsFree(app: AppContext) {
+/** Couples speech with recognition, to ignore transcripts of the app's own speech output. */
+export function createVoiceController(app: AppContext) {
   const { speech, speechRecognition, system } = app.ports;
   let utteranceCount = 0;
   let lastSpeechEndMs = -Infinity;

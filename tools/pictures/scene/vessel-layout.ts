@@ -5,18 +5,18 @@ import { ROW_ROTATION } from '../layouts/rows';
 import { CITRUS_RADIUS } from './citrus';
 import { DIP_RADIUS } from './dip';
 
-/** How far beyond the floor's center the side starts, as a share of the floor's depth. */
+/** How far beyond the floor's center the side starts, as a fraction of the floor's depth. */
 const SIDE_OFFSET = 0.04;
 const SIDE_OVERLAP = 116;
 const SIDE_CORNER_RADIUS = 110;
-/** The share of an accessory's radius that stays on the floor; the rest lies on the rim. */
+/** The fraction of an accessory's radius that stays on the floor; the rest lies on the rim. */
 const ACCESSORY_INSET = 0.8;
 /** Accessories stay this close to the vertical center line, so that a square crop keeps them. */
 const SQUARE_CROP_HALF_SIZE = 356;
 const SEARCH_STEP = 4;
-const POCKET_REACH = 1.3;
+const CUTOUT_CENTER_SCALE = 1.3;
 
-type FloorPlan = {
+type VesselLayout = {
   dipCenter: Vector;
   citrusCenter: Vector;
   /** The floor without the dip. */
@@ -38,11 +38,11 @@ function findEdgePosition(floor: Region, angle: number, radius: number): Vector 
   return position;
 }
 
-/** Also removes the pocket behind the circle, where a piece would be stranded in a corner. */
+/** Also removes the region behind the circle, where a piece would be isolated in a corner. */
 function reserveCircle(region: Region, center: Vector, radius: number): Region {
-  const pocketCenter = { x: POCKET_REACH * center.x, y: POCKET_REACH * center.y };
+  const cutoutCenter = { x: CUTOUT_CENTER_SCALE * center.x, y: CUTOUT_CENTER_SCALE * center.y };
   const withoutCircle = subtractRegion(region, createCircleRegion(center, radius));
-  return subtractRegion(withoutCircle, createCircleRegion(pocketCenter, radius));
+  return subtractRegion(withoutCircle, createCircleRegion(cutoutCenter, radius));
 }
 
 /** Divides a vessel's floor between the food, the side, the dip and the citrus wedges. */
@@ -50,7 +50,7 @@ export function planFloor(
   floor: Region,
   contents: { hasDip: boolean; hasCitrus: boolean; hasSide: boolean },
   random: Random,
-): FloorPlan {
+): VesselLayout {
   const { hasDip, hasCitrus, hasSide } = contents;
   const { center, depth } = measureRegion(floor);
   // Rows rise to the right, which leaves the upper left and lower right free, unless a side is there.

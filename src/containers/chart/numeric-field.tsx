@@ -7,13 +7,13 @@ const MAX_TEXT_LENGTH = 40;
 /** "1" and "18" are out of range on the way to "180", so errors wait for a pause in typing. */
 const ERROR_DEBOUNCE_MS = 800;
 
-type FigureFieldProps = ComponentProps<typeof TextField> & {
+type NumericFieldProps = ComponentProps<typeof TextField> & {
   value: string;
   parseResult: LiveParseResult<unknown>;
 };
 
 /** A field for a number with an optional unit. */
-export function FigureField({ value, parseResult, ...props }: FigureFieldProps) {
+export function NumericField({ value, parseResult, ...props }: NumericFieldProps) {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {

@@ -1,16 +1,16 @@
 import { createTestApp, getToastMessage } from '../../../test/support/create-test-app';
 import { createFakePorts } from '../../../test/support/fake-ports';
 import { createFakeSpeechRecognition } from '../../../test/support/fake-speech-recognition';
-import { createHandsFree } from './create-hands-free';
+import { createVoiceController } from './create-voice-controller';
 
-function startHandsFree() {
+function startVoiceController() {
   jest.useFakeTimers();
   const recognition = createFakeSpeechRecognition();
   const app = createTestApp({ ports: createFakePorts({ speechRecognition: recognition }) });
-  const handsFree = createHandsFree(app);
+  const voiceController = createVoiceController(app);
   const commands = [];
-  handsFree.listenForCommands((command) => commands.push(command), jest.fn());
-  return { app, handsFree, commands, listener: recognition.listener };
+  voiceController.listenForCommands((command) => commands.push(command), jest.fn());
+  return { app, voiceController, commands, listener: recognition.listener };
 }
 
 test.each([
@@ -22,7 +22,7 @@ test.each([
   ['I’ll be right back', []],
   ['', []],
 ])('the transcript %p runs %j', (transcript, expected) => {
-  const { commands, listener } = startHandsFree();
+  const { commands, listener } = startVoiceController();
 
   listener.onTranscript(transcript);
 
@@ -30,9 +30,9 @@ test.each([
 });
 
 test('a command heard while the app speaks is ignored', () => {
-  const { handsFree, commands, listener } = startHandsFree();
+  const { voiceController, commands, listener } = startVoiceController();
 
-  void handsFree.speakText('Slide the basket back in.');
+  void voiceController.speakText('Slide the basket back in.');
   listener.onTranscript('back');
 
   expect(commands).toEqual([]);
@@ -42,8 +42,8 @@ test.each([
   [500, []],
   [1000, ['back']],
 ])('a command %i ms after the speech runs %j', async (delayMs, expected) => {
-  const { handsFree, commands, listener } = startHandsFree();
-  await handsFree.speakText('Slide the basket back in.');
+  const { voiceController, commands, listener } = startVoiceController();
+  await voiceController.speakText('Slide the basket back in.');
 
   jest.advanceTimersByTime(delayMs);
   listener.onTranscript('back');
@@ -52,9 +52,9 @@ test.each([
 });
 
 test('abbreviations are spoken as words', async () => {
-  const { app, handsFree } = startHandsFree();
+  const { app, voiceController } = startVoiceController();
 
-  await handsFree.speakText('Toss 1½ lb wings with ½ tsp salt and cook at 400 °F (205 °C).');
+  await voiceController.speakText('Toss 1½ lb wings with ½ tsp salt and cook at 400 °F (205 °C).');
 
   expect(app.ports.speech.speak).toHaveBeenCalledWith(
     'Toss 1½ pounds wings with ½ teaspoon salt and cook at 400 degrees.',
@@ -62,7 +62,7 @@ test('abbreviations are spoken as words', async () => {
 });
 
 test('a denied microphone is explained', () => {
-  const { app, listener } = startHandsFree();
+  const { app, listener } = startVoiceController();
 
   listener.onFailure('denied');
 
