@@ -30,21 +30,30 @@ describe.each(Object.entries(STORE_DEFINITIONS))('the %s store', (name, definiti
   });
 });
 
-test.each(listVersions(CACHE_VERSION))('all of the version %i catalog cache opens', async (version) => {
-  const { catalogCache } = createFakePorts();
-  await catalogCache.write(readSampleText('catalogCache', version));
-  const expectedEntry = JSON.parse(readSampleText('catalogCache', CACHE_VERSION));
+test.each(listVersions(CACHE_VERSION))(
+  'all of the version %i catalog cache opens',
+  async (version) => {
+    const { catalogCache } = createFakePorts();
+    await catalogCache.write(readSampleText('catalogCache', version));
+    const expectedEntry = JSON.parse(readSampleText('catalogCache', CACHE_VERSION));
 
-  expect(await readCacheEntry(catalogCache)).toMatchObject(expectedEntry);
-});
+    expect(await readCacheEntry(catalogCache)).toMatchObject(expectedEntry);
+  },
+);
 
 test.each(listVersions(BACKUP_VERSION))('all of the version %i backup opens', (version) => {
   const text = readSampleText('backup', version);
   const expectedEntries = Object.entries(STORE_DEFINITIONS)
     .filter(([, { key }]) => key in JSON.parse(text).stores)
-    .map(([name, definition]) => [name, JSON.parse(readSampleText(definition.key, definition.version)).state]);
+    .map(([name, definition]) => [
+      name,
+      JSON.parse(readSampleText(definition.key, definition.version)).state,
+    ]);
 
-  expect(parseBackup(text)).toMatchObject({ status: 'valid', data: Object.fromEntries(expectedEntries) });
+  expect(parseBackup(text)).toMatchObject({
+    status: 'valid',
+    data: Object.fromEntries(expectedEntries),
+  });
 });
 
 test('the sample rollback journal restores the favorites that it holds', () => {
