@@ -10,7 +10,14 @@ const ALLOWED_IMPORTS_BY_LAYER = {
   device: ['domain', 'ports'],
   state: ['domain', 'ports'],
   containers: ['domain', 'state', 'ui', 'navigation/routes.ts'],
-  screens: ['domain', 'state', 'ui', 'containers', 'navigation/routes.ts'],
+  screens: [
+    'domain',
+    'state',
+    'ui',
+    'containers',
+    'navigation/routes.ts',
+    'navigation/lazy-bundle.ts',
+  ],
 };
 
 const layerZones = Object.entries(ALLOWED_IMPORTS_BY_LAYER).map(([layer, allowedImports]) => ({
@@ -49,6 +56,16 @@ const purityRestrictions = [
   { object: 'Math', property: 'random', message: 'Take getRandom as a parameter.' },
 ];
 
+const STORE_READ_SELECTORS = [
+  '[arguments.0.name="app"]',
+  '[arguments.0.callee.name="useApp"]',
+  '[callee.property.name=/^(getState|getNowMs)$/]',
+];
+const renderReadRestriction = {
+  selector: `FunctionDeclaration[id.name=/^(use)?[A-Z]/] CallExpression:matches(${STORE_READ_SELECTORS}):not(:function :function *)`,
+  message: 'React Compiler caches this call, so its result goes stale. Read it through useStore.',
+};
+
 module.exports = defineConfig([
   { ignores: ['**/dist/**', '**/.expo/**', '**/.cache/**', 'build/**', 'test-results/**'] },
   expoConfig,
@@ -62,6 +79,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-default-export': 'error',
+      'no-restricted-syntax': ['error', renderReadRestriction],
       'no-restricted-globals': ['error', '__DEV__'],
       'no-restricted-properties': ['error', ...hermesRestrictions],
     },

@@ -12,6 +12,10 @@ const UNCOMPILED_PACKAGES = [
   '@shopify/flash-list',
 ];
 
+const [transformer, { caller }] = androidPreset.transform['\\.[jt]sx?$'];
+/** Compiles components with React Compiler, as app.json makes the bundler do. */
+const compilerTransform = [transformer, { caller: { ...caller, supportsReactCompiler: true } }];
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
@@ -25,7 +29,10 @@ module.exports = {
       preset: 'jest-expo/android',
       testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/android/setup.js'],
-      transform: { '\\.mjs$': androidPreset.transform['\\.[jt]sx?$'] },
+      transform: {
+        '/node_modules/.+\\.(mjs|[jt]sx?)$': [transformer, { caller }],
+        '\\.[jt]sx?$': compilerTransform,
+      },
       transformIgnorePatterns: [
         `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`,
         ...androidPreset.transformIgnorePatterns.slice(1),

@@ -1,3 +1,3 @@
-const { name, slug, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, userInterfaceStyle, web, experiments } = require('../app.json').expo;
 
-module.exports = { name, slug, userInterfaceStyle, platforms: ['web'], web: { output: 'single' } };
+module.exports = { name, slug, userInterfaceStyle, web, experiments, platforms: ['web'] };

@@ -2,7 +2,6 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentType, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -13,6 +12,7 @@ import { ConnectScreen } from './screens/connect/connect-screen';
 import { createAppContext } from './state/app-context';
 import { startApp } from './state/start-app';
 import { AppReactContext } from './state/use-app';
+import { GestureRoot } from './ui/gesture-root';
 import { ColorsContext, DARK_COLORS, LIGHT_COLORS } from './ui/theme';
 import { FONT_SOURCES } from './ui/typography';
 
@@ -31,16 +31,14 @@ export function createApp(ports: Ports): ComponentType {
     return (
       <AppReactContext value={app}>
         <ColorsContext value={colors}>
-          <GestureHandlerRootView
-            style={{ flex: 1, overflow: 'hidden', backgroundColor: colors.background }}
-          >
+          <GestureRoot style={{ flex: 1, overflow: 'hidden', backgroundColor: colors.background }}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <StatusBar style="auto" />
               {status === 'needs-connection' && <ConnectScreen />}
               {status === 'ready' && <RootNavigator />}
               <ToastHost />
             </SafeAreaProvider>
-          </GestureHandlerRootView>
+          </GestureRoot>
         </ColorsContext>
       </AppReactContext>
     );

@@ -26,11 +26,14 @@ export function StorageBanner() {
   const { storageProblems } = app.stores;
   const { items } = useStore(storageProblems);
   const kind = items[0]?.kind;
+  const isExportable = useStore(
+    storageProblems,
+    () => kind === 'unreadable' && listUnreadableRecords(app).length > 0,
+  );
   if (!kind) return null;
 
   const labels = items.filter((item) => item.kind === kind).map((item) => item.label);
   const message = formatMessage(kind, formatList(labels));
-  const isExportable = kind === 'unreadable' && listUnreadableRecords(app).length > 0;
 
   function dismissProblems() {
     storageProblems.setState({ items: items.filter((item) => item.kind !== kind) });

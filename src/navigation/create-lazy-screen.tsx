@@ -16,11 +16,13 @@ export function LoadingFallback() {
  * Splits a screen out of the start-up bundle. React.lazy alone suspends even for a loaded module,
  * and React then holds the fallback for 300 ms, so a preloaded screen bypasses it.
  */
-export function createLazyScreen(loadComponent: () => Promise<ComponentType>): LazyScreen {
+export function createLazyScreen(
+  selectComponent: (bundle: typeof import('./lazy-bundle')) => ComponentType,
+): LazyScreen {
   let loadedComponent: ComponentType | undefined;
 
   async function preload() {
-    loadedComponent = await loadComponent();
+    loadedComponent = selectComponent(await import('./lazy-bundle'));
     return { default: loadedComponent };
   }
 

@@ -4,21 +4,19 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
 
 import { TimerAnnouncer } from '../containers/timers/timer-announcer';
 import { TimerSheet } from '../containers/timers/timer-sheet';
 import { findInterruptedSession } from '../state/cooking/cook-session';
 import { useApp } from '../state/use-app';
 import { useColors } from '../ui/theme';
+import { usePreload } from '../ui/use-preload';
+import { STACK_OPTIONS } from './covered-screens';
 import { LAZY_SCREENS, preloadScreens } from './lazy-screens';
 import { LINKING } from './linking';
 import type { RootStackParams } from './routes';
 import { renderScreenLayout } from './screen-layout';
 import { TabNavigator } from './tab-navigator';
-
-/** Long enough for the first screen to paint. */
-const PRELOAD_DELAY_MS = 300;
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -34,10 +32,7 @@ export function RootNavigator() {
       navigationRef.navigate('CookMode', { recipeId: session.recipeId });
   }
 
-  useEffect(() => {
-    const timeout = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
+  usePreload(preloadScreens);
 
   return (
     <NavigationContainer
@@ -47,7 +42,7 @@ export function RootNavigator() {
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Recipe" component={LAZY_SCREENS.Recipe} />
         <Stack.Screen name="Steps" component={LAZY_SCREENS.Steps} />

@@ -7,6 +7,7 @@ import { Screen, ScreenScroll } from '../containers/screen';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { LAYOUT_STYLES } from '../ui/layout';
+import { HiddenWhileCovered } from './covered-screens';
 import { LoadingFallback } from './create-lazy-screen';
 import { useAppNavigation } from './routes';
 
@@ -35,8 +36,10 @@ function ErrorFallback({ resetErrorBoundary }: FallbackProps) {
 /** Confines a screen's loading state and its render errors to that screen. */
 export function renderScreenLayout({ children }: { children: ReactNode }) {
   return (
-    <ErrorBoundary FallbackComponent={ErrorFallback}>
-      <Suspense fallback={<LoadingFallback />}>{children}</Suspense>
-    </ErrorBoundary>
+    <HiddenWhileCovered>
+      <ErrorBoundary FallbackComponent={ErrorFallback}>
+        <Suspense fallback={<LoadingFallback />}>{children}</Suspense>
+      </ErrorBoundary>
+    </HiddenWhileCovered>
   );
 }

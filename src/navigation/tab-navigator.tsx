@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { DiscoverScreen } from '../screens/discover/discover-screen';
+import { STACK_OPTIONS } from './covered-screens';
 import { LAZY_SCREENS } from './lazy-screens';
 import type { PantryStackParams, TabParams } from './routes';
 import { renderScreenLayout } from './screen-layout';
@@ -12,7 +13,7 @@ const PantryStack = createNativeStackNavigator<PantryStackParams>();
 
 function PantryNavigator() {
   return (
-    <PantryStack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+    <PantryStack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
       <PantryStack.Screen name="Pantry" component={LAZY_SCREENS.Pantry} />
       <PantryStack.Screen name="Matches" component={LAZY_SCREENS.Matches} />
     </PantryStack.Navigator>

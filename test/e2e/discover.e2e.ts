@@ -28,6 +28,12 @@ function getTopTitle(page) {
   return getDeck(page).getByRole('heading');
 }
 
+/** The second card appears when the gesture libraries have loaded. */
+async function openSwipeableDeck(page) {
+  await openApp(page);
+  await expect(getDeck(page).getByRole('heading', { includeHidden: true })).toHaveCount(2);
+}
+
 async function readTopRecipe(page) {
   const topTitle = await getTopTitle(page).textContent();
   return recipes.find(({ title }) => title === topTitle);
@@ -65,7 +71,7 @@ for (const input of ['touch', 'mouse']) {
   test(`acceptance 4: a right swipe by ${input} saves a favorite and records a like`, async ({
     page,
   }) => {
-    await openApp(page);
+    await openSwipeableDeck(page);
     const recipe = await readTopRecipe(page);
 
     await dragElement(page, getTopCard(page), { deltaX: 150, input });
@@ -80,7 +86,7 @@ for (const input of ['touch', 'mouse']) {
 }
 
 test('a left swipe records a skip and brings up the card that was behind', async ({ page }) => {
-  await openApp(page);
+  await openSwipeableDeck(page);
   const recipe = await readTopRecipe(page);
   const nextTitle = await getDeck(page)
     .getByRole('heading', { includeHidden: true })
@@ -94,7 +100,7 @@ test('a left swipe records a skip and brings up the card that was behind', async
 });
 
 test('a short drag moves the card, which returns without a swipe or a press', async ({ page }) => {
-  await openApp(page);
+  await openSwipeableDeck(page);
   const start = await getCenter(getTopCard(page));
   const getOffsetX = async () => (await getCenter(getTopCard(page))).x - start.x;
 
@@ -110,7 +116,7 @@ test('a short drag moves the card, which returns without a swipe or a press', as
 });
 
 test('undo returns a swiped card to the top, where a tap opens it', async ({ page }) => {
-  await openApp(page);
+  await openSwipeableDeck(page);
   const recipe = await readTopRecipe(page);
   await dragElement(page, getTopCard(page), { deltaX: 150 });
 

@@ -71,7 +71,7 @@ test('a timer that the clock jumps past shows as done, also after a restart', as
 });
 
 test('"Try again" loads a screen whose chunk failed to download', async ({ page }) => {
-  await page.route('**/settings-screen-*.js', (route) => route.abort());
+  await page.route('**/lazy-bundle-*.js', (route) => route.abort());
   await openApp(page, '/settings');
   await expect(getButton(page, 'Go back')).toBeVisible();
   await page.unrouteAll();
@@ -84,7 +84,7 @@ test('"Try again" loads a screen whose chunk failed to download', async ({ page 
 test('"Try again" recovers the recipe grid after its chunk failed to download', async ({
   page,
 }) => {
-  await page.route('**/collection-grid-*.js', (route) => route.abort());
+  await page.route('**/lazy-bundle-*.js', (route) => route.abort());
   await openApp(page);
   await page.getByRole('radio', { name: 'Favorites' }).click();
   await getButton(page, 'Try again').waitFor();

@@ -1,5 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ComponentType, useState } from 'react';
+import { useStore } from 'zustand';
 
 import type { Recipe } from '../../domain/catalog/recipe';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
@@ -43,7 +44,7 @@ function RecipeNotFound() {
 function AccessGate({ recipe, feature, Content }: RecipeGateProps & { recipe: Recipe }) {
   const app = useApp();
   const tier = useTier();
-  const isAllowed = canOpenRecipe(app, tier, recipe, feature);
+  const isAllowed = useStore(app.stores.timers, () => canOpenRecipe(app, tier, recipe, feature));
 
   // The user may be cooking without a timer, so an open screen keeps its access.
   const [wasAllowed, setWasAllowed] = useState(isAllowed);

@@ -1,6 +1,6 @@
 import Heart from 'lucide-react-native/icons/heart';
 import Settings from 'lucide-react-native/icons/settings';
-import { lazy, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { lazy, useDeferredValue, useMemo, useState } from 'react';
 
 import { ActiveFilterChips } from '../../containers/discovery/active-filter-chips';
 import { ChipScrollRow } from '../../containers/discovery/chip-scroll-row';
@@ -15,14 +15,12 @@ import { useCatalog } from '../../state/catalog/selectors';
 import { useDeck } from '../../state/discovery/use-deck';
 import { IconButton } from '../../ui/button';
 import { Chip } from '../../ui/chip';
+import { usePreload } from '../../ui/use-preload';
 import { ForYou } from './for-you';
-
-/** Long enough for the first paint. */
-const PRELOAD_DELAY_MS = 300;
 
 /** Loaded lazily to keep FlashList out of the start-up bundle. */
 async function loadCollectionGrid() {
-  return { default: (await import('./collection-grid')).CollectionGrid };
+  return { default: (await import('../../navigation/lazy-bundle')).CollectionGrid };
 }
 
 export function DiscoverScreen() {
@@ -37,11 +35,7 @@ export function DiscoverScreen() {
   // React.lazy caches a rejection, so each mount gets its own and "Try again" loads again.
   const [CollectionGrid] = useState(() => lazy(loadCollectionGrid));
 
-  useEffect(() => {
-    // If the preload fails, the grid is loaded again when it is first shown.
-    const timeout = setTimeout(() => loadCollectionGrid().catch(() => {}), PRELOAD_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
+  usePreload(loadCollectionGrid);
 
   return (
     <Screen

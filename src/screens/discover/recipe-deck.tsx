@@ -16,9 +16,10 @@ import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { SPACING } from '../../ui/theme';
 import { useWindowLayout } from '../../ui/use-window-layout';
 import { CardContent } from './card-content';
+import { type CardPosition, NEXT_CARD_OFFSET } from './card-props';
+import { DeckCard } from './deck-card';
 import { EmptyDeck } from './empty-deck';
 import { SurpriseButton } from './surprise-button';
-import { type CardPosition, NEXT_CARD_OFFSET, SwipeCard } from './swipe-card';
 
 /** At a font scale of 1. */
 const MIN_CARD_HEIGHT = 190;
@@ -61,14 +62,14 @@ export function RecipeDeck({ deck }: { deck: Deck }) {
       <View style={[styles.stack, hasSideButtons && LAYOUT_STYLES.fill, { minHeight }]}>
         {!topCard && <EmptyDeck blockingRule={blockingRule} />}
         {stack.map(({ recipe, position }) => (
-          <SwipeCard
+          <DeckCard
             key={recipe.id}
             position={position}
             onSwipe={swipeTopCard}
             onPress={() => navigation.navigate('Recipe', { recipeId: recipe.id })}
           >
             <CardContent recipe={recipe} coverage={getPantryCoverage(recipe, pantryIndex)} />
-          </SwipeCard>
+          </DeckCard>
         ))}
         {undoableSwipe && (
           <IconButton

@@ -1,17 +1,14 @@
 import { MotiView } from 'moti';
-import { type ReactNode, useEffect } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { SwipeAction } from '../../domain/discovery/deck-history';
 import { LAYOUT_STYLES } from '../../ui/layout';
-import { RADIUS } from '../../ui/theme';
+import { CardButton } from './card-button';
+import { type CardProps, NEXT_CARD_OFFSET } from './card-props';
 import { SwipeLabel } from './swipe-label';
-
-/** How far the next card shows below the top card. */
-export const NEXT_CARD_OFFSET = 10;
 
 const SWIPE_THRESHOLD = 90;
 /** A flick counts as the distance that it would cover in this time. */
@@ -30,16 +27,7 @@ const STYLES_BY_POSITION = {
 };
 const NEXT_ENTRY_STYLE = { ...STYLES_BY_POSITION.next, opacity: 0, translateY: 0 };
 
-export type CardPosition = keyof typeof STYLES_BY_POSITION;
-
-type SwipeCardProps = {
-  position: CardPosition;
-  onSwipe(action: SwipeAction): void;
-  onPress(): void;
-  children: ReactNode;
-};
-
-export function SwipeCard({ position, onSwipe, onPress, children }: SwipeCardProps) {
+export function SwipeCard({ position, onSwipe, onPress, children }: CardProps) {
   const isTop = position === 'top';
   const isInDeck = isTop || position === 'next';
   const dragX = useSharedValue(0);
@@ -86,15 +74,9 @@ export function SwipeCard({ position, onSwipe, onPress, children }: SwipeCardPro
     >
       <GestureDetector gesture={panGesture} touchAction="pan-y">
         <Animated.View style={[LAYOUT_STYLES.fill, dragStyle]}>
-          <Pressable
-            role="button"
-            accessibilityHint="Opens the recipe"
-            disabled={!isTop}
-            onPress={pressUnlessDragged}
-            style={({ pressed }) => [styles.button, pressed && styles.pressed]}
-          >
+          <CardButton disabled={!isTop} onPress={pressUnlessDragged}>
             {children}
-          </Pressable>
+          </CardButton>
           <SwipeLabel action="liked" dragX={dragX} threshold={SWIPE_THRESHOLD} />
           <SwipeLabel action="skipped" dragX={dragX} threshold={-SWIPE_THRESHOLD} />
         </Animated.View>
@@ -106,6 +88,4 @@ export function SwipeCard({ position, onSwipe, onPress, children }: SwipeCardPro
 const styles = StyleSheet.create({
   layer: { transformOrigin: 'bottom' },
   inert: { pointerEvents: 'none' },
-  button: { flex: 1, borderRadius: RADIUS.xl },
-  pressed: { transform: [{ scale: 0.985 }] },
 });

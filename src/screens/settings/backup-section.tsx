@@ -1,6 +1,7 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useRef, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { listUnreadableRecords } from '../../state/backup/backup-data';
 import type { Backup } from '../../state/backup/backup-file';
@@ -24,6 +25,10 @@ export function BackupSection() {
   const app = useApp();
   const [selection, setSelection] = useState<BackupSelection | null>(null);
   const isSystemDialogOpen = useRef(false);
+  const hasUnreadableRecords = useStore(
+    app.stores.storageProblems,
+    () => listUnreadableRecords(app).length > 0,
+  );
 
   /** The share sheet and the picker reject a second request, as a double tap would make. */
   async function runExclusively(task: () => Promise<void>) {
@@ -52,7 +57,7 @@ export function BackupSection() {
         icon={FileUp}
         label="Export backup"
         detail={
-          listUnreadableRecords(app).length > 0
+          hasUnreadableRecords
             ? 'Includes a copy of the data that couldn’t be read'
             : 'Only this device has your data'
         }

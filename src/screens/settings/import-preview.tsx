@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import dayjs from 'dayjs';
 
 import { getBackupData } from '../../state/backup/backup-data';
@@ -8,7 +9,9 @@ import { Card, Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
 export function ImportPreview({ fileName, backup }: { fileName: string; backup: Backup }) {
-  const changes = describeChanges(getBackupData(useApp()), backup.data);
+  const app = useApp();
+  const [currentData] = useState(() => getBackupData(app));
+  const changes = describeChanges(currentData, backup.data);
   return (
     <>
       <Column gap="xs">

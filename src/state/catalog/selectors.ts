@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 
 import { type Catalog, indexById } from '../../domain/catalog/catalog';
 import type { Recipe } from '../../domain/catalog/recipe';
@@ -42,6 +43,9 @@ export function useChart(): ChartFood[] {
 
 export function usePictureSource(url: string): PictureSource | null {
   const app = useApp();
-  useStore(app.stores.catalog, (state) => state.pictureRevision);
-  return app.ports.pictures.getSource(url);
+  // The store's pictureRevision changes when downloaded pictures become available.
+  return useStore(
+    app.stores.catalog,
+    useShallow(() => app.ports.pictures.getSource(url)),
+  );
 }

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import { formatStepText } from '../../domain/amounts/format-step-text';
 import type { Recipe } from '../../domain/catalog/recipe';
@@ -12,9 +13,10 @@ import { useApp } from '../use-app';
 import { getRecipeServings, useRecipePreferences } from './recipe-preferences';
 
 export function useCookPlan(recipe: Recipe): CookPlan {
+  const app = useApp();
   const { fryer } = useSettings();
   const { feedbackPercent } = useRecipePreferences(recipe.id);
-  const servings = getRecipeServings(useApp(), recipe);
+  const servings = useStore(app.stores.recipePreferences, () => getRecipeServings(app, recipe));
   return useMemo(
     () => buildCookPlan(recipe, { servings, fryer, feedbackPercent }),
     [recipe, servings, fryer, feedbackPercent],
