@@ -6,6 +6,7 @@ import { createQuickCookTimerRequest } from '../../domain/fryer/quick-cook-timer
 import { useSettings } from '../../state/settings';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { ChartAllergenNote } from './chart-allergen-note';
 import { QuickCookPanel } from './quick-cook-panel';
 import { StartTimerButton } from './start-timer-button';
 
@@ -27,6 +28,7 @@ export function ChartFoodSheet({ food, onClose }: ChartFoodSheetProps) {
       <Text variant="caption" color="muted">
         {formatChartSource(food)}. Fryers vary, so check the food before serving.
       </Text>
+      <ChartAllergenNote />
     </Sheet>
   );
 }

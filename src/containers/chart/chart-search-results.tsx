@@ -11,6 +11,7 @@ import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { useWindowLayout } from '../../ui/use-window-layout';
+import { ChartAllergenNote } from './chart-allergen-note';
 import { ChartFoodRow } from './chart-food-row';
 import { ChartFoodSheet } from './chart-food-sheet';
 
@@ -52,6 +53,7 @@ export function ChartSearchResults({ query }: { query: string }) {
           />
         )}
       </Row>
+      <ChartAllergenNote />
       {foods.slice(0, isExpanded ? EXPANDED_ROW_COUNT : collapsedRowCount).map((food) => (
         <ChartFoodRow key={food.id} food={food} isCompact onOpen={setSelectedFood} />
       ))}

@@ -1,5 +1,6 @@
 import type { IngredientsById } from '../catalog/ingredient';
 import type { Recipe, RecipeIngredient } from '../catalog/recipe';
+import { searchWithConstraints } from './query-constraints';
 import { createTextIndex } from './text-search';
 
 /** An empty index of recipes by title, tags and every name of their ingredients. */
@@ -26,8 +27,9 @@ export function createRecipeIndex(ingredientsById: IngredientsById) {
     return ingredientsById.get(ingredientId)?.isStaple ?? false;
   }
 
-  return createTextIndex<Recipe>((recipe) => [
-    recipe.title,
+  const { addItem, searchItems } = createTextIndex<Recipe>((recipe) => [
+    // Fries are chips to a British cook.
+    recipe.title.replace(/\bfries\b/i, '$& chips'),
     [
       recipe.category,
       ...recipe.ingredients
@@ -39,4 +41,5 @@ export function createRecipeIndex(ingredientsById: IngredientsById) {
     // Last, so that "pepper" lists bell peppers before everything seasoned with black pepper.
     recipe.ingredients.filter(isStaple).map(getIngredientText),
   ]);
+  return { addItem, searchItems: (query: string) => searchWithConstraints(query, searchItems) };
 }
