@@ -13,6 +13,8 @@ export type PlannerInput = Pick<Catalog, 'recipes' | 'recipesById' | 'ingredient
   getRandom(): number;
 };
 
+const MAX_EVERYDAY_TOTAL_MIN = 45;
+
 /** The inside-out Fisher-Yates shuffle. */
 function shuffleRecipes(recipes: readonly Recipe[], getRandom: () => number): Recipe[] {
   const shuffled: Recipe[] = [];
@@ -46,7 +48,8 @@ function interleaveByKey(
 
 /**
  * The recipes of `course` that meet the restrictions and are not in the week yet, best first:
- * favorites lead, and categories and main ingredients alternate so that the proteins vary.
+ * favorites, then everyday recipes, then long ones. Within each group, categories and main
+ * ingredients alternate so that the proteins vary.
  */
 export function rankCandidates(input: PlannerInput, course: Course): Recipe[] {
   const { recipes, recipesById, ingredientsById, weekEntries, restrictions, favoriteIds } = input;
@@ -72,8 +75,11 @@ export function rankCandidates(input: PlannerInput, course: Course): Recipe[] {
 
   const favorites = eligibleRecipes.filter(({ id }) => favoriteIds.has(id));
   const otherRecipes = eligibleRecipes.filter(({ id }) => !favoriteIds.has(id));
+  const everydayRecipes = otherRecipes.filter(({ totalMin }) => totalMin <= MAX_EVERYDAY_TOTAL_MIN);
+  const longRecipes = otherRecipes.filter(({ totalMin }) => totalMin > MAX_EVERYDAY_TOTAL_MIN);
   return [
     ...sortForVariety(favorites, plannedRecipes),
-    ...sortForVariety(otherRecipes, [...plannedRecipes, ...favorites]),
+    ...sortForVariety(everydayRecipes, [...plannedRecipes, ...favorites]),
+    ...sortForVariety(longRecipes, []),
   ];
 }

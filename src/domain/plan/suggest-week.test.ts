@@ -122,3 +122,18 @@ test('avoids a recipe with unknown calories when there is a calorie target', () 
     'unknown',
   );
 });
+
+test('prefers recipes of 45 minutes or less', () => {
+  const totalsMin = suggestRecipeIds(catalog).map((id) => catalog.recipesById.get(id).totalMin);
+
+  expect(Math.max(...totalsMin)).toBeLessThanOrEqual(45);
+});
+
+test('gives lunch the quicker dish', () => {
+  const recipes = [buildMeal('roast', 400, 30, { totalMin: 90 }), buildMeal('wings')];
+
+  expect(suggestRecipeIds({ recipes, favoriteIds: new Set(['roast']) })).toEqual([
+    'wings',
+    'roast',
+  ]);
+});

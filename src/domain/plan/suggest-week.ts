@@ -59,10 +59,12 @@ export function suggestWeek(input: PlannerInput): (PlanSlot & { recipeId: string
   const candidates = rankCandidates(input, 'main');
   const matchedDays = matchDays(listOpenDays(input), candidates, input.targets);
   const days = fillRemainingDays(spreadCategories(matchedDays, input.targets), candidates, input);
-  return days.flatMap(({ emptySlots, recipes }) =>
-    emptySlots.flatMap((slot, index) => {
-      const recipe = recipes[index];
+  return days.flatMap(({ emptySlots, recipes }) => {
+    // Lunch is the first slot, and takes the quicker dish.
+    const sortedRecipes = [...recipes].sort((left, right) => left.totalMin - right.totalMin);
+    return emptySlots.flatMap((slot, index) => {
+      const recipe = sortedRecipes[index];
       return recipe ? { ...slot, recipeId: recipe.id } : [];
-    }),
-  );
+    });
+  });
 }
