@@ -46,7 +46,11 @@ export function groupListByAisle(
   items: readonly ShoppingItem[],
   { ingredientsById }: CatalogIndexes,
 ): ListSection[] {
-  const lines = [...groupByKey(items, getMergeKey).values()].map((lineItems) => ({
+  // Ids are names, so sorting by key puts lemons, lemon juice and lemon zest together.
+  const groups = [...groupByKey(items, getMergeKey)].sort(([left], [right]) =>
+    left < right ? -1 : 1,
+  );
+  const lines = groups.map(([, lineItems]) => ({
     items: lineItems,
     ingredient: getItemIngredient(lineItems[0], ingredientsById),
   }));

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 
 import type { Ingredient } from '../../domain/catalog/ingredient';
+import { formatSuggestion } from '../../domain/pantry/format-suggestion';
 import { splitEntries } from '../../domain/pantry/parse-pantry-text';
 import { useCatalog } from '../../state/catalog/selectors';
 import { addPantryText, type PantryInputState } from '../../state/pantry/add-pantry-text';
@@ -31,9 +32,10 @@ export function PantryInput({ onSubmit }: { onSubmit(): void }) {
   const lookup = getIngredientLookup(useCatalog());
   const inputRef = useRef<TextInput>(null);
   const [{ text, confirmation = '', error }, setInput] = useState<PantryInputState>({ text: '' });
+  const typedName = splitEntries(text).at(-1) ?? '';
   const suggestions = useMemo(
-    () => lookup.suggestIngredients(splitEntries(text).at(-1) ?? '', MAX_SUGGESTIONS),
-    [lookup, text],
+    () => lookup.suggestIngredients(typedName, MAX_SUGGESTIONS),
+    [lookup, typedName],
   );
 
   function submitText(submittedText: string) {
@@ -102,7 +104,7 @@ export function PantryInput({ onSubmit }: { onSubmit(): void }) {
             <Chip
               key={ingredient.id}
               icon={Plus}
-              label={ingredient.plural}
+              label={formatSuggestion(ingredient, typedName)}
               aria-label={`Add ${ingredient.plural}`}
               onPress={() => acceptSuggestion(ingredient)}
             />
