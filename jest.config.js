@@ -17,6 +17,8 @@ const [transformer, { caller }] = androidPreset.transform['\\.[jt]sx?$'];
 const compilerTransform = [transformer, { caller: { ...caller, supportsReactCompiler: true } }];
 
 module.exports = {
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     {

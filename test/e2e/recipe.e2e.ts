@@ -81,16 +81,16 @@ test('a 200 °C dial adjusts the timer and keeps the recipe’s own figures', as
   await page.goto('/recipe/r-101');
 
   await expect(getFryerPanel(page)).toContainText(
-    /400 °F.*22 min.*390 °F · 200 °C for 23 min 15 sec \(estimate\)/,
+    /400 °F.*22 min.*390 °F · 200 °C for 24 min \(estimate\)/,
   );
-  await expect(getButton(page, 'Start 23:15')).toBeVisible();
+  await expect(getButton(page, 'Start 24:00')).toBeVisible();
 });
 
 test('"Needed more" lengthens the next timer until it is reset', async ({ page }) => {
   await openApp(page, '/recipe/r-101/steps');
 
   await getButton(page, 'Needed more').click();
-  await expect(getButton(page, 'Start 24:15')).toBeVisible();
+  await expect(getButton(page, 'Start 25:00')).toBeVisible();
 
   await getButton(page, 'Reset time').click();
   await expect(getButton(page, 'Start 22:00')).toBeVisible();
@@ -102,4 +102,22 @@ test('a link to an unknown recipe offers Search', async ({ page }) => {
   await getButton(page, 'Search recipes').click();
 
   await expect(page).toHaveURL('/search');
+});
+
+test('an ingredient that the pantry covers is marked', async ({ page }) => {
+  const items = [{ id: 'a', ingredientId: 'chicken', addedAt: '2027-01-01T00:00:00.000Z' }];
+
+  await openApp(page, '/recipe/r-101', { stores: { pantry: { items } } });
+
+  await expect(getWingsRow(page)).toContainText('Have');
+});
+
+test('a picture that cannot load shows its blurred placeholder', async ({ page }) => {
+  await page.route('**/pictures/**', (route) => route.abort());
+
+  await openApp(page, '/recipe/r-101');
+
+  await expect(page.locator('img[src^="data:image/webp"]').filter({ visible: true })).toHaveCount(
+    1,
+  );
 });

@@ -38,6 +38,7 @@ export function buildRecipe(overrides = {}) {
     rawProtein: 'poultry',
     baseServings: 2,
     servingsPerLoad: 2,
+    isIndivisible: false,
     tempF: 400,
     tempC: 205,
     doneTempF: 165,

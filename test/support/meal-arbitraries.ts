@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { RAW_PROTEINS } from '../../src/domain/catalog/enums';
 import { SAFE_MINIMUMS_BY_RAW_PROTEIN } from '../../src/domain/catalog/food-safety';
+import { getDrawerCapacity } from '../../src/domain/fryer/fryer-profile';
 import { divideIntoBatches, WAIT_PENALTIES } from '../../src/domain/together/dish';
 import { readBuiltCatalog, readBuiltJson } from './built-catalog';
 import { buildDish, buildStage, createDishResolver } from './together';
@@ -45,7 +46,7 @@ const dishFieldsArbitrary = fc.record({
 function buildGeneratedDish({ firstStage, laterStages, ...fields }, fryer) {
   return buildDish('Dish', {
     ...fields,
-    ...divideIntoBatches(fields.servingsPerLoad, { servings: fields.servings, fryer }),
+    ...divideIntoBatches(fields.servings, getDrawerCapacity(fields.servingsPerLoad, fryer)),
     stages: [{ ...firstStage, pauseSec: 0 }, ...laterStages],
     doneTempF: SAFE_MINIMUMS_BY_RAW_PROTEIN[fields.rawProtein]?.doneTempF ?? null,
   });

@@ -79,6 +79,7 @@ export function assembleRecipe(
     rawProtein: getStrictestRawProtein(listRawProteins(ingredients, ingredientsById)),
     baseServings: servings,
     servingsPerLoad: frontMatter.servingsPerLoad,
+    isIndivisible: frontMatter.indivisible,
     tempF,
     tempC: convertToFryerCelsius(tempF),
     doneTempF: frontMatter.doneTempF,

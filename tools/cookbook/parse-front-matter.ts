@@ -1,10 +1,9 @@
 import * as v from 'valibot';
 
+import { servingsSchema } from '../../src/domain/amounts/scale-amount';
 import { COURSES, DIFFICULTIES } from '../../src/domain/catalog/enums';
 import { positiveIntegerSchema, positiveNumberSchema } from '../../src/domain/schema-fields';
 import type { ReportError } from './recipe-source';
-
-const MAX_SERVINGS = 12;
 
 const textSchema = v.pipe(v.string(), v.trim(), v.nonEmpty());
 
@@ -17,8 +16,9 @@ const frontMatterSchema = v.strictObject(
     cuisine: v.pipe(v.string(), v.regex(/^[a-z]+([ -][a-z]+)*$/, 'expected lower-case words')),
     difficulty: v.picklist(DIFFICULTIES),
     main: textSchema,
-    servings: v.pipe(positiveIntegerSchema, v.maxValue(MAX_SERVINGS)),
+    servings: servingsSchema,
     servingsPerLoad: positiveNumberSchema,
+    indivisible: v.optional(v.boolean(), false),
     prepMin: positiveIntegerSchema,
     cookMin: positiveIntegerSchema,
     doneTempF: v.nullish(positiveIntegerSchema, null),

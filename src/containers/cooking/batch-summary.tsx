@@ -1,21 +1,31 @@
 import Layers from 'lucide-react-native/icons/layers';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import type { CookPlan } from '../../domain/cooking/cook-plan';
-import { formatFryerSize, getDrawerCapacity } from '../../domain/fryer/fryer-profile';
+import { formatSizeAdvice } from '../../domain/cooking/format-cook-plan';
+import { formatFryerSize } from '../../domain/fryer/fryer-profile';
 import { formatMinutes } from '../../domain/text/format-duration';
 import { formatItemCount } from '../../domain/text/format-text';
 import { useSettings } from '../../state/settings';
 import { IconText } from '../../ui/icon';
 
+/** Renders nothing for a cook that fits one drawer as written. */
 export function BatchSummary({ plan }: { plan: CookPlan }) {
   const { fryer } = useSettings();
-  const usesBothDrawers =
-    plan.servings / plan.batchCount > getDrawerCapacity(plan.recipe.servingsPerLoad, fryer);
   const batchText = formatItemCount(plan.batchCount, 'batch', 'batches');
-  const fryerText = `${usesBothDrawers ? 'both drawers of ' : ''}your ${formatFryerSize(fryer)} fryer`;
+  const fryerText = plan.usesBothDrawers ? 'both drawers' : `your ${formatFryerSize(fryer)} fryer`;
+  const summary = `${batchText} in ${fryerText} · about ${formatMinutes(plan.totalMin)}`;
+  const sizeAdvice = formatSizeAdvice(plan, fryer);
   return (
-    <IconText
-      icon={Layers}
-    >{`${batchText} in ${fryerText} · about ${formatMinutes(plan.totalMin)}`}</IconText>
+    <>
+      {(plan.batchCount > 1 || plan.usesBothDrawers) && (
+        <IconText icon={Layers}>{summary}</IconText>
+      )}
+      {sizeAdvice !== null && (
+        <IconText icon={TriangleAlert} color="accent">
+          {sizeAdvice}
+        </IconText>
+      )}
+    </>
   );
 }

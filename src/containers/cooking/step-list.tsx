@@ -27,12 +27,12 @@ export function StepList({ plan, steps, label, firstNumber = 1 }: StepListProps)
               <Text variant="captionStrong">{firstNumber + index}</Text>
             </View>
             <Column gap="sm" style={LAYOUT_STYLES.fill}>
-              <Text>{formatStep(plannedStep)}</Text>
               {note !== null && (
                 <Text variant="captionStrong" color="accent">
                   {note}
                 </Text>
               )}
+              <Text>{formatStep(plannedStep)}</Text>
               <StepTimerControl plan={plan} plannedStep={plannedStep} />
             </Column>
           </Row>

@@ -109,6 +109,8 @@ export const recipeSchema = v.object({
   baseServings: v.pipe(positiveIntegerSchema, v.maxValue(100)),
   /** Servings that fit a 4 qt basket. */
   servingsPerLoad: createRangeSchema(0.25, 100),
+  /** True when `baseServings` is one bird, roast or pan, which cannot be split into batches. */
+  isIndivisible: v.boolean(),
   tempF: tempFSchema,
   tempC: createRangeSchema(25, 320),
   doneTempF: v.nullable(tempFSchema),

@@ -52,6 +52,7 @@ export const recipeRecordSchema = v.object({
   mainIngredientId: v.optional(recipe.mainIngredientId),
   rawProtein: v.optional(recipe.rawProtein),
   servingsPerLoad: v.optional(recipe.servingsPerLoad),
+  isIndivisible: v.optional(recipe.isIndivisible, false),
   tempC: v.nullish(recipe.tempC),
   doneTempF: v.optional(recipe.doneTempF),
   prepMin: v.optional(recipe.prepMin, 0),

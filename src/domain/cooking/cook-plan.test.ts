@@ -52,6 +52,28 @@ describe('batches', () => {
     ]);
   });
 
+  test.each([
+    [4, 3, 1],
+    [5, 4, 2],
+    [8, 6, 2],
+    [8, 8, 1],
+  ])(
+    'a roast for 4, set to %i servings in %i qt, takes %i batches',
+    (servings, basketSize, batchCount) => {
+      const recipe = buildRecipe({ isIndivisible: true, baseServings: 4, servingsPerLoad: 4 });
+
+      expect(buildPlan({ recipe, servings, basketSize }).batchCount).toBe(batchCount);
+    },
+  );
+
+  test('a cook that needs two drawers says to preheat and use both', () => {
+    const plan = buildPlan({ servings: 4, drawerCount: 2 });
+
+    expect(
+      plan.steps.flatMap((plannedStep) => formatStepNote(plan, plannedStep, 'F') ?? []),
+    ).toEqual(['Preheat both drawers.', 'Use both drawers.']);
+  });
+
   test('the fryer preheats once', () => {
     expect(filterSteps(buildPlan({ servings: 5 }), 'preheat')).toHaveLength(1);
   });
@@ -84,7 +106,7 @@ describe('adjustments', () => {
 
   test('a dial that stops at 200 °C gets that setting and a longer estimate', () => {
     expect(formatPlanAdjustment(buildPlan({ maxTempF: 390 }), 'C')).toBe(
-      'On your fryer: 200 °C · 390 °F for 23 min 15 sec (estimate)',
+      'On your fryer: 200 °C · 390 °F for 24 min (estimate)',
     );
   });
 
@@ -101,7 +123,7 @@ describe('adjustments', () => {
   });
 
   test('"needed more" lengthens the timer', () => {
-    expect(listCookDurationsSec(buildPlan({ feedbackPercent: 10 }))).toEqual([1455]);
+    expect(listCookDurationsSec(buildPlan({ feedbackPercent: 10 }))).toEqual([1500]);
   });
 
   const rawProteinOptions = fc.record({

@@ -1,6 +1,6 @@
 import type { Recipe, Step, Turn } from '../catalog/recipe';
 import { adjustCookSetting } from '../fryer/adjust-cook-setting';
-import { type FryerProfile, getBatchCount } from '../fryer/fryer-profile';
+import { type FryerProfile, getRecipeCapacity } from '../fryer/fryer-profile';
 import { getStepDoneTempF } from './step-doneness';
 
 /** One execution of a recipe step, adjusted to the user's fryer. */
@@ -21,6 +21,7 @@ export type CookPlan = {
   recipe: Recipe;
   servings: number;
   batchCount: number;
+  usesBothDrawers: boolean;
   steps: PlannedStep[];
   totalMin: number;
 };
@@ -59,7 +60,10 @@ function computeTotalMin(recipe: Recipe, steps: PlannedStep[], fryer: FryerProfi
 
 export function buildCookPlan(recipe: Recipe, options: CookPlanOptions): CookPlan {
   const { servings, fryer, feedbackPercent } = options;
-  const batchCount = getBatchCount(servings, recipe.servingsPerLoad, fryer);
+  const loadCount = Math.ceil(servings / getRecipeCapacity(recipe, fryer));
+  // Two drawers cook at the same time, so one batch fills both.
+  const batchCount = Math.ceil(loadCount / fryer.drawerCount);
+  const usesBothDrawers = loadCount > batchCount;
   const recipeSteps = recipe.steps.filter((step) => fryer.usesPreheat || step.kind !== 'preheat');
   const cookSteps = recipe.steps.filter((step) => step.kind === 'cook' && step.timerSec !== null);
   const skipsPreheat = !fryer.usesPreheat && recipe.preheatMin > 0;
@@ -88,7 +92,14 @@ export function buildCookPlan(recipe: Recipe, options: CookPlanOptions): CookPla
   }
 
   const steps = expandBatches(recipeSteps, batchCount).map(planStep);
-  return { recipe, servings, batchCount, steps, totalMin: computeTotalMin(recipe, steps, fryer) };
+  return {
+    recipe,
+    servings,
+    batchCount,
+    usesBothDrawers,
+    steps,
+    totalMin: computeTotalMin(recipe, steps, fryer),
+  };
 }
 
 /** The steps of the plan without the repetitions for later batches. */

@@ -2,6 +2,7 @@ import type { TemperatureScale } from '../amounts/temperature';
 import type { Recipe, Step, Turn } from '../catalog/recipe';
 import type { CookSetting } from '../fryer/adjust-cook-setting';
 import { formatCookSetting, formatFryerEstimate } from '../fryer/format-cook-setting';
+import { type FryerProfile, getDrawerCapacity } from '../fryer/fryer-profile';
 import { formatDuration } from '../text/format-duration';
 import { capitalizeText, formatList } from '../text/format-text';
 import { type CookPlan, getFirstBatchSteps, type PlannedStep } from './cook-plan';
@@ -80,12 +81,42 @@ function formatBatchInstruction(plan: CookPlan, plannedStep: PlannedStep): strin
   return `Move the cooked batch to a clean plate, then load ${nextLoad}.`;
 }
 
+function formatDrawerInstruction(plan: CookPlan, { step }: PlannedStep): string | null {
+  if (!plan.usesBothDrawers) return null;
+  if (step.kind === 'preheat') return 'Preheat both drawers.';
+  return step === plan.recipe.steps.find(({ isPerBatch }) => isPerBatch)
+    ? 'Use both drawers.'
+    : null;
+}
+
+/** The cook time of one bird, roast or pan holds only at the size that the recipe states. */
+export function formatSizeAdvice(
+  { recipe, servings }: CookPlan,
+  fryer: FryerProfile,
+): string | null {
+  const { isIndivisible, baseServings, servingsPerLoad } = recipe;
+  if (!isIndivisible) return null;
+
+  const sentences = [];
+  if (getDrawerCapacity(servingsPerLoad, fryer) < baseServings)
+    sentences.push('It may not fit your basket.');
+  if (servings !== baseServings)
+    sentences.push(`The times are for one that serves ${baseServings}.`);
+  if (servings < baseServings) sentences.push('Check a smaller one early.');
+  if (servings > baseServings) sentences.push('Make several, not a bigger one.');
+  return sentences.join(' ') || null;
+}
+
 /** What the user does differently from the step as written, or null. */
 export function formatStepNote(
   plan: CookPlan,
   plannedStep: PlannedStep,
   scale: TemperatureScale,
 ): string | null {
-  const notes = [formatBatchInstruction(plan, plannedStep), formatAdjustment([plannedStep], scale)];
+  const notes = [
+    formatBatchInstruction(plan, plannedStep),
+    formatDrawerInstruction(plan, plannedStep),
+    formatAdjustment([plannedStep], scale),
+  ];
   return notes.filter(Boolean).join(' ') || null;
 }

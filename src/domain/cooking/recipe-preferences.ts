@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 
-import { servingsSchema } from '../amounts/scale-amount';
+import { MAX_SERVINGS, servingsSchema } from '../amounts/scale-amount';
+import type { Recipe } from '../catalog/recipe';
 import { nonEmptyStringSchema } from '../schema-fields';
+import { DEFAULT_SETTINGS } from '../settings';
 
 export const MAX_NOTE_LENGTH = 2000;
 
@@ -29,6 +31,13 @@ export const DEFAULT_RECIPE_PREFERENCES: Omit<RecipePreferences, 'recipeId'> = {
   feedbackPercent: 0,
   note: '',
 };
+
+/** A meal follows the household size once the user has changed it. Anything else stays as written. */
+export function getDefaultServings(recipe: Recipe, householdSize: number): number {
+  const isDivisibleMeal = !recipe.isIndivisible && ['main', 'side'].includes(recipe.course);
+  const followsHousehold = isDivisibleMeal && householdSize !== DEFAULT_SETTINGS.householdSize;
+  return followsHousehold ? householdSize : Math.min(recipe.baseServings, MAX_SERVINGS);
+}
 
 export type CookFeedback = 'needed-more' | 'needed-less';
 

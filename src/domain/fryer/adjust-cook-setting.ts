@@ -21,13 +21,15 @@ const TIME_FACTORS_BY_SPEED = { fast: 0.9, normal: 1, slow: 1.1 };
 /** An estimate: 25 °F cooler takes 12.5% longer. */
 const TIME_INCREASE_PER_DEGREE_F = 0.005;
 const MIN_RAW_PROTEIN_TIME_FACTOR = 0.9;
-const ROUNDING_INTERVAL_SEC = 15;
+/** From this duration on, an estimate is a whole number of minutes. */
+const LONG_COOK_SEC = 600;
 
 function scaleDuration(durationSec: number, factor: number): number {
   if (factor === 1) return durationSec;
   // Rounds up, so that rounding cannot take the result below MIN_RAW_PROTEIN_TIME_FACTOR.
   const scaledMs = Math.round(durationSec * factor * 1000);
-  return Math.ceil(scaledMs / (ROUNDING_INTERVAL_SEC * 1000)) * ROUNDING_INTERVAL_SEC;
+  const intervalSec = durationSec < LONG_COOK_SEC ? 15 : 60;
+  return Math.ceil(scaledMs / (intervalSec * 1000)) * intervalSec;
 }
 
 /** Returns the temperature and duration to use on the user's fryer. */

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import type { Recipe } from '../catalog/recipe';
 import { positiveNumberSchema } from '../schema-fields';
 
 export const MIN_BASKET_SIZE = 1;
@@ -36,13 +37,11 @@ export function getDrawerCapacity(servingsPerLoad: number, fryer: FryerProfile):
   return (servingsPerLoad * Math.round(quarts)) / REFERENCE_BASKET_QT;
 }
 
-/** Two drawers cook at the same time, so one batch fills both. */
-export function getBatchCount(
-  servings: number,
-  servingsPerLoad: number,
-  fryer: FryerProfile,
-): number {
-  return Math.ceil(servings / (getDrawerCapacity(servingsPerLoad, fryer) * fryer.drawerCount));
+/** An indivisible recipe fills a drawer in whole items, and is never split to fit a small one. */
+export function getRecipeCapacity(recipe: Recipe, fryer: FryerProfile): number {
+  const capacity = getDrawerCapacity(recipe.servingsPerLoad, fryer);
+  if (!recipe.isIndivisible) return capacity;
+  return Math.max(1, Math.floor(capacity / recipe.baseServings)) * recipe.baseServings;
 }
 
 /** Such as "4 qt" or "2 × 4.75 L". */

@@ -190,3 +190,12 @@ test('more than 12 batches give no timeline', () => {
     batchCount: 13,
   });
 });
+
+test('a dish that is larger than the basket gives no timeline', () => {
+  const dishes = [buildDish('Roast', { basketFraction: 1.5 }), buildDish('Fries')];
+
+  expect(buildTimeline(dishes, ONE_BASKET, DEFAULT_SETTINGS)).toEqual({
+    status: 'oversized-dish',
+    dishName: 'Roast',
+  });
+});

@@ -15,6 +15,7 @@ export const MAX_BATCH_COUNT = 12;
 export type TimelineResult =
   | { status: 'ready'; timeline: Timeline }
   | { status: 'too-few-dishes' }
+  | { status: 'oversized-dish'; dishName: string }
   | { status: 'too-many-batches'; batchCount: number };
 
 function listDrawerLabels(dish: Dish, { drawers }: Schedule): string[] {
@@ -56,6 +57,8 @@ export function buildTimeline(
   if (dishes.length < MIN_DISH_COUNT) return { status: 'too-few-dishes' };
   const batchCount = dishes.reduce((sum, dish) => sum + dish.batchCount, 0);
   if (batchCount > MAX_BATCH_COUNT) return { status: 'too-many-batches', batchCount };
+  const oversizedDish = dishes.find((dish) => dish.basketFraction > 1);
+  if (oversizedDish) return { status: 'oversized-dish', dishName: oversizedDish.name };
 
   const schedule = scheduleDishes(dishes, fryer);
   const timeline = {

@@ -2,6 +2,7 @@ import { localizeText } from '../amounts/localize-text';
 import { DEFAULT_PREHEAT_SEC } from '../fryer/adjust-cook-setting';
 import type { ChartFood, ChartGroup } from '../fryer/chart-food';
 import { getChartDurationSec, getEvenTurns } from '../fryer/chart-timer';
+import { getDrawerCapacity } from '../fryer/fryer-profile';
 import { type Dish, type DishOptions, divideIntoBatches, WAIT_PENALTIES } from './dish';
 
 const WAIT_PENALTIES_BY_GROUP: Record<ChartGroup, number> = {
@@ -22,7 +23,7 @@ export function createChartDish(food: ChartFood, options: DishOptions): Dish {
   const durationSec = getChartDurationSec(food);
   const turns = getEvenTurns(food.turnAction, food.turnCount, durationSec);
   return {
-    ...divideIntoBatches(food.servingsPerLoad, options),
+    ...divideIntoBatches(options.servings, getDrawerCapacity(food.servingsPerLoad, options.fryer)),
     name,
     tempF,
     stages: [{ tempF, durationSec, turns, handsOnTexts: [], pauseSec: 0, cookText: null }],

@@ -2,7 +2,7 @@ import type { DisplayUnits } from '../amounts/localize-text';
 import type { RawProtein } from '../catalog/enums';
 import type { Turn } from '../catalog/recipe';
 import type { CookSetting } from '../fryer/adjust-cook-setting';
-import { type FryerProfile, getDrawerCapacity } from '../fryer/fryer-profile';
+import type { FryerProfile } from '../fryer/fryer-profile';
 
 /** A period of cooking at one temperature, before any adjustment to the user's fryer. */
 export type Stage = CookSetting & {
@@ -44,12 +44,12 @@ export type DishOptions = { servings: number; fryer: FryerProfile; displayUnits:
 /** Estimates of the relative loss of quality per second that cooked food waits. */
 export const WAIT_PENALTIES = { sweet: 1, meat: 4, tender: 8, crisp: 12, delicate: 16 };
 
-/** Divides `servings` into equal batches that each fit one drawer. */
+/** Divides `servings` into equal batches. Only an indivisible dish sets `maxBatchServings`. */
 export function divideIntoBatches(
-  servingsPerLoad: number,
-  { servings, fryer }: Pick<DishOptions, 'servings' | 'fryer'>,
+  servings: number,
+  drawerCapacity: number,
+  maxBatchServings = drawerCapacity,
 ): Pick<Dish, 'batchCount' | 'basketFraction'> {
-  const totalFraction = servings / getDrawerCapacity(servingsPerLoad, fryer);
-  const batchCount = Math.ceil(totalFraction);
-  return { batchCount, basketFraction: totalFraction / batchCount };
+  const batchCount = Math.ceil(servings / maxBatchServings);
+  return { batchCount, basketFraction: servings / drawerCapacity / batchCount };
 }

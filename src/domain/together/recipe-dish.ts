@@ -3,6 +3,7 @@ import type { Category } from '../catalog/enums';
 import type { IngredientsById } from '../catalog/ingredient';
 import type { Recipe, Step } from '../catalog/recipe';
 import { getStepDoneTempF } from '../cooking/step-doneness';
+import { getDrawerCapacity, getRecipeCapacity } from '../fryer/fryer-profile';
 import { formatDonenessReminder } from '../timers/cues';
 import { type Dish, type DishOptions, divideIntoBatches, type Stage, WAIT_PENALTIES } from './dish';
 
@@ -38,7 +39,11 @@ export function createRecipeDish(recipe: Recipe, options: RecipeDishOptions): Di
   const [firstCookStep, lastCookStep] = [cookSteps[0], cookSteps.at(-1)];
   if (!firstCookStep || !lastCookStep) return null;
 
-  const batches = divideIntoBatches(recipe.servingsPerLoad, options);
+  const batches = divideIntoBatches(
+    options.servings,
+    getDrawerCapacity(recipe.servingsPerLoad, options.fryer),
+    getRecipeCapacity(recipe, options.fryer),
+  );
   // The timeline has its own preheat.
   const leadingSteps = steps.slice(0, firstCookStep.index).filter(({ kind }) => kind !== 'preheat');
   const loadingSteps = leadingSteps.filter((step) => step.isPerBatch && step.timerSec === null);

@@ -38,6 +38,8 @@ describe.each([
 ])('over %s', (_description, mealArbitrary) => {
   function assertProperty(checkSchedule) {
     const property = fc.property(mealArbitrary, ({ dishes, fryer }) => {
+      // buildTimeline refuses an oversized dish before it reaches the scheduler.
+      fc.pre(dishes.every((dish) => dish.basketFraction <= 1));
       const schedule = scheduleDishes(dishes, fryer);
       const baskets = schedule.drawers.map((loads) => loads.flatMap((load) => load.batches));
       checkSchedule({ dishes, fryer, schedule, baskets });

@@ -70,7 +70,7 @@ function CookMode({ recipe }: { recipe: Recipe }) {
   const title = formatTitle(plan, planIndex);
   const text = plannedStep ? formatStep(plannedStep) : formatDonenessCheck(recipe, tempFirst);
   const note = plannedStep && formatStepNote(plan, plannedStep, tempFirst);
-  const voice = useHandsFree(note ? `${text} ${note}` : text, {
+  const voice = useHandsFree(note ? `${note} ${text}` : text, {
     next: () => moveCookSession(app, plan, 1),
     back: () => moveCookSession(app, plan, -1),
     pause: () => updateTimersByVoice(app, recipe.id, pauseTimer),

@@ -15,6 +15,7 @@ import { TimerRing } from './timer-ring';
 
 /** Longer text uses a smaller size, so that the timer stays on screen. */
 const MAX_TITLE_SIZE_LENGTH = 130;
+const MIN_RING_WINDOW_HEIGHT = 720;
 const MAX_RING_DIAMETER = 320;
 
 type StepPageProps = { plan: CookPlan; plannedStep: PlannedStep; text: string; timer?: Timer };
@@ -29,8 +30,9 @@ export function StepPage({ plan, plannedStep, text, timer }: StepPageProps) {
   const note = formatStepNote(plan, plannedStep, tempFirst) ?? temperatureText;
   const ringDiameter = Math.min(MAX_RING_DIAMETER, height * (isLandscape ? 0.36 : 0.27));
   const phoneVariant = isTimed && text.length > MAX_TITLE_SIZE_LENGTH ? 'headline' : 'title';
-  // In a narrow window the text would push the ring off screen, so a plain countdown precedes it.
-  const hasLeadingCountdown = timer !== undefined && isNarrow;
+  // In a small window the text would push the ring off screen, so a plain countdown precedes it.
+  const hasLeadingCountdown =
+    timer !== undefined && (isNarrow || (!isLandscape && height < MIN_RING_WINDOW_HEIGHT));
 
   return (
     <Column gap="lg" style={[styles.page, isLandscape && styles.landscapePage]}>
@@ -41,12 +43,12 @@ export function StepPage({ plan, plannedStep, text, timer }: StepPageProps) {
             <TimerStatus timer={timer} variant="bodyStrong" />
           </Row>
         )}
-        <Text variant={isLandscape && !isShort ? 'display' : phoneVariant}>{text}</Text>
         {note !== null && (
           <Text variant="heading" color="accent">
             {note}
           </Text>
         )}
+        <Text variant={isLandscape && !isShort ? 'display' : phoneVariant}>{text}</Text>
       </Column>
       {isTimed && !hasLeadingCountdown && (
         <Column gap="sm" style={[styles.timer, !isLandscape && styles.portraitTimer]}>

@@ -78,13 +78,13 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
     <RecipePage recipe={recipe} footer={footer} subtitle={formatSubtitle(recipe)}>
       {warning !== null && <Banner message={`${warning} Always check labels.`} />}
       <RecipeFryerPanel plan={plan} />
-      {recipe.description !== null && (
-        <Text color="muted">{localizeText(recipe.description, settings)}</Text>
-      )}
       <Column gap="xxl">
         <IngredientList plan={plan} />
         <Column gap="md">
           <Heading>Steps</Heading>
+          {recipe.description !== null && (
+            <Text color="muted">{localizeText(recipe.description, settings)}</Text>
+          )}
           {plan.batchCount > 1 && (
             <Text variant="caption" color="muted">
               These steps show one batch. Start cooking walks you through all {plan.batchCount}.

@@ -64,6 +64,11 @@ export function PlannerView() {
             message={`That’s ${result.batchCount} batches in your fryer, and ${MAX_BATCH_COUNT} is the most. Choose fewer servings.`}
           />
         )}
+        {result.status === 'oversized-dish' && (
+          <Banner
+            message={`${result.dishName} is too big for your basket. Choose fewer servings or another dish.`}
+          />
+        )}
         {result.status === 'ready' && <TimelinePreview timeline={result.timeline} />}
       </ScreenScroll>
       {isPickerOpen && <DishPicker onClose={() => setIsPickerOpen(false)} />}

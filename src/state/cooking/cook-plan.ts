@@ -1,22 +1,20 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 
 import { formatStepText } from '../../domain/amounts/format-step-text';
 import type { Recipe } from '../../domain/catalog/recipe';
 import { buildCookPlan, type CookPlan, type PlannedStep } from '../../domain/cooking/cook-plan';
+import { getDefaultServings } from '../../domain/cooking/recipe-preferences';
 import { createStepTimerRequest } from '../../domain/cooking/step-timer';
 import type { AppContext } from '../app-context';
 import { useCatalog } from '../catalog/selectors';
 import { useSettings } from '../settings';
 import { startTimer } from '../timers/timer-actions';
-import { useApp } from '../use-app';
-import { getRecipeServings, useRecipePreferences } from './recipe-preferences';
+import { useRecipePreferences } from './recipe-preferences';
 
 export function useCookPlan(recipe: Recipe): CookPlan {
-  const app = useApp();
-  const { fryer } = useSettings();
-  const { feedbackPercent } = useRecipePreferences(recipe.id);
-  const servings = useStore(app.stores.recipePreferences, () => getRecipeServings(app, recipe));
+  const { fryer, householdSize } = useSettings();
+  const { feedbackPercent, servings: lastServings } = useRecipePreferences(recipe.id);
+  const servings = lastServings ?? getDefaultServings(recipe, householdSize);
   return useMemo(
     () => buildCookPlan(recipe, { servings, fryer, feedbackPercent }),
     [recipe, servings, fryer, feedbackPercent],

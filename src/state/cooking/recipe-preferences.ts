@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
-import { MAX_SERVINGS } from '../../domain/amounts/scale-amount';
 import type { Recipe } from '../../domain/catalog/recipe';
 import {
   DEFAULT_RECIPE_PREFERENCES,
+  getDefaultServings,
   type RecipePreferences,
 } from '../../domain/cooking/recipe-preferences';
 import type { AppContext } from '../app-context';
@@ -21,11 +21,10 @@ export function useRecipePreferences(recipeId: string): Preferences {
   return useStore(app.stores.recipePreferences, () => getRecipePreferences(app, recipeId));
 }
 
-/** The servings last used for `recipe`, or the recipe's own. */
+/** The servings last used for `recipe`, or its default for the user's household. */
 export function getRecipeServings(app: AppContext, recipe: Recipe): number {
-  return (
-    getRecipePreferences(app, recipe.id).servings ?? Math.min(recipe.baseServings, MAX_SERVINGS)
-  );
+  const { householdSize } = app.stores.settings.getState();
+  return getRecipePreferences(app, recipe.id).servings ?? getDefaultServings(recipe, householdSize);
 }
 
 export function updateRecipePreferences(
