@@ -16,6 +16,8 @@ async function startDevServers(): Promise<void> {
       EXPO_NO_TELEMETRY: '1',
       // Disables the DevTools download and the Bonjour broadcast, which EXPO_OFFLINE leaves on.
       EXPO_UNSTABLE_HEADLESS: '1',
+      // The dev server cannot address a lazy bundle outside dev/, so it serves one bundle.
+      EXPO_NO_METRO_LAZY: '1',
       BROWSER: 'none',
     },
   });
