@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useDeferredValue } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Recipe } from '../domain/catalog/recipe';
@@ -15,16 +16,20 @@ type RecipePictureProps = {
 /** Decorative, because the recipe's title always accompanies it. */
 export function RecipePicture({ recipe, size, style }: RecipePictureProps) {
   const source = usePictureSource(size === 'full' ? recipe.photoUrl : recipe.thumbnailUrl);
+  // Thumbnails come by the dozen, so they mount just after the text beside them.
+  const hasImage = useDeferredValue(true, size === 'full');
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: useColors().fill }, style]}>
-      <Image
-        source={source}
-        placeholder={recipe.placeholderUri ? { uri: recipe.placeholderUri } : null}
-        placeholderContentFit="cover"
-        recyclingKey={recipe.id}
-        accessibilityLabel=""
-        style={StyleSheet.absoluteFill}
-      />
+      {hasImage && (
+        <Image
+          source={source}
+          placeholder={recipe.placeholderUri ? { uri: recipe.placeholderUri } : null}
+          placeholderContentFit="cover"
+          recyclingKey={recipe.id}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

@@ -39,8 +39,7 @@ export function useScreenRootProps(title: string) {
     if (isActive) document.title = `${title} · ${APP_NAME}`;
   }, [isActive, title]);
 
-  // An inactive tab stays in the DOM, where its controls would be focusable without inert.
-  return { ref: rootRef, role: 'main', tabIndex: -1, inert: !isActive, style: styles.root };
+  return { ref: rootRef, role: 'main', tabIndex: -1, style: styles.root };
 }
 
 const styles = StyleSheet.create({ root: { outlineStyle: 'solid', outlineWidth: 0 } });

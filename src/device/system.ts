@@ -9,6 +9,11 @@ export function createSystem(): SystemPort {
     getNowMs: () => Date.now(),
     getRandom: () => Math.random(),
     createId: () => randomUUID(),
+    async waitForPaint() {
+      // A callback runs before its frame is painted, so the second one follows a paint.
+      await new Promise(requestAnimationFrame);
+      await new Promise(requestAnimationFrame);
+    },
     subscribeToForeground(listener) {
       const subscription = AppState.addEventListener('change', (state) => {
         if (state === 'active') listener();

@@ -19,3 +19,4 @@ export { ShoppingListScreen } from '../screens/shopping-list/shopping-list-scree
 export { StepsScreen } from '../screens/steps/steps-screen';
 export { TimerScreen } from '../screens/timer/timer-screen';
 export { TogetherScreen } from '../screens/together/together-screen';
+export { buildCatalogIndexes } from '../state/catalog/build-catalog-indexes';

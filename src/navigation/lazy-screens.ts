@@ -1,3 +1,4 @@
+import type { Catalog } from '../domain/catalog/catalog';
 import { yieldToEventLoop } from '../state/yield-to-event-loop';
 import { createLazyScreen } from './create-lazy-screen';
 
@@ -27,4 +28,9 @@ export async function preloadScreens(): Promise<void> {
     await yieldToEventLoop();
     await screen.preload();
   }
+}
+
+export async function preloadIndexes(catalog: Catalog): Promise<void> {
+  const { buildCatalogIndexes } = await import('./lazy-bundle');
+  await buildCatalogIndexes(catalog);
 }

@@ -4,15 +4,17 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useCallback } from 'react';
 
 import { TimerAnnouncer } from '../containers/timers/timer-announcer';
 import { TimerSheet } from '../containers/timers/timer-sheet';
+import { useCatalog } from '../state/catalog/selectors';
 import { findInterruptedSession } from '../state/cooking/cook-session';
 import { useApp } from '../state/use-app';
 import { useColors } from '../ui/theme';
 import { usePreload } from '../ui/use-preload';
 import { STACK_OPTIONS } from './covered-screens';
-import { LAZY_SCREENS, preloadScreens } from './lazy-screens';
+import { LAZY_SCREENS, preloadIndexes, preloadScreens } from './lazy-screens';
 import { LINKING } from './linking';
 import type { RootStackParams } from './routes';
 import { renderScreenLayout } from './screen-layout';
@@ -22,6 +24,7 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 
 export function RootNavigator() {
   const app = useApp();
+  const catalog = useCatalog();
   const { background } = useColors();
   const navigationRef = useNavigationContainerRef<RootStackParams>();
 
@@ -33,6 +36,7 @@ export function RootNavigator() {
   }
 
   usePreload(preloadScreens);
+  usePreload(useCallback(() => preloadIndexes(catalog), [catalog]));
 
   return (
     <NavigationContainer

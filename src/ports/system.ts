@@ -5,6 +5,8 @@ export type SystemPort = {
   /** Uniform in [0, 1). */
   getRandom(): number;
   createId(): string;
+  /** Resolves after the pending state changes are on screen. */
+  waitForPaint(): Promise<void>;
   /** Calls `listener` each time the app returns to the foreground. */
   subscribeToForeground(listener: () => void): Unsubscribe;
 };

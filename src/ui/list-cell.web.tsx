@@ -35,8 +35,12 @@ function sortCells(container: Element): void {
 export function ListCell({ index, ...props }: ListCellProps) {
   const { ref } = props;
   useEffect(() => {
-    const cell: unknown = ref.current;
-    if (cell instanceof Element && cell.parentElement) sortCells(cell.parentElement);
+    // Moving cells while FlashList measures them would force a second layout.
+    const timeout = setTimeout(() => {
+      const cell: unknown = ref.current;
+      if (cell instanceof Element && cell.parentElement) sortCells(cell.parentElement);
+    }, 0);
+    return () => clearTimeout(timeout);
   }, [index, ref]);
 
   // A browser reports a layout after a timeout. FlashList throws if the row is gone by then.

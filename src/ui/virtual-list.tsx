@@ -1,15 +1,22 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { type Ref, useDeferredValue } from 'react';
 
 import { ListCell } from './list-cell';
 
 type VirtualListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
+/** FlashList's default on a phone. Its default in a browser is twice this. */
+const DRAW_DISTANCE = 250;
+
 /** A FlashList with the settings that every list in the app shares. */
 export function VirtualList<Item>(props: VirtualListProps<Item>) {
+  // The first render has only the visible rows.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+
   return (
     <FlashList
       CellRendererComponent={ListCell}
+      drawDistance={drawDistance}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       {...props}

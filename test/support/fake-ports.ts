@@ -82,6 +82,7 @@ export function createFakePorts(overrides = {}) {
       getNowMs: () => Date.now(),
       getRandom: () => uniformFloat64(generator),
       createId: () => `id-${++idCount}`,
+      waitForPaint: async () => {},
       subscribeToForeground: foreground.subscribe,
       emitForeground: foreground.emit,
     },

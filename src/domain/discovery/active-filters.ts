@@ -10,7 +10,9 @@ export function formatMaxTime(maxTotalMin: number): string {
 
 /** Such as "450", "1,000" or, at the top of the range, "1,200+". */
 export function formatKcalBound(kcal: number): string {
-  return `${kcal.toLocaleString('en-US')}${kcal >= MAX_KCAL ? '+' : ''}`;
+  // The first call of toLocaleString loads locale data, which delays the filter sheet.
+  const groupedDigits = String(kcal).replace(/\B(?=\d{3}$)/, ',');
+  return `${groupedDigits}${kcal >= MAX_KCAL ? '+' : ''}`;
 }
 
 function formatKcalRange([minKcal, maxKcal]: Filters['kcalRange']): string {

@@ -52,11 +52,12 @@ export function MatchesScreen() {
   const runWithAccess = useFeatureGate('advanced-matching');
   const [prefersSubstitutes, setPrefersSubstitutes] = useState(true);
   const includesSubstitutes = isAdvanced && prefersSubstitutes;
-  const { matches, suggestions, matchLine } = useMatches(includesSubstitutes);
+  const { matches, listSuggestions, matchLine } = useMatches(includesSubstitutes);
   const rows = useMemo(() => buildMatchRows(matches), [matches]);
 
   function renderRow({ item: row }: { item: MatchRow }) {
-    if (row.type === 'suggestions') return <PurchaseSuggestions suggestions={suggestions} />;
+    if (row.type === 'suggestions')
+      return <PurchaseSuggestions listSuggestions={listSuggestions} />;
     if (row.type === 'match') return <MatchCard match={row.match} matchLine={matchLine} />;
     return <ListHeading title={row.title} />;
   }

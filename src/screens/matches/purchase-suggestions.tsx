@@ -12,9 +12,15 @@ import { Card, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { SPACING, useColors } from '../../ui/theme';
 
-export function PurchaseSuggestions({ suggestions }: { suggestions: PurchaseSuggestion[] }) {
+type PurchaseSuggestionsProps = {
+  /** A function, so that the work waits until this row is scrolled into view. */
+  listSuggestions(): PurchaseSuggestion[];
+};
+
+export function PurchaseSuggestions({ listSuggestions }: PurchaseSuggestionsProps) {
   const app = useApp();
   const colors = useColors();
+  const suggestions = listSuggestions();
   if (suggestions.length === 0) return null;
 
   function addToList({ plural }: Ingredient) {

@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { capitalizeText } from '../../domain/text/format-text';
 import { IconButton } from '../../ui/button';
+import { Deferred } from '../../ui/deferred';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -46,10 +47,12 @@ export function PantryRow({ name, isFirst, isLast, onRemove }: PantryRowProps) {
         { backgroundColor: colors.fill, borderColor: colors.line },
       ]}
     >
-      <Row style={[StyleSheet.absoluteFill, styles.underlay]}>
-        <Icon icon={Trash} color="danger" />
-        <Icon icon={Trash} color="danger" />
-      </Row>
+      <Deferred>
+        <Row style={[StyleSheet.absoluteFill, styles.underlay]}>
+          <Icon icon={Trash} color="danger" />
+          <Icon icon={Trash} color="danger" />
+        </Row>
+      </Deferred>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={[styles.row, { backgroundColor: colors.surface }, offsetStyle]}>
           <Text style={styles.name}>{capitalizeText(name)}</Text>

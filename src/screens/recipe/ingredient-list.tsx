@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatIngredient } from '../../domain/amounts/format-ingredient';
@@ -46,6 +47,8 @@ function IngredientRow({ line, isInPantry }: { line: RecipeIngredient; isInPantr
 export function IngredientList({ plan: { recipe, servings } }: { plan: CookPlan }) {
   const app = useApp();
   const pantryIndex = usePantryIndex();
+  // The rows start below the fold on a phone, so the recipe opens a moment before them.
+  const hasRows = useDeferredValue(true, false);
   return (
     <Column gap="xs">
       <Row wraps style={LAYOUT_STYLES.spaceBetween}>
@@ -56,13 +59,14 @@ export function IngredientList({ plan: { recipe, servings } }: { plan: CookPlan 
         />
       </Row>
       <Column role="list" aria-label="Ingredients">
-        {recipe.ingredients.map((line, index) => (
-          <IngredientRow
-            key={index}
-            line={scaleAmount(line, servings, recipe.baseServings)}
-            isInPantry={hasIngredient(pantryIndex, line.ingredientId)}
-          />
-        ))}
+        {hasRows &&
+          recipe.ingredients.map((line, index) => (
+            <IngredientRow
+              key={index}
+              line={scaleAmount(line, servings, recipe.baseServings)}
+              isInPantry={hasIngredient(pantryIndex, line.ingredientId)}
+            />
+          ))}
       </Column>
     </Column>
   );

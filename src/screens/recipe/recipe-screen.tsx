@@ -20,6 +20,7 @@ import { addTogetherDish } from '../../state/together/together-actions';
 import { useApp } from '../../state/use-app';
 import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
+import { Deferred } from '../../ui/deferred';
 import { Column, LAYOUT_STYLES } from '../../ui/layout';
 import { LinkRow } from '../../ui/link-row';
 import { Heading, Text } from '../../ui/text';
@@ -80,26 +81,28 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
       <RecipeFryerPanel plan={plan} />
       <Column gap="xxl">
         <IngredientList plan={plan} />
-        <Column gap="md">
-          <Heading>Steps</Heading>
-          {recipe.description !== null && (
-            <Text color="muted">{localizeText(recipe.description, settings)}</Text>
-          )}
-          {plan.batchCount > 1 && (
-            <Text variant="caption" color="muted">
-              These steps show one batch. Start cooking walks you through all {plan.batchCount}.
-            </Text>
-          )}
-          <StepList plan={plan} steps={getFirstBatchSteps(plan)} label="Steps" />
-        </Column>
-        <LinkRow
-          icon={Utensils}
-          label="Cook together"
-          detail="Add a side that is ready at the same time"
-          onPress={openCookTogether}
-        />
-        <NutritionSection recipe={recipe} />
-        <NotesSection recipe={recipe} />
+        <Deferred>
+          <Column gap="md">
+            <Heading>Steps</Heading>
+            {recipe.description !== null && (
+              <Text color="muted">{localizeText(recipe.description, settings)}</Text>
+            )}
+            {plan.batchCount > 1 && (
+              <Text variant="caption" color="muted">
+                These steps show one batch. Start cooking walks you through all {plan.batchCount}.
+              </Text>
+            )}
+            <StepList plan={plan} steps={getFirstBatchSteps(plan)} label="Steps" />
+          </Column>
+          <LinkRow
+            icon={Utensils}
+            label="Cook together"
+            detail="Add a side that is ready at the same time"
+            onPress={openCookTogether}
+          />
+          <NutritionSection recipe={recipe} />
+          <NotesSection recipe={recipe} />
+        </Deferred>
       </Column>
     </RecipePage>
   );

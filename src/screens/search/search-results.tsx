@@ -9,10 +9,12 @@ import { RecipeRow } from '../../containers/recipe-row';
 import { SCREEN_PADDING } from '../../containers/screen';
 import { formatNutrient, formatRecipeSummary } from '../../domain/catalog/labels';
 import type { Recipe } from '../../domain/catalog/recipe';
+import { getActiveFilters } from '../../domain/discovery/active-filters';
+import type { Filters } from '../../domain/discovery/filters';
 import { type SortOrder, sortRecipes } from '../../domain/discovery/sort-recipes';
 import { formatItemCount } from '../../domain/text/format-text';
 import { useAppNavigation } from '../../navigation/routes';
-import { clearFilters, useActiveFilters, useFilters } from '../../state/discovery/filters';
+import { clearFilters } from '../../state/discovery/filters';
 import type { DietConflicts } from '../../state/discovery/use-recipe-results';
 import { useApp } from '../../state/use-app';
 import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
@@ -23,6 +25,7 @@ import { SortButton } from './sort-button';
 
 type SearchResultsProps = {
   query: string;
+  filters: Filters;
   /** By relevance. */
   recipes: Recipe[];
   dietConflicts: DietConflicts;
@@ -33,11 +36,16 @@ function formatSummaryWithProtein(recipe: Recipe): string {
   return `${formatRecipeSummary(recipe)} · ${formatNutrient(recipe.nutrition.proteinG, 'g')} protein`;
 }
 
-export function SearchResults({ query, recipes, dietConflicts, onClearQuery }: SearchResultsProps) {
+export function SearchResults({
+  query,
+  filters,
+  recipes,
+  dietConflicts,
+  onClearQuery,
+}: SearchResultsProps) {
   const app = useApp();
   const navigation = useAppNavigation();
-  const filters = useFilters();
-  const hasFilters = useActiveFilters().length > 0;
+  const hasFilters = getActiveFilters(filters).length > 0;
   const [sortOrder, setSortOrder] = useState<SortOrder>('relevance');
   const sortedRecipes = useMemo(() => sortRecipes(recipes, sortOrder), [recipes, sortOrder]);
   const showsProtein = sortOrder === 'protein' || filters.minProteinG !== null;

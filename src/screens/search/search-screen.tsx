@@ -4,10 +4,11 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ActiveFilterChips } from '../../containers/discovery/active-filter-chips';
 import { Screen, SCREEN_PADDING } from '../../containers/screen';
-import { useActiveFilters } from '../../state/discovery/filters';
+import { useActiveFilters, useFilters } from '../../state/discovery/filters';
 import { useRecipeResults } from '../../state/discovery/use-recipe-results';
 import { useRecipeSearch } from '../../state/discovery/use-recipe-search';
 import { Button } from '../../ui/button';
+import { Deferred } from '../../ui/deferred';
 import { SearchField } from '../../ui/search-field';
 import { SPACING } from '../../ui/theme';
 import { FilterSheet } from './filter-sheet';
@@ -17,6 +18,7 @@ export function SearchScreen() {
   const [query, setQuery] = useState('');
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const { results, dietConflicts } = useRecipeResults(useRecipeSearch(query));
+  const filters = useFilters();
   const filterCount = useActiveFilters().length;
 
   function clearQuery() {
@@ -49,12 +51,15 @@ export function SearchScreen() {
         />
       </View>
       <ActiveFilterChips />
-      <SearchResults
-        query={query}
-        recipes={results}
-        dietConflicts={dietConflicts}
-        onClearQuery={clearQuery}
-      />
+      <Deferred>
+        <SearchResults
+          query={query}
+          filters={filters}
+          recipes={results}
+          dietConflicts={dietConflicts}
+          onClearQuery={clearQuery}
+        />
+      </Deferred>
       {isFilterSheetOpen && (
         <FilterSheet resultCount={results.length} onClose={() => setIsFilterSheetOpen(false)} />
       )}

@@ -47,14 +47,7 @@ export function GroupedList({ items, grouping }: { items: ShoppingItem[]; groupi
     const { line, isLast } = row;
     const isInPantry =
       line.ingredient !== undefined && matchesById.get(line.ingredient.id)?.kind === 'stocked';
-    return (
-      <LineRow
-        line={line}
-        isLast={isLast}
-        isInPantry={isInPantry}
-        onEdit={() => setEditedLine(line)}
-      />
-    );
+    return <LineRow line={line} isLast={isLast} isInPantry={isInPantry} onEdit={setEditedLine} />;
   }
 
   return (

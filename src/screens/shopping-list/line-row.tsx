@@ -1,6 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import {
   formatLine,
@@ -29,9 +31,25 @@ function CheckboxMark({ isChecked }: { isChecked: boolean }) {
   );
 }
 
-type LineRowProps = { line: ListLine; isInPantry: boolean; isLast: boolean; onEdit(): void };
+type LineRowProps = {
+  line: ListLine;
+  isInPantry: boolean;
+  isLast: boolean;
+  onEdit(line: ListLine): void;
+};
 
-export function LineRow({ line, isInPantry, isLast, onEdit }: LineRowProps) {
+/** Every change to the list creates new lines, but their unchanged items keep their identity. */
+function arePropsEqual(previous: LineRowProps, next: LineRowProps): boolean {
+  const { line: previousLine, ...previousOthers } = previous;
+  const { line: nextLine, ...nextOthers } = next;
+  return (
+    shallow(previousOthers, nextOthers) &&
+    shallow(previousLine.items, nextLine.items) &&
+    previousLine.ingredient === nextLine.ingredient
+  );
+}
+
+export const LineRow = memo(function LineRow({ line, isInPantry, isLast, onEdit }: LineRowProps) {
   const app = useApp();
   const colors = useColors();
   const { units } = useSettings();
@@ -74,13 +92,13 @@ export function LineRow({ line, isInPantry, isLast, onEdit }: LineRowProps) {
           icon={Ellipsis}
           label={`Edit or remove ${name}`}
           color="muted"
-          onPress={onEdit}
+          onPress={() => onEdit(line)}
         />
       </Row>
       {!isLast && <Divider />}
     </View>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, borderLeftWidth: 1, borderRightWidth: 1 },

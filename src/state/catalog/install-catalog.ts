@@ -25,6 +25,7 @@ export async function installCatalog(
   showCatalog(app, entry);
   // Until the retained copies are saved, the old cache entry holds the only ones.
   if (app.hasFailedSave(STORE_DEFINITIONS.retainedRecipes.key)) return;
+  await app.ports.system.waitForPaint();
   await yieldToEventLoop();
   if ((await writeCacheEntry(app.ports.catalogCache, entry)) === 'failed') {
     showToast(app, 'Couldn’t save the latest recipes for offline use. Free up some storage.');

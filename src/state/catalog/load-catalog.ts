@@ -46,6 +46,7 @@ export async function loadCatalog(app: AppContext): Promise<void> {
   try {
     if (entry?.bundledRevision === bundledCatalog.revision) showCatalog(app, entry);
     else await installBundledCatalog(app, entry);
+    await app.ports.system.waitForPaint();
     await loadChart(app);
     await syncCatalog(app);
     if (!entry) reportMissingRecipes(app);

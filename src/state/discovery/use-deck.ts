@@ -57,7 +57,8 @@ export function useDeck() {
 
   // A reset removes the swipe from the history, which leaves nothing to undo.
   const newestSwipe = swipes.at(-1);
-  const undoableSwipe = newestSwipe?.recipe.id === lastSwipe?.recipeId ? newestSwipe : undefined;
+  const isUndoable = newestSwipe?.recipe.id === lastSwipe?.recipeId;
+  const undoableSwipe = isUndoable ? newestSwipe : undefined;
 
   return { cards, pantryIndex, blockingRule, undoableSwipe, swipeCard, undoLastSwipe };
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { applyRules, getConstraintRules } from '../../domain/discovery/eligibility';
 import { useCatalog } from '../catalog/selectors';
@@ -11,7 +11,8 @@ export function useEligibleRecipes() {
   const { recipes } = useCatalog();
   const tier = useTier();
   const restrictions = useSettings();
-  const filters = useFilters();
+  // The filter sheet responds before the deck that it covers is ranked again.
+  const filters = useDeferredValue(useFilters());
 
   return useMemo(
     () => applyRules(recipes, getConstraintRules({ tier, restrictions, filters })),

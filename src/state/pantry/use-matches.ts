@@ -18,7 +18,10 @@ export function useMatches(includesSubstitutes: boolean) {
   const { dietPrefs, avoidedAllergens } = useSettings();
 
   return useMemo(() => {
-    const recipes = catalog.recipes.filter((recipe) => hasAccess(tier, recipe));
+    const unlockedRecipes = catalog.recipes.filter((recipe) => hasAccess(tier, recipe));
+    // The ingredient index is cached by array identity, so the catalog's own array reuses it.
+    const recipes =
+      unlockedRecipes.length === catalog.recipes.length ? catalog.recipes : unlockedRecipes;
     const options = {
       isAdvanced: hasAccess(tier, 'advanced-matching'),
       includesSubstitutes,
@@ -27,7 +30,7 @@ export function useMatches(includesSubstitutes: boolean) {
     };
     return {
       matches: findMatches(recipes, pantryIndex, options),
-      suggestions: suggestPurchases(recipes, pantryIndex, options),
+      listSuggestions: () => suggestPurchases(recipes, pantryIndex, options),
       matchLine: createLineMatcher(pantryIndex, options),
     };
   }, [catalog, pantryIndex, tier, includesSubstitutes, dietPrefs, avoidedAllergens]);
