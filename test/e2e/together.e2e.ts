@@ -51,11 +51,11 @@ test('salmon with fries share one basket across a restart', async ({ page }) => 
   await setElapsedMin(page, 9);
   await page.reload();
 
-  await expect(getGroup(page, 'Next step')).toContainText('1:30');
-  await completeStep(page, 10.5, 'Add Honey Garlic Salmon');
-  await completeStep(page, 14.25, 'Shake Frozen fries');
-  await completeStep(page, 18.5, 'Spoon the glaze over the fillets');
-  await expectStep(page, 19.5, 'Check for 145 °F · 63 °C inside.');
+  await expect(getGroup(page, 'Next step')).toContainText('2:00');
+  await completeStep(page, 11, 'Add Honey Garlic Salmon');
+  await completeStep(page, 14.5, 'Shake Frozen fries');
+  await completeStep(page, 19, 'Spoon the glaze over the fillets');
+  await expectStep(page, 20, 'Check for 145 °F · 63 °C inside.');
   await getButton(page, 'Finish').click();
   await expect(getVisibleText(page, 'Everything ready at once')).toBeVisible();
 });
