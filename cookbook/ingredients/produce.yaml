@@ -46,8 +46,8 @@ cauliflower: { plural: cauliflowers, nutrientRef: ciqual:20016, gramsPerCup: 107
 cauliflower-floret: { plural: cauliflower florets, parent: cauliflower, nutrientRef: ciqual:20016, gramsPerCup: 107, gramsPerPiece: 13 }
 cauliflower-rice: { synonyms: [riced cauliflower], substitutes: [cauliflower], nutrientRef: ciqual:20016, gramsPerCup: 107 }
 romanesco: { synonyms: [romanesco broccoli], substitutes: [cauliflower], nutrientRef: ciqual:20280, gramsPerCup: 100, gramsPerUnit: { head: 500 }, refusePercent: 40 }
-celery: { synonyms: [celery rib, rib celery, ribs celery, celery stick, celery heart], nutrientRef: ciqual:20023, gramsPerCup: 101, gramsPerUnit: { stalk: 40 }, refusePercent: 11 }
-celery-root: { plural: celery roots, synonyms: [celeriac], nutrientRef: ciqual:20055, gramsPerCup: 156, gramsPerPiece: 581, refusePercent: 14 }
+celery: { synonyms: [celery rib, rib celery, ribs celery, celery stick, celery heart], allergens: [celery], nutrientRef: ciqual:20023, gramsPerCup: 101, gramsPerUnit: { stalk: 40 }, refusePercent: 11 }
+celery-root: { plural: celery roots, synonyms: [celeriac], allergens: [celery], nutrientRef: ciqual:20055, gramsPerCup: 156, gramsPerPiece: 581, refusePercent: 14 }
 chayote: { plural: chayotes, synonyms: [choko, mirliton], nutrientRef: ciqual:13128, gramsPerCup: 132, gramsPerPiece: 205, refusePercent: 1 }
 collard-greens: { synonyms: [collards, spring greens], substitutes: [kale], nutrientRef: usda:11161, gramsPerCup: 36, gramsPerUnit: { bunch: 250 }, refusePercent: 43 }
 corn: { synonyms: [sweetcorn, sweet corn], nutrientRef: usda:11167, gramsPerCup: 145, gramsPerUnit: { ear: 102 } }

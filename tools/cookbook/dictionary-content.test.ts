@@ -1,4 +1,5 @@
 import nutrientTable from '../../cookbook/nutrients.json';
+import { mayContainAllergen } from '../../src/domain/catalog/derive-diet';
 import { loadDictionary } from './load-dictionary';
 
 const { ingredients, errors } = loadDictionary('cookbook');
@@ -33,6 +34,23 @@ describe('allergens and diets', () => {
     ['oyster-sauce', ['molluscs']],
   ])('%s contains %j', (id, expectedAllergens) => {
     expect(getIngredient(id).allergens).toEqual(expect.arrayContaining(expectedAllergens));
+  });
+
+  test.each([
+    ['celery', 'celery'],
+    ['egg', 'eggs'],
+    ['fish', 'fish'],
+    ['mustard', 'mustard'],
+    ['peanut', 'peanuts'],
+    ['sesame', 'sesame'],
+    ['soy', 'soy'],
+    ['wheat', 'gluten'],
+  ])('every id with the word "%s" declares %s', (word, allergen) => {
+    const undeclaredIds = ingredients
+      .filter(({ id }) => id.split('-').includes(word))
+      .filter((ingredient) => !mayContainAllergen(ingredient, allergen))
+      .map(({ id }) => id);
+    expect(undeclaredIds).toEqual([]);
   });
 
   test('every seafood entry declares an allergen', () => {
