@@ -174,3 +174,23 @@ test('a named timer with a typed duration fires its shake reminder', async ({ pa
   await expect(getTimerTray(page)).toContainText('<b>Okra</b>');
   await expect(getButton(getTimerTray(page), 'Shake now')).toBeVisible();
 });
+
+test('a chart food carries the allergen warning in the chart and in Cook together', async ({
+  page,
+}) => {
+  await openApp(page, '/', { stores: { settings: { avoidedAllergens: ['nuts'] } } });
+  await getButton(page, 'Cook chart').click();
+  await getField(page, 'Search foods').fill('almonds');
+  await expect(getVisibleText(page, 'Contains tree nuts.')).toBeVisible();
+
+  await page.goto('/together');
+  await getButton(page, 'Add a dish').click();
+  await getField(page, 'Search dishes').fill('frozen nuggets');
+  await page.getByRole('radio', { name: /^Cook chart/ }).click();
+  await page
+    .getByRole('button', { name: /^Frozen chicken nuggets.*May contain tree nuts/ })
+    .click();
+  await expect(page.getByRole('group', { name: 'Frozen chicken nuggets' })).toContainText(
+    'May contain tree nuts.',
+  );
+});

@@ -18,6 +18,9 @@ export function buildChartFood(overrides = {}) {
     rawProtein: null,
     servingsPerLoad: 4,
     source: null,
+    allergens: null,
+    dietTags: [],
+    knownFacts: { allergens: ['gluten'], dietTags: [] },
     ...overrides,
   };
 }

@@ -1,7 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { formatRestrictionWarning } from '../../src/domain/catalog/restrictions';
 import { compileChart } from './compile-chart';
+import { loadDictionary } from './load-dictionary';
+import { createReferenceData } from './reference-data';
+
+const referenceData = createReferenceData(loadDictionary('cookbook').ingredients, {});
 
 const WINGS_ROW = {
   name: 'Chicken wings',
@@ -20,11 +25,12 @@ const WINGS_ROW = {
   servingsPerLoad: '2',
   doneCue: 'Crisp',
   source: '',
+  ingredients: 'chicken wings',
 };
 
 function compileCsv(csv) {
   const errors = [];
-  const foods = compileChart(csv, (cause) => errors.push(cause));
+  const foods = compileChart(csv, referenceData, (cause) => errors.push(cause));
   return { foods, errors };
 }
 
@@ -38,12 +44,27 @@ test('converts cells to typed fields', () => {
   ]);
 });
 
+test('derives allergens from the dictionary', () => {
+  const { foods } = compileRows({ ...WINGS_ROW, ingredients: 'chicken wings; soy sauce' });
+
+  expect(foods[0].allergens).toEqual(['gluten', 'soy']);
+});
+
+test('an unknown ingredient makes the allergens unknown', () => {
+  const { foods } = compileRows({ ...WINGS_ROW, ingredients: 'chicken wings; unknown' });
+
+  expect(foods[0].allergens).toBeNull();
+});
+
 test.each([
+  [{ ingredients: '' }, 'ingredients needs a dictionary name or "unknown"'],
+  [{ ingredients: 'chiken' }, 'ingredient "chiken" is not in the dictionary'],
+  [{ state: 'reheated' }, 'a reheated food needs "unknown" in ingredients'],
   [{ doneTempF: '160' }, 'raw poultry needs doneTempF of 165'],
   [{ state: 'frozen', doneTempF: '' }, 'raw poultry needs doneTempF of 165'],
   [{ rawProtein: 'whole-meat' }, 'raw whole-meat needs a rest of 3 minutes'],
   [{ rawProtein: '', doneTempF: '' }, 'reheated or precooked food needs doneTempF of 165'],
-  [{ state: 'reheated', group: 'baked', rawProtein: '', doneTempF: '' }, 'reheated or precooked'],
+  [{ state: 'reheated', group: 'baked', rawProtein: '', doneTempF: '', ingredients: 'unknown' }, 'reheated or precooked'],
   [{ size: 'Raw and breaded', rawProtein: '' }, 'a food described as raw needs rawProtein'],
   [{ tempF: '200' }, 'fryer temperature 200 °F is outside'],
   [{ minMinutes: '30' }, 'minMinutes exceeds maxMinutes'],
@@ -71,6 +92,22 @@ describe('the published chart', () => {
 
   test('passes every check', () => {
     expect(errors).toEqual([]);
+  });
+
+  test.each([
+    ['almonds', 'Contains tree nuts.'],
+    ['broccoli', null],
+    ['frozen-broccoli', null],
+    ['chicken-wings', 'Not vegetarian.'],
+    ['halloumi', 'Contains milk.'],
+    ['frozen-fries', 'May contain milk and tree nuts. May not be vegetarian.'],
+    ['frozen-chicken-nuggets', 'May contain milk and tree nuts. Not vegetarian.'],
+    ['frozen-pizza', 'Contains milk. May contain tree nuts. May not be vegetarian.'],
+  ])('the warning on %s for a vegetarian who avoids milk and nuts is %j', (id, expectedWarning) => {
+    const food = foods.find((candidate) => candidate.id === id);
+    const restrictions = { dietPrefs: ['vegetarian'], avoidedAllergens: ['milk', 'nuts'] };
+
+    expect(formatRestrictionWarning(food, restrictions)).toBe(expectedWarning);
   });
 
   test('has at least 210 foods', () => {

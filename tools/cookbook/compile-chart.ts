@@ -4,7 +4,9 @@ import * as v from 'valibot';
 import { LEFTOVERS_DONE_TEMP_F } from '../../src/domain/catalog/food-safety';
 import { chartFoodSchema, type ChartFood, type ChartGroup } from '../../src/domain/fryer/chart-food';
 import { normalizeText } from '../../src/domain/text/normalize-text';
+import { deriveChartDiet, UNKNOWN_NAME } from './derive-chart-diet';
 import type { ReportError } from './recipe-source';
+import type { ReferenceData } from './reference-data';
 import { findFryerRangeErrors } from './temperatures';
 import {
   findDonenessErrors,
@@ -27,12 +29,16 @@ function parseRows(csv: string, reportError: ReportError): Row[] {
   }
 }
 
+function splitCell(cell: string | undefined): string[] {
+  return cell ? cell.split(';').map((value) => value.trim()) : [];
+}
+
 /** Converts cells to their field types. An empty cell is null, or 0 for a count. */
 function convertRow(row: Row): Record<string, unknown> {
   return {
     ...row,
     id: normalizeText(row.name ?? '').replaceAll(' ', '-'),
-    synonyms: row.synonyms ? row.synonyms.split(';').map((synonym) => synonym.trim()) : [],
+    synonyms: splitCell(row.synonyms),
     tempF: Number(row.tempF),
     minMinutes: Number(row.minMinutes),
     maxMinutes: Number(row.maxMinutes),
@@ -70,14 +76,18 @@ function findFoodErrors(food: ChartFood): string[] {
   if (food.rawProtein === null && /\braw\b/i.test(`${food.name} ${food.size}`)) {
     causes.push('a food described as raw needs rawProtein');
   }
+  if (food.state === 'reheated' && food.allergens !== null) {
+    causes.push(`a reheated food needs "${UNKNOWN_NAME}" in ingredients`);
+  }
   return causes;
 }
 
-export function compileChart(csv: string, reportError: ReportError): ChartFood[] {
+export function compileChart(csv: string, data: ReferenceData, reportError: ReportError): ChartFood[] {
   const foodsById = new Map<string, ChartFood>();
   for (const row of parseRows(csv, reportError)) {
     const reportRowError: ReportError = (cause) => reportError(`${row.name}: ${cause}`);
-    const result = v.safeParse(chartFoodSchema, convertRow(row));
+    const dietFacts = deriveChartDiet(splitCell(row.ingredients), data, reportRowError);
+    const result = v.safeParse(chartFoodSchema, { ...convertRow(row), ...dietFacts });
     if (!result.success) {
       for (const issue of result.issues) reportRowError(`${v.getDotPath(issue)}: ${issue.message}`);
       continue;

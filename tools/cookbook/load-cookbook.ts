@@ -29,7 +29,7 @@ export async function loadCookbook(directory: string): Promise<Cookbook> {
   const { ingredients, errors } = loadDictionary(directory);
   const nutrientTable = v.parse(nutrientTableSchema, JSON.parse(readFile('nutrients.json')));
   const data = createReferenceData(ingredients, nutrientTable);
-  const chartFoods = compileChart(readFile('chart.csv'), (cause) =>
+  const chartFoods = compileChart(readFile('chart.csv'), data, (cause) =>
     errors.push(`chart.csv: ${cause}`),
   );
   return { directory, data, recipeFiles: await loadRecipes(directory, data), chartFoods, errors };

@@ -18,6 +18,7 @@ import { Card, Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { RestrictionBadge } from '../restriction-warning';
 import { TurnsAndDoneness } from './turns-and-doneness';
 
 type ChartFoodRowProps = {
@@ -69,6 +70,7 @@ export function ChartFoodRow({ food, isCompact, onOpen }: ChartFoodRowProps) {
           <Text variant="label">{formatCountdown(plan.durationSec)}</Text>
         </Touchable>
       </Row>
+      <RestrictionBadge food={food} />
       {adjustmentText !== null && <Text variant="captionStrong">{adjustmentText}</Text>}
       {!isCompact && (
         <Row wraps style={[styles.details, { borderColor: colors.line }]}>

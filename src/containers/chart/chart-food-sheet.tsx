@@ -6,7 +6,7 @@ import { createQuickCookTimerRequest } from '../../domain/fryer/quick-cook-timer
 import { useSettings } from '../../state/settings';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { ChartAllergenNote } from './chart-allergen-note';
+import { RestrictionBanner } from '../restriction-warning';
 import { QuickCookPanel } from './quick-cook-panel';
 import { StartTimerButton } from './start-timer-button';
 
@@ -24,11 +24,11 @@ export function ChartFoodSheet({ food, onClose }: ChartFoodSheetProps) {
       footer={<StartTimerButton request={request} onStart={onClose} />}
     >
       <Text>{localizeText(food.size, settings)}</Text>
+      <RestrictionBanner food={food} />
       <QuickCookPanel plan={plan} />
       <Text variant="caption" color="muted">
         {formatChartSource(food)}. Fryers vary, so check the food before serving.
       </Text>
-      <ChartAllergenNote />
     </Sheet>
   );
 }

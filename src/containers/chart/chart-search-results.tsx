@@ -11,7 +11,6 @@ import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { useWindowLayout } from '../../ui/use-window-layout';
-import { ChartAllergenNote } from './chart-allergen-note';
 import { ChartFoodRow } from './chart-food-row';
 import { ChartFoodSheet } from './chart-food-sheet';
 
@@ -53,7 +52,6 @@ export function ChartSearchResults({ query }: { query: string }) {
           />
         )}
       </Row>
-      <ChartAllergenNote />
       {foods.slice(0, isExpanded ? EXPANDED_ROW_COUNT : collapsedRowCount).map((food) => (
         <ChartFoodRow key={food.id} food={food} isCompact onOpen={setSelectedFood} />
       ))}

@@ -9,7 +9,7 @@ const HIGH_PROTEIN_MIN_PROTEIN_G = 30;
 
 type DietFacts = Pick<Ingredient, 'allergens' | 'strictestDiet'>;
 
-const UNKNOWN_INGREDIENT: DietFacts = { allergens: null, strictestDiet: 'omnivore' };
+export const UNKNOWN_INGREDIENT: DietFacts = { allergens: null, strictestDiet: 'omnivore' };
 
 /** Unknown allergens count as present. */
 export function mayContainAllergen(
@@ -56,17 +56,20 @@ function listDietFacts(
   );
 }
 
-/** Includes optional ingredients. Returns null if any ingredient's allergens are unknown. */
+/** Returns null if any ingredient's allergens are unknown. */
+export function combineAllergens(ingredients: readonly DietFacts[]): Allergen[] | null {
+  const allergenLists = ingredients.map(({ allergens }) => allergens);
+  if (allergenLists.includes(null)) return null;
+  const presentAllergens = new Set(allergenLists.flat());
+  return ALLERGENS.filter((allergen) => presentAllergens.has(allergen));
+}
+
+/** Includes optional ingredients. */
 export function deriveAllergens(
   recipeIngredients: readonly RecipeIngredient[],
   ingredientsById: IngredientsById,
 ): Allergen[] | null {
-  const allergenLists = listDietFacts(recipeIngredients, ingredientsById).map(
-    ({ allergens }) => allergens,
-  );
-  if (allergenLists.includes(null)) return null;
-  const presentAllergens = new Set(allergenLists.flat());
-  return ALLERGENS.filter((allergen) => presentAllergens.has(allergen));
+  return combineAllergens(listDietFacts(recipeIngredients, ingredientsById));
 }
 
 /** Includes optional ingredients. A tag that depends on an unknown value is omitted. */

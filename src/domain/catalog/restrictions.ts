@@ -1,3 +1,4 @@
+import { groupByKey } from '../group-by-key';
 import { formatList } from '../text/format-text';
 import { mayContainAllergen } from './derive-diet';
 import type { Allergen, DietTag } from './enums';
@@ -6,7 +7,10 @@ import type { Recipe } from './recipe';
 
 export type Restrictions = { dietPrefs: DietTag[]; avoidedAllergens: Allergen[] };
 
-type DietFacts = Pick<Recipe, 'dietTags' | 'allergens'>;
+export type DietFacts = Pick<Recipe, 'dietTags' | 'allergens'> & {
+  /** The facts of the known ingredients alone, which tell "Contains" from "May contain". */
+  knownFacts?: Pick<Recipe, 'dietTags' | 'allergens'>;
+};
 
 export function meetsRestrictions(facts: DietFacts, restrictions: Restrictions): boolean {
   return (
@@ -19,21 +23,26 @@ export function formatAllergens(allergens: readonly Allergen[]): string {
   return formatList(allergens.map((allergen) => ALLERGEN_LABELS[allergen]));
 }
 
-/** Such as "Contains milk. Not vegan.", or null when the recipe meets the restrictions. */
+/** Such as "Contains milk. Not vegan.", or null when the food meets the restrictions. */
 export function formatRestrictionWarning(
   facts: DietFacts,
   restrictions: Restrictions,
 ): string | null {
+  const { knownFacts = facts } = facts;
   const allergens = restrictions.avoidedAllergens.filter((allergen) =>
     mayContainAllergen(facts, allergen),
   );
   const unmetDiets = restrictions.dietPrefs.filter((tag) => !facts.dietTags.includes(tag));
 
-  const sentences = [];
-  if (allergens.length > 0) {
-    const verb = facts.allergens === null ? 'May contain' : 'Contains';
-    sentences.push(`${verb} ${formatAllergens(allergens)}.`);
-  }
-  if (unmetDiets.length > 0) sentences.push(`Not ${unmetDiets.join(' or ')}.`);
+  const allergensByPrefix = groupByKey(allergens, (allergen) =>
+    knownFacts.allergens?.includes(allergen) ? 'Contains' : 'May contain',
+  );
+  const dietsByPrefix = groupByKey(unmetDiets, (tag) =>
+    knownFacts.dietTags.includes(tag) ? 'May not be' : 'Not',
+  );
+  const sentences = [
+    ...[...allergensByPrefix].map(([prefix, group]) => `${prefix} ${formatAllergens(group)}.`),
+    ...[...dietsByPrefix].map(([prefix, group]) => `${prefix} ${group.join(' or ')}.`),
+  ];
   return sentences.length > 0 ? sentences.join(' ') : null;
 }

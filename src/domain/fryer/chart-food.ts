@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { RAW_PROTEINS, TURN_ACTIONS } from '../catalog/enums';
+import { ALLERGENS, DIET_TAGS, RAW_PROTEINS, TURN_ACTIONS } from '../catalog/enums';
 import {
   nonEmptyStringSchema,
   nonNegativeNumberSchema,
@@ -24,6 +24,13 @@ export const CHART_GROUPS = [
   'fruit',
 ] as const;
 export type ChartGroup = (typeof CHART_GROUPS)[number];
+
+const dietFactsSchema = v.object({
+  /** null means unknown, which counts as containing every allergen. */
+  allergens: v.nullable(v.array(v.picklist(ALLERGENS))),
+  /** The diets that no ingredient rules out. No ingredient rules out low-carb or high-protein. */
+  dietTags: v.array(v.picklist(DIET_TAGS)),
+});
 
 /** One row of the cook chart. Times assume a preheated fryer. */
 export const chartFoodSchema = v.object({
@@ -50,5 +57,8 @@ export const chartFoodSchema = v.object({
   servingsPerLoad: positiveNumberSchema,
   /** Publisher of the time and temperature. null marks an estimate. */
   source: v.nullable(nonEmptyStringSchema),
+  ...dietFactsSchema.entries,
+  /** The same facts without the ingredients that vary by brand or by cook. */
+  knownFacts: dietFactsSchema,
 });
 export type ChartFood = v.InferOutput<typeof chartFoodSchema>;

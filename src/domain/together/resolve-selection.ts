@@ -13,6 +13,7 @@ import type { DishSelection } from './together-draft';
 export type ResolvedSelection = {
   selection: DishSelection;
   recipe: Recipe | null;
+  chartFood: ChartFood | null;
   /** null when the id is unknown, the tier locks the recipe, or it has no timed cook step. */
   dish: Dish | null;
 };
@@ -31,15 +32,18 @@ export function resolveSelection(selection: DishSelection, sources: Sources): Re
   const options = { servings: selection.servings, fryer: settings.fryer, displayUnits: settings };
 
   if (selection.source === 'chart') {
-    const food = chart.find(({ id }) => id === selection.id);
-    return { selection, recipe: null, dish: food ? createChartDish(food, options) : null };
+    const chartFood = chart.find(({ id }) => id === selection.id) ?? null;
+    const dish = chartFood && createChartDish(chartFood, options);
+    return { selection, recipe: null, chartFood, dish };
   }
 
   const recipe = recipesById.get(selection.id) ?? null;
-  if (!recipe || !hasAccess(tier, recipe)) return { selection, recipe, dish: null };
+  if (!recipe || !hasAccess(tier, recipe)) {
+    return { selection, recipe, chartFood: null, dish: null };
+  }
 
   const feedbackPercent =
     preferences.find(({ recipeId }) => recipeId === recipe.id)?.feedbackPercent ?? 0;
   const dish = createRecipeDish(recipe, { ...options, feedbackPercent, ingredientsById });
-  return { selection, recipe, dish };
+  return { selection, recipe, chartFood: null, dish };
 }

@@ -5,10 +5,10 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { RecipeGate } from '../../containers/cooking/recipe-gate';
 import { RecipePage } from '../../containers/cooking/recipe-page';
 import { StepList } from '../../containers/cooking/step-list';
+import { RestrictionBanner } from '../../containers/restriction-warning';
 import { localizeText } from '../../domain/amounts/localize-text';
 import { formatNutrient } from '../../domain/catalog/labels';
 import type { Recipe } from '../../domain/catalog/recipe';
-import { formatRestrictionWarning } from '../../domain/catalog/restrictions';
 import { getFirstBatchSteps } from '../../domain/cooking/cook-plan';
 import { formatMinutes } from '../../domain/text/format-duration';
 import { capitalizeText, formatTitleCase } from '../../domain/text/format-text';
@@ -18,7 +18,6 @@ import { useSettings } from '../../state/settings';
 import { addRecipeToList } from '../../state/shopping/add-to-list';
 import { addTogetherDish } from '../../state/together/together-actions';
 import { useApp } from '../../state/use-app';
-import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
 import { Deferred } from '../../ui/deferred';
 import { Column, LAYOUT_STYLES } from '../../ui/layout';
@@ -47,7 +46,6 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
   const navigation = useAppNavigation();
   const settings = useSettings();
   const plan = useCookPlan(recipe);
-  const warning = formatRestrictionWarning(recipe, settings);
 
   function openCookTogether() {
     addTogetherDish(app, { source: 'recipe', id: recipe.id, servings: plan.servings });
@@ -77,7 +75,7 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
 
   return (
     <RecipePage recipe={recipe} footer={footer} subtitle={formatSubtitle(recipe)}>
-      {warning !== null && <Banner message={`${warning} Always check labels.`} />}
+      <RestrictionBanner food={recipe} />
       <RecipeFryerPanel plan={plan} />
       <Column gap="xxl">
         <IngredientList plan={plan} />

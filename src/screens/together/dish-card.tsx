@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 
 import { RecipeBadges } from '../../containers/recipe-badges';
+import { RestrictionBadge } from '../../containers/restriction-warning';
 import type { ResolvedSelection } from '../../domain/together/resolve-selection';
 import { removeTogetherDish, setTogetherServings } from '../../state/together/together-actions';
 import { useApp } from '../../state/use-app';
@@ -12,7 +13,7 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { DishThumbnail } from './dish-thumbnail';
 
-export function DishCard({ selection, recipe, dish }: ResolvedSelection) {
+export function DishCard({ selection, recipe, chartFood, dish }: ResolvedSelection) {
   const app = useApp();
   const name = dish?.name ?? recipe?.title ?? 'Unknown dish';
 
@@ -23,6 +24,7 @@ export function DishCard({ selection, recipe, dish }: ResolvedSelection) {
         <Column style={LAYOUT_STYLES.fill}>
           <Text variant="bodyStrong">{name}</Text>
           {recipe && <RecipeBadges recipe={recipe} />}
+          {chartFood && <RestrictionBadge food={chartFood} />}
         </Column>
         <IconButton
           icon={X}

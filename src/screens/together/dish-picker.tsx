@@ -4,9 +4,12 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { RecipeBadges } from '../../containers/recipe-badges';
+import { RestrictionBadge } from '../../containers/restriction-warning';
+import type { DishOption } from '../../domain/together/dish-matches';
 import type { DishKey } from '../../domain/together/together-draft';
 import { useSettings } from '../../state/settings';
 import { addTogetherDish } from '../../state/together/together-actions';
+import { useDishMatches } from '../../state/together/use-dish-matches';
 import { useApp } from '../../state/use-app';
 import { RadioChips } from '../../ui/chip-group';
 import { Icon } from '../../ui/icon';
@@ -17,7 +20,6 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { DishThumbnail } from './dish-thumbnail';
-import { type DishOption, useDishOptions } from './use-dish-options';
 
 function OptionRow({ option, onPress }: { option: DishOption; onPress(): void }) {
   return (
@@ -29,6 +31,7 @@ function OptionRow({ option, onPress }: { option: DishOption; onPress(): void })
           {option.summary}
         </Text>
         {option.recipe && <RecipeBadges recipe={option.recipe} />}
+        {option.chartFood && <RestrictionBadge food={option.chartFood} />}
       </Column>
       <Icon icon={Plus} color="accent" />
     </Touchable>
@@ -41,7 +44,7 @@ export function DishPicker({ onClose }: { onClose(): void }) {
   const { dishes } = useStore(app.stores.together);
   const [query, setQuery] = useState('');
   const [source, setSource] = useState<DishKey['source']>('recipe');
-  const matchesBySource = useDishOptions(query);
+  const matchesBySource = useDishMatches(query);
   const { options, matchCount } = matchesBySource[source];
   // Keeps the sheet at full height, so the search field does not move as the results change.
   const listStyle = { minHeight: useWindowDimensions().height * 0.7 };
