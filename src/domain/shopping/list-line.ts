@@ -2,6 +2,7 @@ import { formatAmount } from '../amounts/format-amount';
 import { formatIngredient, type IngredientLabel } from '../amounts/format-ingredient';
 import type { Amount, UnitSystem } from '../amounts/units';
 import type { Ingredient, IngredientsById } from '../catalog/ingredient';
+import { getPurchaseAmounts } from './purchase-amounts';
 import type { ShoppingItem } from './shopping-item';
 import { sumAmounts } from './sum-amounts';
 
@@ -27,11 +28,10 @@ export function getLineAmounts({ items, ingredient }: ListLine): Amount[] {
   return sumAmounts(amounts, ingredient);
 }
 
-/** Such as "4 potatoes" or "1 lb + 2 potatoes". A manual item reads as it was typed. */
-export function formatLine(line: ListLine, unitSystem: UnitSystem): IngredientLabel {
+/** A manual item reads as it was typed. */
+function formatLabel(line: ListLine, amounts: Amount[], unitSystem: UnitSystem): IngredientLabel {
   const [{ name, recipeId }] = line.items;
   const ingredient = recipeId === null ? undefined : line.ingredient;
-  const amounts = getLineAmounts(line);
   const lastAmount = amounts.at(-1) ?? { qty: 0, unit: '' };
   const label = formatIngredient({ ...lastAmount, name }, unitSystem, ingredient);
   const prefix = amounts
@@ -39,6 +39,17 @@ export function formatLine(line: ListLine, unitSystem: UnitSystem): IngredientLa
     .map((amount) => `${formatAmount(amount, unitSystem, ingredient)} + `)
     .join('');
   return { name: label.name, amountText: prefix + label.amountText, text: prefix + label.text };
+}
+
+/** The exact amount, such as "¾ avocado". */
+export function formatLine(line: ListLine, unitSystem: UnitSystem): IngredientLabel {
+  return formatLabel(line, getLineAmounts(line), unitSystem);
+}
+
+/** The amount to buy, such as "1 avocado". */
+export function formatPurchaseLine(line: ListLine, unitSystem: UnitSystem): IngredientLabel {
+  const amounts = getPurchaseAmounts(getLineAmounts(line), unitSystem, line.ingredient);
+  return formatLabel(line, amounts, unitSystem);
 }
 
 /** The unchecked part of a line that is partly checked, or null. */

@@ -13,6 +13,17 @@ function getPrecedence({ unit }: Amount): number {
   return isMeasure(unit) ? UNIT_PRECEDENCE.indexOf(unit) : UNIT_PRECEDENCE.length;
 }
 
+/** Returns `amount` in `unit`, or null if `ingredient` has no weight for one of the units. */
+export function convertByWeight(
+  amount: Amount,
+  unit: string,
+  ingredient: Ingredient,
+): number | null {
+  const grams = convertToGrams(amount, ingredient);
+  const gramsPerUnit = convertToGrams({ qty: 1, unit }, ingredient);
+  return grams === null || gramsPerUnit === null ? null : grams / gramsPerUnit;
+}
+
 /** Returns `amount` in `unit`, or null. A count never converts, because pieces vary in size. */
 export function convertQty(amount: Amount, unit: string, ingredient?: Ingredient): number | null {
   if (amount.unit === unit) return amount.qty;
@@ -22,9 +33,7 @@ export function convertQty(amount: Amount, unit: string, ingredient?: Ingredient
     if (sourceSize && targetSize) return (amount.qty * sourceSize) / targetSize;
   }
   if (!ingredient || !isMeasure(amount.unit) || !isMeasure(unit)) return null;
-  const grams = convertToGrams(amount, ingredient);
-  const gramsPerUnit = convertToGrams({ qty: 1, unit }, ingredient);
-  return grams === null || gramsPerUnit === null ? null : grams / gramsPerUnit;
+  return convertByWeight(amount, unit, ingredient);
 }
 
 /** Returns one exact sum for each set of amounts that convert to one another. */

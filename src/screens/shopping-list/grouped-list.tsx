@@ -47,7 +47,15 @@ export function GroupedList({ items, grouping }: { items: ShoppingItem[]; groupi
     const { line, isLast } = row;
     const isInPantry =
       line.ingredient !== undefined && matchesById.get(line.ingredient.id)?.kind === 'stocked';
-    return <LineRow line={line} isLast={isLast} isInPantry={isInPantry} onEdit={setEditedLine} />;
+    return (
+      <LineRow
+        line={line}
+        showsPurchaseAmount={grouping === 'aisle'}
+        isLast={isLast}
+        isInPantry={isInPantry}
+        onEdit={setEditedLine}
+      />
+    );
   }
 
   return (

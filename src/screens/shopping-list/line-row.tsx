@@ -6,6 +6,7 @@ import { shallow } from 'zustand/shallow';
 
 import {
   formatLine,
+  formatPurchaseLine,
   getRemainder,
   isLineChecked,
   type ListLine,
@@ -33,6 +34,7 @@ function CheckboxMark({ isChecked }: { isChecked: boolean }) {
 
 type LineRowProps = {
   line: ListLine;
+  showsPurchaseAmount: boolean;
   isInPantry: boolean;
   isLast: boolean;
   onEdit(line: ListLine): void;
@@ -49,15 +51,22 @@ function arePropsEqual(previous: LineRowProps, next: LineRowProps): boolean {
   );
 }
 
-export const LineRow = memo(function LineRow({ line, isInPantry, isLast, onEdit }: LineRowProps) {
+export const LineRow = memo(function LineRow({
+  line,
+  showsPurchaseAmount,
+  isInPantry,
+  isLast,
+  onEdit,
+}: LineRowProps) {
   const app = useApp();
   const colors = useColors();
   const { units } = useSettings();
-  const { amountText, name, text } = formatLine(line, units);
+  const formatLabel = showsPurchaseAmount ? formatPurchaseLine : formatLine;
+  const { amountText, name, text } = formatLabel(line, units);
   const isChecked = isLineChecked(line);
   const textColor = isChecked ? 'muted' : 'text';
   const remainder = getRemainder(line);
-  const remainderNote = remainder && `Still to buy: ${formatLine(remainder, units).text}`;
+  const remainderNote = remainder && `Still to buy: ${formatLabel(remainder, units).text}`;
   const pantryNote = isInPantry && !isChecked ? 'In pantry' : null;
 
   return (
