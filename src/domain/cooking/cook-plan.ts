@@ -1,6 +1,7 @@
 import type { Recipe, Step, Turn } from '../catalog/recipe';
 import { adjustCookSetting } from '../fryer/adjust-cook-setting';
 import { type FryerProfile, getRecipeCapacity } from '../fryer/fryer-profile';
+import { getCookedServings } from './cooked-servings';
 import { getStepDoneTempF } from './step-doneness';
 
 /** One execution of a recipe step, adjusted to the user's fryer. */
@@ -19,6 +20,8 @@ export type PlannedStep = {
 
 export type CookPlan = {
   recipe: Recipe;
+  requestedServings: number;
+  /** Exceeds `requestedServings` when those would need a fraction of a bird or a roast. */
   servings: number;
   batchCount: number;
   usesBothDrawers: boolean;
@@ -59,7 +62,8 @@ function computeTotalMin(recipe: Recipe, steps: PlannedStep[], fryer: FryerProfi
 }
 
 export function buildCookPlan(recipe: Recipe, options: CookPlanOptions): CookPlan {
-  const { servings, fryer, feedbackPercent } = options;
+  const { servings: requestedServings, fryer, feedbackPercent } = options;
+  const servings = getCookedServings(recipe, requestedServings);
   const loadCount = Math.ceil(servings / getRecipeCapacity(recipe, fryer));
   // Two drawers cook at the same time, so one batch fills both.
   const batchCount = Math.ceil(loadCount / fryer.drawerCount);
@@ -94,6 +98,7 @@ export function buildCookPlan(recipe: Recipe, options: CookPlanOptions): CookPla
   const steps = expandBatches(recipeSteps, batchCount).map(planStep);
   return {
     recipe,
+    requestedServings,
     servings,
     batchCount,
     usesBothDrawers,

@@ -6,6 +6,7 @@ import { type FryerProfile, getDrawerCapacity } from '../fryer/fryer-profile';
 import { formatDuration } from '../text/format-duration';
 import { capitalizeText, formatList } from '../text/format-text';
 import { type CookPlan, getFirstBatchSteps, type PlannedStep } from './cook-plan';
+import { getCookedServings } from './cooked-servings';
 
 type StepSetting = Pick<Step, 'tempF' | 'timerSec'>;
 
@@ -105,6 +106,13 @@ export function formatSizeAdvice(
   if (servings < baseServings) sentences.push('Check a smaller one early.');
   if (servings > baseServings) sentences.push('Make several, not a bigger one.');
   return sentences.join(' ') || null;
+}
+
+/** Explains why the amounts are for more than `requestedServings`, or returns null. */
+export function formatExtraServingsNote(recipe: Recipe, requestedServings: number): string | null {
+  const servings = getCookedServings(recipe, requestedServings);
+  if (servings === requestedServings) return null;
+  return `It’s cooked whole, so this makes ${servings} servings, with ${servings - requestedServings} left over.`;
 }
 
 /** What the user does differently from the step as written, or null. */

@@ -2,6 +2,7 @@ import { formatStepText } from '../amounts/format-step-text';
 import type { Category } from '../catalog/enums';
 import type { IngredientsById } from '../catalog/ingredient';
 import type { Recipe, Step } from '../catalog/recipe';
+import { getCookedServings } from '../cooking/cooked-servings';
 import { getStepDoneTempF } from '../cooking/step-doneness';
 import { getDrawerCapacity, getRecipeCapacity } from '../fryer/fryer-profile';
 import { formatDonenessReminder } from '../timers/cues';
@@ -39,8 +40,9 @@ export function createRecipeDish(recipe: Recipe, options: RecipeDishOptions): Di
   const [firstCookStep, lastCookStep] = [cookSteps[0], cookSteps.at(-1)];
   if (!firstCookStep || !lastCookStep) return null;
 
+  const cookedServings = getCookedServings(recipe, options.servings);
   const batches = divideIntoBatches(
-    options.servings,
+    cookedServings,
     getDrawerCapacity(recipe.servingsPerLoad, options.fryer),
     getRecipeCapacity(recipe, options.fryer),
   );
@@ -55,7 +57,7 @@ export function createRecipeDish(recipe: Recipe, options: RecipeDishOptions): Di
     .map((step) => ({ ...step, isPerBatch: true }));
 
   function formatStep(step: Step): string {
-    const servings = step.isPerBatch ? options.servings / batches.batchCount : options.servings;
+    const servings = step.isPerBatch ? cookedServings / batches.batchCount : cookedServings;
     return formatStepText(step, { ...options, recipe, servings });
   }
 

@@ -7,6 +7,7 @@ import { localizeText } from '../../domain/amounts/localize-text';
 import { scaleAmount } from '../../domain/amounts/scale-amount';
 import type { RecipeIngredient } from '../../domain/catalog/recipe';
 import type { CookPlan } from '../../domain/cooking/cook-plan';
+import { formatExtraServingsNote } from '../../domain/cooking/format-cook-plan';
 import { hasIngredient } from '../../domain/pantry/pantry-coverage';
 import { useCatalog } from '../../state/catalog/selectors';
 import { updateRecipePreferences } from '../../state/cooking/recipe-preferences';
@@ -44,7 +45,9 @@ function IngredientRow({ line, isInPantry }: { line: RecipeIngredient; isInPantr
   );
 }
 
-export function IngredientList({ plan: { recipe, servings } }: { plan: CookPlan }) {
+export function IngredientList({ plan }: { plan: CookPlan }) {
+  const { recipe, requestedServings, servings } = plan;
+  const extraServingsNote = formatExtraServingsNote(recipe, requestedServings);
   const app = useApp();
   const pantryIndex = usePantryIndex();
   // The rows start below the fold on a phone, so the recipe opens a moment before them.
@@ -54,10 +57,15 @@ export function IngredientList({ plan: { recipe, servings } }: { plan: CookPlan 
       <Row wraps style={LAYOUT_STYLES.spaceBetween}>
         <Heading>Ingredients</Heading>
         <ServingsStepper
-          value={servings}
+          value={requestedServings}
           onChange={(value) => updateRecipePreferences(app, recipe.id, { servings: value })}
         />
       </Row>
+      {extraServingsNote !== null && (
+        <Text variant="caption" color="muted">
+          {extraServingsNote}
+        </Text>
+      )}
       <Column role="list" aria-label="Ingredients">
         {hasRows &&
           recipe.ingredients.map((line, index) => (

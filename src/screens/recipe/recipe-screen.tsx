@@ -48,7 +48,7 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
   const plan = useCookPlan(recipe);
 
   function openCookTogether() {
-    addTogetherDish(app, { source: 'recipe', id: recipe.id, servings: plan.servings });
+    addTogetherDish(app, { source: 'recipe', id: recipe.id, servings: plan.requestedServings });
     navigation.navigate('Together');
   }
 

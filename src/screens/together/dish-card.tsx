@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { RecipeBadges } from '../../containers/recipe-badges';
 import { RestrictionBadge } from '../../containers/restriction-warning';
+import { formatExtraServingsNote } from '../../domain/cooking/format-cook-plan';
 import type { ResolvedSelection } from '../../domain/together/resolve-selection';
 import { removeTogetherDish, setTogetherServings } from '../../state/together/together-actions';
 import { useApp } from '../../state/use-app';
@@ -16,6 +17,7 @@ import { DishThumbnail } from './dish-thumbnail';
 export function DishCard({ selection, recipe, chartFood, dish }: ResolvedSelection) {
   const app = useApp();
   const name = dish?.name ?? recipe?.title ?? 'Unknown dish';
+  const extraServingsNote = recipe && formatExtraServingsNote(recipe, selection.servings);
 
   return (
     <Card role="group" aria-label={name} gap="sm" style={styles.card}>
@@ -42,6 +44,11 @@ export function DishCard({ selection, recipe, chartFood, dish }: ResolvedSelecti
           {dish.batchCount > 1 && (
             <Text variant="caption" color="muted">
               {dish.batchCount} batches
+            </Text>
+          )}
+          {extraServingsNote !== null && (
+            <Text variant="caption" color="muted" style={LAYOUT_STYLES.shrink}>
+              {extraServingsNote}
             </Text>
           )}
         </Row>
