@@ -11,6 +11,7 @@ type Citrus = { pulp: Ramp; rind: Ramp };
 export const CITRUS_FRUITS: Readonly<Record<string, Citrus>> = {
   lemon: { pulp: parseRamp('f4e498 e6c850 c49c24'), rind: parseRamp('f2c81c dc9c0c') },
   lime: { pulp: parseRamp('dce49c b4c860 84a038'), rind: parseRamp('74a02c 3e701c') },
+  orange: { pulp: parseRamp('fcc868 f49c2c dc7414'), rind: parseRamp('f48c18 dc640c') },
 };
 
 /** The radius of the area that the two wedges take. */

@@ -2,7 +2,9 @@ import { parseRamp } from '../../engine/color';
 import { createGrainGarnish } from '../general/garnishes/grains';
 import type { FoodGroup } from '../types';
 import { baklavaRolls } from './baklava';
+import { breadPudding } from './bread-pudding';
 import { brownie, burntCheesecake, roundCake } from './cakes';
+import { coconutHalf, shallotCustard } from './coconut-custard';
 import { cookie, cracked } from './cookie';
 import { doughnut } from './doughnut';
 import { bakedAppleHalf, glazedPineappleRing, openedFig, peachHalf, pressedBanana } from './fruits';
@@ -10,8 +12,8 @@ import { slicedLoaf } from './loaf';
 import { churro, custardTart, palmier } from './pastries';
 import { crisscrossCookie, scoredCookie } from './pressed-cookies';
 import { lavaCake, saucedPudding } from './puddings';
-import { shallotHeap } from './shallot-heap';
 import { iceCreamScoop, profiterole, smore } from './stacked-sweets';
+import { strudel } from './strudel';
 import {
   berryCrumble,
   caramelizedBanana,
@@ -23,7 +25,7 @@ import {
 const GOLDEN_RAISIN = {
   halfLength: 15,
   halfWidth: 10,
-  color: parseRamp('b4701c 7c4010'),
+  color: parseRamp('a05c18 5c2c0e'),
   roughness: 0.6,
   gloss: 0.85,
 };
@@ -32,9 +34,11 @@ export const bakedGroup: FoodGroup = {
   shapes: {
     'baked-apple-half': bakedAppleHalf,
     'baklava-rolls': baklavaRolls,
+    'bread-pudding': breadPudding,
     brownie,
     'burnt-cheesecake': burntCheesecake,
     churro,
+    'coconut-half': coconutHalf,
     cookie,
     'crisscross-cookie': crisscrossCookie,
     'custard-tart': custardTart,
@@ -50,9 +54,10 @@ export const bakedGroup: FoodGroup = {
     'round-cake': roundCake,
     'sauced-pudding': saucedPudding,
     'scored-cookie': scoredCookie,
-    'shallot-heap': shallotHeap,
+    'shallot-custard': shallotCustard,
     'sliced-loaf': slicedLoaf,
     smore,
+    strudel,
   },
   coatings: {
     'berry-crumble': berryCrumble,
@@ -63,6 +68,6 @@ export const bakedGroup: FoodGroup = {
   },
   toppings: { 'caramelized-banana': caramelizedBanana },
   garnishes: {
-    'golden-raisins': createGrainGarnish(50, GOLDEN_RAISIN),
+    'golden-raisins': createGrainGarnish(46, GOLDEN_RAISIN),
   },
 };

@@ -1,13 +1,20 @@
-import { parseRamp, type Ramp } from '../../engine/color';
+import { mixRamp, parseRamp, type Ramp } from '../../engine/color';
 import {
   blendDistances,
+  getBoxDistance,
   getDomeProfile,
   getEllipseDistance,
   getSectorDistance,
 } from '../../engine/distance';
 import { clampValue, getLength, smoothStep } from '../../engine/math';
-import { Noise } from '../../engine/noise';
-import { createPose, createUprightAssembly, type Piece } from '../../engine/piece';
+import type { Noise } from '../../engine/noise';
+import {
+  createPose,
+  createUprightAssembly,
+  setFinish,
+  type Piece,
+  type SurfacePoint,
+} from '../../engine/piece';
 import { createBlock } from '../builders/block';
 import { PALETTES } from '../general/palettes';
 import type { Shape } from '../types';
@@ -18,7 +25,7 @@ const RADIUS = 92;
 const WALL_HEIGHT = 66;
 const POOL_RADIUS_X = 132;
 const POOL_RADIUS_Y = 92;
-const MOLTEN_CHOCOLATE = parseRamp('54301c 381c10 24120a');
+const MOLTEN_CHOCOLATE = parseRamp('663016 44200e 2a120a');
 
 function createPool(noise: Noise, ramp: Ramp): Piece {
   return {
@@ -39,24 +46,45 @@ function createPool(noise: Noise, ramp: Ramp): Piece {
 /** Sauce that slopes down toward positive y and spreads into a pool. */
 function createFlow(noise: Noise, ramp: Ramp): Piece {
   return {
-    halfLength: 92,
-    halfWidth: 96,
+    halfLength: 104,
+    halfWidth: 112,
     paintPoint(point) {
       const { x, y } = point;
       const distance =
         blendDistances(
-          getEllipseDistance(x, y + 4, 44, 36),
-          getEllipseDistance(x, y - 48, 74, 38),
-          30,
+          getEllipseDistance(x, y + 2, 38, 30),
+          getEllipseDistance(x, y - 58, 76, 44),
+          20,
         ) +
-        5 * noise.sampleSmooth(x, y, 44);
+        6 * noise.sampleSmooth(x, y, 32);
       if (distance > 0) return false;
-      const slopeHeight = 30 * smoothStep(56, -30, y + 0.006 * x * x);
-      point.height = 3 + slopeHeight + 8 * getDomeProfile(distance, 16);
+      const sourceDistance = getLength(1.15 * x, y + 34);
+      const slope = smoothStep(104, 0, sourceDistance);
+      const ripple = noise.sampleSmooth(x, y, 18, 46);
+      point.height = 3 + 26 * slope + (7 + 3 * ripple) * getDomeProfile(distance, 10);
       applySauceTexture(point, noise, ramp);
       return true;
     },
   };
+}
+
+/** One square of a chocolate bar, with a raised middle. */
+function createChocolateSquare(rotation: number): Piece {
+  const paintChocolate = (point: SurfacePoint) => {
+    mixRamp(point, PALETTES.chocolate, 0.2);
+    setFinish(point, 0.6, 0.1);
+  };
+  return createBlock({
+    halfSize: 36,
+    wallHeight: 8,
+    rotation,
+    getDistance: (x, y) => getBoxDistance(x, y, 24, 24, 2),
+    paintWall: paintChocolate,
+    paintTop(point, distance) {
+      point.height += 4 * smoothStep(-6, -11, distance);
+      paintChocolate(point);
+    },
+  });
 }
 
 /** How far the sauce has run down the wall at `x`, as a fraction of the wall's height. */
@@ -68,14 +96,14 @@ function getDripLength(x: number, noise: Noise): number {
 /** A small cake, cut open, with its center running onto the plate. */
 export const lavaCake: Shape = {
   coating: cracked,
-  color: parseRamp('8c5a3a 683c26 482616 2e180e'),
+  color: parseRamp('905c3a 6c4028 4c2a18 301a10'),
   createPiece({ noise, color, applyCoating }) {
     const cake = createBlock({
       halfSize: RADIUS + 4,
       wallHeight: WALL_HEIGHT,
-      rotation: -1.95,
+      rotation: -1.2,
       getDistance: (x, y) =>
-        getSectorDistance(x, y, RADIUS, Math.PI - 0.85) + 2 * noise.sampleFractal(x, y, 26),
+        getSectorDistance(x, y, RADIUS, Math.PI - 0.8) + 2 * noise.sampleFractal(x, y, 26),
       paintTop(point, distance) {
         point.height += 5 * getDomeProfile(distance, 16);
         point.browning = -0.12;
@@ -88,7 +116,9 @@ export const lavaCake: Shape = {
     });
     const parts = [
       { piece: cake, pose: createPose(0, -26), elevation: 14 },
-      { piece: createFlow(noise, MOLTEN_CHOCOLATE), pose: createPose(10, 8, -0.4), elevation: 12 },
+      { piece: createFlow(noise, MOLTEN_CHOCOLATE), pose: createPose(-10, 6, 0.35), elevation: 12 },
+      { piece: createChocolateSquare(0.5), pose: createPose(84, 88), elevation: 14 },
+      { piece: createChocolateSquare(1), pose: createPose(114, 56), elevation: 22 },
     ];
     return createUprightAssembly(parts);
   },

@@ -4,6 +4,7 @@ import { smoothStep } from '../../engine/math';
 import { createAssembly, createPose, type Part, type Piece } from '../../engine/piece';
 import { createRound } from '../builders/round';
 import { createSolid } from '../builders/solid';
+import { createThickCut } from '../builders/thick-cut';
 import { createShapeContext } from '../food-pieces';
 import { baked, crisp, fresh } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
@@ -12,7 +13,6 @@ import type { Shape, ShapeContext } from '../types';
 const CRESCENT_RADIUS = 128;
 const CROISSANT_SEGMENTS = [-3, 3, -2, 2, -1, 1, 0];
 const HAM = parseRamp('f0b0a0 e08c80 c46860');
-const BISCUIT_SIDE_HEIGHT = 50;
 
 function createCroissantSegment(context: ShapeContext, segmentIndex: number): Part {
   const rank = Math.abs(segmentIndex);
@@ -70,36 +70,34 @@ export const filledCroissant: Shape = {
     ]),
 };
 
-/** A square biscuit seen obliquely, so that its layered side shows. */
+/** A tall, square biscuit with a buttered top and sides that have split into layers. */
 export const biscuit: Shape = {
   coating: crisp,
   color: PALETTES['pale-golden'],
   createPiece(context) {
-    const { noise, color } = context;
-    const piece = createSolid(context, {
-      halfLength: 80,
-      halfWidth: 78,
-      thickness: 16,
-      bevel: 16,
-      noiseOffset: 4,
-      getDistance: (x, y) =>
-        getBoxDistance(x, y, 76, 76, 26) +
-        3 * smoothStep(0, 30, y) * noise.sampleSmooth(x, y, 80, 9),
-      addRelief(point) {
-        point.height += 2.5 * noise.sampleFractal(point.x, point.y, 30);
-        point.browning = 0.34 * smoothStep(0, 0.35, point.centrality);
+    const { noise, random, color } = context;
+    return createThickCut(context, {
+      halfSize: 88,
+      wallHeight: 58,
+      rotation: random.getFloat(0.4, 1.15),
+      domeHeight: 10,
+      bevel: 34,
+      topBrowning: 0.34,
+      wallBrowning: 0.02,
+      getDistance: (x, y) => getBoxDistance(x, y, 64, 64, 36) + 3 * noise.sampleFractal(x, y, 30),
+      addTopDetail(point) {
+        point.height += 1.6 * noise.sampleSmooth(point.x, point.y, 24);
+        point.gloss = 0.7;
       },
-      addDetail(point) {
-        const { x, y } = point;
-        const topDistance = getBoxDistance(x, y + BISCUIT_SIDE_HEIGHT, 80, 76, 30);
-        const drop = Math.max(0, topDistance + 3 * noise.sampleFractal(x, y, 24));
-        const side = smoothStep(0, 6, drop);
-        const layer = noise.sampleSmooth(x, drop, 70, 8) + 0.3 * noise.sampleSmooth(x, y, 9, 4);
-        point.height += 0.4 * (BISCUIT_SIDE_HEIGHT - drop) + 2.6 * side * layer;
-        mixRamp(point, color, 0.08 - 0.14 * layer + 0.35 * smoothStep(34, 52, drop), side);
+      addWallDetail(point, { depth }) {
+        const grain = noise.sampleFractal(point.x, point.y, 10);
+        const layer = noise.sampleSmooth(point.x, depth + 0.03 * grain, 80, 0.17);
+        const split = smoothStep(-0.15, -0.55, layer);
+        point.height += 2.4 * layer - 2.5 * split + 0.5 * grain;
+        mixRamp(point, color, 0.04 + 0.2 * split + 1.6 * (depth - 0.45) ** 2);
+        point.gloss = 0.2;
       },
     });
-    return { ...piece, isUpright: true };
   },
 };
 

@@ -12,7 +12,7 @@ const RIM_TOLERANCE = 0.05;
 /** `depth` runs from 0 at the top of the wall to 1 at its foot. `x` and `y` locate the rim above. */
 type WallPosition = Vector & { depth: number };
 
-type BlockOptions = {
+export type BlockOptions = {
   /** The radius of a circle around the top face. */
   halfSize: number;
   wallHeight: number;

@@ -25,11 +25,12 @@ import { slice } from './shapes/slice';
 import { tender } from './shapes/tender';
 import { wedge } from './shapes/wedge';
 import { greens } from './sides/greens';
-import { createMound } from './sides/mound';
+import { createPoolSide } from './sides/pool';
 import { rice } from './sides/rice';
 import { slaw } from './sides/strands';
 import { tortilla } from './sides/tortilla';
 import { herbFlecks, powderedSugar, sugar } from './toppings/dusted';
+import { grateMarks } from './toppings/grate-marks';
 import { meltedCheese } from './toppings/melted-cheese';
 import { icing, sauce } from './toppings/poured';
 
@@ -47,6 +48,7 @@ export const generalGroup: FoodGroup = {
     seared,
   },
   toppings: {
+    'grate-marks': grateMarks,
     herbs: herbFlecks,
     icing,
     'melted-cheese': meltedCheese,
@@ -57,14 +59,10 @@ export const generalGroup: FoodGroup = {
   sides: {
     fries: createFoodSide({ shape: baton, count: 30 }, arrangeToss),
     greens,
-    mash: createMound({
-      color: parseRamp('fbf0cc f2e0a8 e4c884'),
-      thickness: 34,
-      grainHeight: 0.6,
-      gloss: 0.55,
-    }),
+    'oil-pool': createPoolSide(parseRamp('ecd88c e0b848 c8982c')),
     rice,
     slaw,
+    'soy-pool': createPoolSide(parseRamp('c8883c 8c4818 582810 38180a')),
     tortilla,
   },
   garnishes: { ...GRAIN_GARNISHES, ...HERB_GARNISHES, ...RING_GARNISHES },

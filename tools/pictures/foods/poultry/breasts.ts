@@ -1,20 +1,16 @@
-import { mixRamp, parseRamp } from '../../engine/color';
+import { mixRamp } from '../../engine/color';
 import { getDomeProfile, getEllipseDistance } from '../../engine/distance';
-import { smoothStep } from '../../engine/math';
 import { createAssembly, createPose, setFinish, type Piece } from '../../engine/piece';
-import { paintChunks } from '../builders/chunks';
 import { createSolid } from '../builders/solid';
 import { crumb } from '../general/coatings/crumb';
 import { PALETTES } from '../general/palettes';
 import type { Shape, ShapeContext } from '../types';
-import { cutlet } from './cutlet';
 
 const STRIP_COUNT = 7;
 const STRIP_WIDTH = 42;
 const CUT_FACE_WIDTH = 15;
 const CUTLET_HALF_LENGTH = (STRIP_COUNT * STRIP_WIDTH) / 2;
 const CUTLET_HALF_WIDTH = 86;
-const SPINACH_AND_FETA = parseRamp('24481a 3c6822 2c541c 56802c 3c6822 ece8c8 fbf6e4 fbf6e4');
 
 function createStrip(context: ShapeContext, centerX: number): Piece {
   const { noise } = context;
@@ -63,25 +59,4 @@ export const slicedCutlet: Shape = {
         };
       }),
     ),
-};
-
-/** A breast with an open pocket. */
-export const stuffedBreast: Shape = {
-  ...cutlet,
-  createPiece(context) {
-    const { noise } = context;
-    return cutlet.createPiece({
-      ...context,
-      applyCoating(point) {
-        context.applyCoating(point);
-        const { x, y } = point;
-        const pocketDistance =
-          getEllipseDistance(x + 16, y + 0.001 * x * x - 26, 116, 30 - 0.08 * x) +
-          3 * noise.sampleSmooth(x, y, 18);
-        point.height += 5 * smoothStep(18, 2, Math.abs(pocketDistance - 3));
-        mixRamp(point, PALETTES['white-meat'], 0.3, smoothStep(6, 3, pocketDistance));
-        if (pocketDistance < 0) paintChunks(point, noise, SPINACH_AND_FETA, 11);
-      },
-    });
-  },
 };

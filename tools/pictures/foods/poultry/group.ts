@@ -3,12 +3,14 @@ import { PALETTES } from '../general/palettes';
 import type { FoodGroup } from '../types';
 import { spatchcockedBird, wholeBird, wholeLeg } from './birds';
 import { bonelessThigh } from './boneless-thigh';
-import { slicedCutlet, stuffedBreast } from './breasts';
+import { slicedCutlet } from './breasts';
 import { cutlet } from './cutlet';
+import { dakGalbi } from './dak-galbi';
 import { drumstick } from './drumstick';
 import { POULTRY_GARNISHES } from './garnishes';
 import { bastilla, creamedChicken, pastryLid, quesadillaWedge } from './pies';
 import { cordonBleuSlice, taquito } from './rolls';
+import { stuffedBreast, stuffedSlice } from './stuffed-breast';
 import { thigh } from './thigh';
 import { blackenedPatches, curedWrap, knifeSlashes } from './toppings';
 import { turkeyBurger } from './turkey-burger';
@@ -27,12 +29,14 @@ export const poultryGroup: FoodGroup = {
     }),
     'cordon-bleu-slice': cordonBleuSlice,
     cutlet,
+    'dak-galbi': dakGalbi,
     drumstick,
     'pastry-lid': pastryLid,
     'quesadilla-wedge': quesadillaWedge,
     'sliced-cutlet': slicedCutlet,
     'spatchcocked-bird': spatchcockedBird,
     'stuffed-breast': stuffedBreast,
+    'stuffed-slice': stuffedSlice,
     taquito,
     thigh,
     'turkey-burger': turkeyBurger,

@@ -2,8 +2,8 @@ import { mixRamp, parseRamp, type Ramp } from '../../engine/color';
 import { getDomeProfile } from '../../engine/distance';
 import { smoothStep } from '../../engine/math';
 import { setFinish } from '../../engine/piece';
+import { blisteredCheese } from '../general/coatings/blistered-cheese';
 import { crumb } from '../general/coatings/crumb';
-import { roastedSkin } from '../general/coatings/roasted-skin';
 import { rub } from '../general/coatings/rub';
 import { PALETTES } from '../general/palettes';
 import type { Coating, Topping } from '../types';
@@ -26,7 +26,7 @@ function createCrust(coating: Coating, color: Ramp): Topping {
 }
 
 export const CRUSTS: Record<string, Topping> = {
-  'blistered-crust': createCrust(roastedSkin, parseRamp('f8ecc4 f0cc78 d8963c a85c1c 6c3410')),
+  'blistered-crust': createCrust(blisteredCheese, parseRamp('f4d890 e8b458 cc8834 a0581c 6c3410')),
   'crumb-crust': createCrust(crumb, PALETTES.golden),
   'paste-crust': createCrust(rub, PALETTES.pesto),
 };

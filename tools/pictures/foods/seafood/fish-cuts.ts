@@ -2,6 +2,7 @@ import { mixRamp, parseRamp } from '../../engine/color';
 import { blendDistances, getBoxDistance, getEllipseDistance } from '../../engine/distance';
 import { getLength, getStripeDistance, smoothStep } from '../../engine/math';
 import { createSolid } from '../builders/solid';
+import { createThickCut } from '../builders/thick-cut';
 import { crumb } from '../general/coatings/crumb';
 import { seared } from '../general/coatings/seared';
 import { PALETTES } from '../general/palettes';
@@ -9,7 +10,7 @@ import type { Shape } from '../types';
 import { flaked } from './fillet';
 
 const FILLET_HALF_LENGTH = 180;
-const SWORDFISH_SKIN = parseRamp('a8a8a0 585c60');
+const SWORDFISH_SKIN = parseRamp('8c9090 383c44');
 
 /** One whole side of a small fish: a round shoulder, a seam down the middle and a narrow tail. */
 export const taperedFillet: Shape = {
@@ -50,36 +51,33 @@ export const fishSteak: Shape = {
   coating: seared,
   color: PALETTES['white-fish'],
   createPiece(context) {
+    const { noise } = context;
     const getSkinDistance = (x: number, y: number) =>
-      getEllipseDistance(x, y - 34, 156, 112 - 0.12 * x);
-    return createSolid(context, {
-      halfLength: 156,
-      halfWidth: 86,
-      thickness: 20,
+      getEllipseDistance(x, y - 44, 150, 132 - 0.2 * x);
+    return createThickCut(context, {
+      halfSize: 164,
+      wallHeight: 32,
+      rotation: -0.3,
+      domeHeight: 4,
       bevel: 12,
-      noiseOffset: 3,
-      coreDepth: 64,
-      getDistance: (x, y) => -blendDistances(-getSkinDistance(x, y), 70 - y + 0.0004 * x * x, 44),
-      addRelief(point, distance) {
-        const whorl = smoothStep(
-          3,
-          0,
-          getStripeDistance(getLength(Math.abs(point.x) - 62, 1.2 * (point.y - 12)), 17),
-        );
-        point.height -= 0.5 * whorl;
-        point.browning = 0.2 * smoothStep(-4, -14, distance) + 0.05 * whorl - 0.08;
-      },
-      addDetail(point) {
+      topBrowning: 0.2,
+      wallBrowning: -0.16,
+      getDistance: (x, y) =>
+        3 * noise.sampleSmooth(x, y, 45) -
+        blendDistances(-getSkinDistance(x, y), 62 - y + 0.001 * x * x, 44),
+      addTopDetail(point) {
         const { x, y } = point;
-        const grain = context.noise.sampleFractal(x, y, 10);
+        const grain = noise.sampleFractal(x, y, 10);
+        const whorlRadius = getLength(Math.abs(x) - 62, 1.2 * (y - 12));
+        point.height -= 0.6 * smoothStep(3, 0, getStripeDistance(whorlRadius + grain, 17));
         const bloodlineDistance =
-          getEllipseDistance(x, y + 16 + 0.7 * Math.abs(x), 30, 9) + 2 * grain;
+          getEllipseDistance(x, y + 26 + 0.7 * Math.abs(x), 30, 9) + 2 * grain;
         mixRamp(point, PALETTES.brown, 0.2, 0.75 * smoothStep(3, -3, bloodlineDistance));
         mixRamp(
           point,
           SWORDFISH_SKIN,
           0.5 + 0.4 * grain,
-          smoothStep(-6, -4, getSkinDistance(x, y) + grain),
+          smoothStep(-11, -9, getSkinDistance(x, y) + grain),
         );
       },
     });

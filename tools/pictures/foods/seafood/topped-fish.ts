@@ -6,17 +6,22 @@ import { crumb } from '../general/coatings/crumb';
 import { fresh } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
 import { baton } from '../general/shapes/baton';
-import { fineDice, fineShred, toastedSliver } from '../general/shapes/fine-cuts';
+import { fineDice, fineShred, thinRing, toastedSliver } from '../general/shapes/fine-cuts';
+import { moltenLayer } from '../general/shapes/molten-layer';
 import { lettuceCup, openTortilla } from '../general/shapes/open-wraps';
 import { slice } from '../general/shapes/slice';
 import { tender } from '../general/shapes/tender';
+import { herbFlecks } from '../general/toppings/dusted';
 import { mustardZigzag } from '../meat/filled-rolls';
 import type { Shape } from '../types';
+import { bean, saladLeaf } from '../vegetables/small-pieces';
 import { strip } from '../vegetables/strip';
 import { lumpMeat } from './crusts';
 import { fillet } from './fillet';
 import { taperedFillet } from './fish-cuts';
+import { barePortion } from './fish-portions';
 import { shrimp } from './shrimp';
+import { snapperFillet } from './whole-fish';
 
 const CHORIZO = {
   shape: slice,
@@ -50,17 +55,24 @@ export const TOPPED_FISH: Record<string, Shape> = {
     },
   ]),
   'chorizo-fillet': chorizoFillet,
-  'escovitch-fillet': createLayeredShape(taperedFillet, [
+  'escovitch-fillet': createLayeredShape(snapperFillet, [
     {
       foods: [
-        { shape: baton, coating: fresh, color: PALETTES.orange.slice(0, 3), count: 13, size: 0.38 },
-        { shape: strip, coating: fresh, count: 8, size: 0.44 },
-        { shape: fineShred, color: PALETTES.white, count: 8, size: 0.85 },
+        {
+          shape: baton,
+          coating: fresh,
+          color: parseRamp('fa9c34 f07c1c dc6414'),
+          count: 9,
+          size: 0.36,
+        },
+        { shape: strip, coating: fresh, count: 5, size: 0.42 },
+        { shape: thinRing, count: 6, size: 0.7 },
+        { shape: thinRing, color: PALETTES.yellow, count: 3, size: 0.42 },
       ],
-      centerX: -24,
-      radiusX: 104,
-      radiusY: 34,
-      elevation: 30,
+      centerX: -96,
+      radiusX: 92,
+      radiusY: 42,
+      elevation: 40,
     },
   ]),
   'fish-taco': createLayeredShape(openTortilla, [
@@ -86,15 +98,16 @@ export const TOPPED_FISH: Record<string, Shape> = {
       rotationLimit: 0.15,
     })),
   ]),
-  'scallion-fillet': createLayeredShape(fillet, [
+  'scallion-fillet': createLayeredShape(barePortion, [
     {
       foods: [
-        { shape: fineShred, color: PALETTES.leaf.slice(0, 3), count: 26, size: 0.7 },
-        { shape: fineShred, color: parseRamp('f6e49c e4c060'), count: 12, size: 0.6 },
+        { shape: fineShred, color: PALETTES.leaf.slice(0, 4), count: 30, size: 0.66 },
+        { shape: fineShred, color: parseRamp('f6dc84 e4b048'), count: 14, size: 0.6 },
       ],
-      radiusX: 74,
-      radiusY: 20,
-      elevation: 47,
+      centerY: -34,
+      radiusX: 54,
+      radiusY: 18,
+      elevation: 44,
     },
   ]),
   'shrimp-lettuce-cup': createLayeredShape(lettuceCup, [
@@ -109,6 +122,36 @@ export const TOPPED_FISH: Record<string, Shape> = {
       radiusX: 66,
       radiusY: 50,
       elevation: 20,
+    },
+  ]),
+  'tahini-fillet': createLayeredShape(snapperFillet, [
+    {
+      foods: [
+        {
+          shape: moltenLayer,
+          coating: fresh,
+          color: PALETTES.tahini,
+          toppings: [herbFlecks],
+          count: 1,
+          size: 0.62,
+        },
+      ],
+      centerX: -100,
+      radiusX: 0,
+      radiusY: 0,
+      elevation: 30,
+      rotationLimit: 0.1,
+    },
+    {
+      foods: [
+        { shape: bean, color: parseRamp('e8b868 b87028'), count: 22, size: 0.56 },
+        { shape: saladLeaf, count: 9, size: 0.22 },
+        { shape: fineDice, color: PALETTES.ketchup, count: 50, size: 0.3 },
+      ],
+      centerX: -100,
+      radiusX: 84,
+      radiusY: 34,
+      elevation: 50,
     },
   ]),
 };

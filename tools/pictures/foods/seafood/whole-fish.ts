@@ -1,18 +1,26 @@
 import { mixRamp, parseRamp, type Ramp } from '../../engine/color';
 import { getBoxDistance } from '../../engine/distance';
 import { clampValue, getLength, smoothStep } from '../../engine/math';
-import { Noise } from '../../engine/noise';
-import { createPose, setFinish, type Piece, type SurfacePoint } from '../../engine/piece';
+import type { Noise } from '../../engine/noise';
+import {
+  createAssembly,
+  createPose,
+  setFinish,
+  type Piece,
+  type SurfacePoint,
+} from '../../engine/piece';
 import { createSolid } from '../builders/solid';
 import type { Shape } from '../types';
+import { taperedFillet } from './fish-cuts';
 import { fishSkin } from './fish-skin';
 
 const FIN = parseRamp('d8b474 a07840 604424 2c1c10');
+const SNAPPER_FIN = parseRamp('f0a868 d8683c a03c20 582010');
 const EYE = parseRamp('1c1814 2c241c f0e8d4 e4d8bc 5c4428');
 const FIN_HALF_ANGLE = 0.52;
 
 /** A fan of rays along x. `forkDepth` is the fraction of `length` that is missing in the middle. */
-function createFin(noise: Noise, length: number, forkDepth: number): Piece {
+function createFin(noise: Noise, length: number, forkDepth: number, color = FIN): Piece {
   return {
     halfLength: 1.3 * length,
     halfWidth: 0.6 * length,
@@ -26,7 +34,7 @@ function createFin(noise: Noise, length: number, forkDepth: number): Piece {
       point.height = 5 - 3 * reach + 0.4 * ray;
       mixRamp(
         point,
-        FIN,
+        color,
         0.15 + 0.5 * reach ** 3 - 0.1 * ray + 0.2 * noise.sampleFractal(point.x, point.y, 20),
       );
       setFinish(point, 0.6, 0.6);
@@ -98,3 +106,18 @@ export const wholeSardine = createWholeFish(
   40,
   parseRamp('f4f0e8 e4e4e0 a8b8c0 40586c 24343c'),
 );
+
+/** One side of a red snapper, skin up. The tail distinguishes it from a chicken breast. */
+export const snapperFillet: Shape = {
+  coating: fishSkin,
+  color: parseRamp('fce4c4 f4a878 e06840 b83c24'),
+  createPiece: (context) =>
+    createAssembly([
+      {
+        piece: createFin(context.noise, 124, 0.3, SNAPPER_FIN),
+        pose: createPose(100, -6, -0.14),
+        elevation: 18,
+      },
+      { piece: taperedFillet.createPiece(context), pose: createPose(-40), elevation: 10 },
+    ]),
+};

@@ -1,13 +1,16 @@
 import type { FoodGroup } from '../types';
 import { croqueta, pulledCheeseStick, riceBallHalf } from './breaded';
+import { calzoneHalf } from './calzone';
 import { kaleChip, pickleChip, triangleChip } from './chips';
 import { chopped } from './chopped';
-import { creamedCorn } from './creamed-corn';
+import { cornCheese } from './corn-cheese';
 import { doughKnot, pretzelBite } from './doughs';
 import { edamamePod } from './edamame';
 import { bhaji, toston } from './fritters';
 import { SNACK_GARNISHES } from './garnishes';
 import { crimpedParcel, dumpling } from './half-moon';
+import { halloumiCube } from './halloumi-cube';
+import { noodleRoll } from './noodle-roll';
 import { pecanHalf, roastedChestnut, roastedChickpea, wholeAlmond, wholeCashew } from './nuts';
 import { cutParcel, samosa, squareParcel, triangleParcel, wonton } from './parcels';
 import { broiledCheese, meltedIcing, tomatoPulp } from './pooled';
@@ -22,13 +25,17 @@ export const snacksGroup: FoodGroup = {
     ...CUT_ROLLS,
     'bacon-wrapped-date': baconWrappedDate,
     bhaji,
+    'calzone-half': calzoneHalf,
+    'corn-cheese': cornCheese,
     'crimped-parcel': crimpedParcel,
     croqueta,
     'cut-parcel': cutParcel,
     'dough-knot': doughKnot,
     dumpling,
     'edamame-pod': edamamePod,
+    'halloumi-cube': halloumiCube,
     'kale-chip': kaleChip,
+    'noodle-roll': noodleRoll,
     'pecan-half': pecanHalf,
     'pickle-chip': pickleChip,
     'pig-in-blanket': pigInBlanket,
@@ -48,7 +55,7 @@ export const snacksGroup: FoodGroup = {
     wonton,
     'wrapped-roll': wrappedRoll,
   },
-  coatings: { bubbled, 'creamed-corn': creamedCorn, phyllo },
+  coatings: { bubbled, phyllo },
   toppings: {
     ...SEED_TOPPINGS,
     'broiled-cheese': broiledCheese,

@@ -3,6 +3,7 @@ import { getBoxDistance, getDomeProfile } from '../../engine/distance';
 import { getFraction, getStripeDistance, smoothStep } from '../../engine/math';
 import { createAssembly, createPose, type Piece } from '../../engine/piece';
 import { createSolid } from '../builders/solid';
+import { createToothpick } from '../builders/toothpick';
 import { createShapeContext, type Finish } from '../food-pieces';
 import { glaze } from '../general/coatings/glaze';
 import { seared } from '../general/coatings/seared';
@@ -14,7 +15,6 @@ import type { Shape, ShapeContext } from '../types';
 const DOUGH_TURN_WIDTH = 25;
 const SMOKED_SAUSAGE = { coating: fresh, color: parseRamp('d07048 b04c2c 86301c 5a1e12') };
 const DATE = { coating: glaze, color: parseRamp('84401c 5a2612 38160e 22100a') };
-const WOOD = { coating: baked, color: PALETTES.tahini };
 const BACON_FAT = parseRamp('f0c890 dc9c58 b4682a');
 
 function createCore(
@@ -25,17 +25,6 @@ function createCore(
 ): Piece {
   const coreContext = createShapeContext(finish, context.pieceIndex, context.random);
   return createCylinder(coreContext, { halfLength, radius, endRadius: radius, bend: 0 });
-}
-
-function createToothpick({ pieceIndex, random }: ShapeContext): Piece {
-  return createSolid(createShapeContext(WOOD, pieceIndex, random), {
-    halfLength: 60,
-    halfWidth: 3,
-    thickness: 2,
-    bevel: 2,
-    noiseOffset: 0,
-    getDistance: (x, y) => getBoxDistance(x, y, 60, 2.2, 2),
-  });
 }
 
 /** A cocktail sausage in three turns of dough. */

@@ -1,20 +1,16 @@
 import { mixRamp, parseRamp, scaleColor } from '../../engine/color';
 import { blendDistances, getBoxDistance, getEllipseDistance } from '../../engine/distance';
-import { getLength, getStripeDistance, smoothStep } from '../../engine/math';
+import { getStripeDistance, smoothStep } from '../../engine/math';
 import { createPose, type Part } from '../../engine/piece';
 import { createPrism, paintPeel } from '../builders/prism';
 import { createSolid } from '../builders/solid';
-import { createShapeContext } from '../food-pieces';
 import { roasted } from '../general/coatings/roasted';
 import { createLeaf } from '../general/garnishes/leaf';
 import { PALETTES } from '../general/palettes';
 import type { Shape } from '../types';
-import { floret } from './floret';
 import { VEGETABLE_PALETTES } from './palettes';
 
 const CABBAGE_CORE_Y = -52;
-const BRANCH_ORIGIN_X = -78;
-const BRANCH_ANGLE = 0.46;
 
 export const cabbageWedge: Shape = {
   coating: roasted,
@@ -42,51 +38,6 @@ export const cabbageWedge: Shape = {
         scaleColor(point, 1 - 0.45 * gap);
       },
     });
-  },
-};
-
-/** A slab through the core. The coating and color apply to the florets, `accent` to the stalk. */
-export const cauliflowerSteak: Shape = {
-  coating: floret.coating,
-  color: PALETTES.cream,
-  createPiece(context) {
-    const { random, noise, accent = PALETTES.cream } = context;
-    const getCrownDistance = (x: number, y: number) =>
-      Math.max(getEllipseDistance(x - 10, y, 112, 144), -getEllipseDistance(x + 120, y, 70, 62));
-    const crown = createSolid(context, {
-      halfLength: 136,
-      halfWidth: 158,
-      thickness: 12,
-      bevel: 14,
-      noiseOffset: 3,
-      getDistance: (x, y) =>
-        getCrownDistance(x, y) + 34 * noise.sampleCells(x, y, 40).centerDistance ** 2 - 10,
-      addRelief(point) {
-        const lobe = 1 - noise.sampleCells(point.x, point.y, 40).centerDistance ** 2;
-        point.height += 22 * lobe - 14 - 10 * smoothStep(0.2, 0.5, point.centrality);
-        point.browning = 0.2 * lobe - 0.08;
-      },
-    });
-    const stalk = createSolid(createShapeContext({ coating: roasted, color: accent }, 0, random), {
-      halfLength: 120,
-      halfWidth: 130,
-      thickness: 5,
-      bevel: 5,
-      noiseOffset: 2,
-      getDistance(x, y) {
-        const radius = getLength(x - BRANCH_ORIGIN_X, y);
-        const angle = Math.atan2(y, x - BRANCH_ORIGIN_X) + 0.09 * noise.sampleSmooth(x, y, 50);
-        const depth = -getEllipseDistance(x - 10, y, 112, 144);
-        const fork = 16 * smoothStep(85, 160, radius);
-        const branchOffset = Math.abs(radius * getStripeDistance(angle, BRANCH_ANGLE) - fork);
-        const branchDistance = Math.max(branchOffset - 0.08 * depth - 3, 34 - depth);
-        return blendDistances(branchDistance, getBoxDistance(x + 56, y, 52, 24, 10), 22);
-      },
-      addRelief(point) {
-        point.browning -= 0.02;
-      },
-    });
-    return { ...crown, parts: [{ piece: stalk, pose: createPose(), elevation: 23 }] };
   },
 };
 

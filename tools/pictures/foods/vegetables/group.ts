@@ -1,5 +1,7 @@
 import type { FoodGroup } from '../types';
-import { bokChoy, cabbageWedge, cauliflowerSteak } from './brassicas';
+import { bokChoy, cabbageWedge } from './brassicas';
+import { crackedPotato } from './burst-potatoes';
+import { cauliflowerSteak } from './cauliflower-steak';
 import {
   blisteredSkin,
   crosshatched,
@@ -15,6 +17,7 @@ import { longSlab, slab, triangleSlab } from './cuts/slabs';
 import { biasSlice, crescent, halfSlice, tomatoSlice } from './cuts/slices';
 import { eggplantStack, potatoGratin } from './dishes/bakes';
 import { currywurst } from './dishes/currywurst';
+import { eggplantDip } from './dishes/eggplant-dip';
 import { falafelPita, gyro, kathiRoll } from './dishes/flatbreads';
 import { mushroomWellington } from './dishes/mushroom-wellington';
 import { pizza } from './dishes/pizza';
@@ -25,7 +28,7 @@ import { floret } from './floret';
 import { VEGETABLE_GARNISHES } from './garnishes';
 import { mushroomHalf } from './mushroom-half';
 import { VEGETABLE_PALETTES } from './palettes';
-import { crackedPotato, gnocchi, hasselbackPotato, roughChunk } from './potatoes';
+import { gnocchi, hasselbackPotato, roughChunk } from './potatoes';
 import { VEGETABLE_SIDES } from './sides';
 import { saladLeaf } from './small-pieces';
 import { spear } from './spear';
@@ -46,6 +49,7 @@ export const vegetablesGroup: FoodGroup = {
     'cracked-potato': crackedPotato,
     crescent,
     currywurst,
+    'eggplant-dip': eggplantDip,
     'eggplant-stack': eggplantStack,
     'eggplant-strip': eggplantStrip,
     'falafel-pita': falafelPita,

@@ -5,7 +5,6 @@ import { createSolid } from '../builders/solid';
 import { crisp } from '../general/coatings/smooth';
 import { PALETTES } from '../general/palettes';
 import type { Shape } from '../types';
-import { fluffy, potatoSkin } from './coatings';
 import { VEGETABLE_PALETTES } from './palettes';
 
 const FACET_COUNT = 5;
@@ -72,64 +71,6 @@ export const hasselbackPotato: Shape = {
       },
     }),
 };
-
-/** `openingRadius` is the size of the hole where the cracks meet, as a fraction of the potato. */
-type BurstOptions = {
-  halfLength: number;
-  halfWidth: number;
-  crackCount: number;
-  openingRadius: number;
-};
-
-/** A whole potato whose skin has burst in `crackCount` cracks from the center. */
-function createBurstPotato(options: BurstOptions): Shape {
-  const { halfLength, halfWidth, crackCount, openingRadius } = options;
-  return {
-    coating: potatoSkin,
-    color: VEGETABLE_PALETTES.russet,
-    createPiece(context) {
-      const { noise } = context;
-      return createSolid(context, {
-        halfLength,
-        halfWidth,
-        thickness: 0.5 * halfWidth,
-        bevel: 0.8 * halfWidth,
-        noiseOffset: 5,
-        getDistance: (x, y) => getEllipseDistance(x, y, halfLength, halfWidth),
-        addDetail(point) {
-          const { x, y, centrality } = point;
-          const angle = Math.atan2(y / halfWidth, x / halfLength);
-          const angleOffset = getStripeDistance(
-            angle + 0.45 * noise.sampleSmooth(x, y, 0.7 * halfWidth),
-            FULL_TURN / crackCount,
-          );
-          const crackDistance =
-            (1 - centrality) * (angleOffset + 1.1 * openingRadius) -
-            openingRadius +
-            0.07 * noise.sampleFractal(x, y, 16);
-          mixRamp(point, context.color, 0.85, 0.6 * smoothStep(0.08, 0, crackDistance));
-          if (crackDistance > 0) return;
-          point.height = point.bareHeight - 7 - 14 * crackDistance;
-          point.browning = 0.04 + 0.22 * smoothStep(-0.14, 0, crackDistance);
-          fluffy.applyTexture(point, noise, FLESH);
-        },
-      });
-    },
-  };
-}
-
-export const splitPotato = createBurstPotato({
-  halfLength: 124,
-  halfWidth: 84,
-  crackCount: 4,
-  openingRadius: 0.7,
-});
-export const crackedPotato = createBurstPotato({
-  halfLength: 64,
-  halfWidth: 48,
-  crackCount: 3,
-  openingRadius: 0.26,
-});
 
 export const gnocchi: Shape = {
   coating: crisp,

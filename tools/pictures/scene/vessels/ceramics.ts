@@ -49,7 +49,11 @@ export function createDish(size: DishSize, color: Color, random: Random): Piece 
   };
 }
 
-function createDishSet(size: DishSize, floorRadius: number, centers: readonly Vector[]): Vessel {
+export function createDishSet(
+  size: DishSize,
+  floorRadius: number,
+  centers: readonly Vector[],
+): Vessel {
   return {
     colors: Object.values(CERAMIC_COLORS),
     drawVessel: (canvas: Canvas, color, random) =>
@@ -69,7 +73,7 @@ function createDishSet(size: DishSize, floorRadius: number, centers: readonly Ve
   };
 }
 
-const FRAME_CENTER = [{ x: 0, y: 0 }];
+export const FRAME_CENTER = [{ x: 0, y: 0 }];
 
 export const plate = createDishSet(
   { radius: 415, wallWidth: 70, wallHeight: 24 },

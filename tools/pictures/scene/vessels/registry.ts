@@ -1,4 +1,5 @@
 import { bowl, plate, ramekin, ramekins } from './ceramics';
+import { pan } from './pan';
 import { bakingTin, basket, board, parchment, rack } from './trays';
 import type { Vessel } from './vessel';
 
@@ -7,6 +8,7 @@ export const VESSELS: Readonly<Record<string, Vessel>> = {
   bowl,
   ramekin,
   ramekins,
+  pan,
   parchment,
   basket,
   rack,

@@ -1,6 +1,6 @@
 import { mixRamp, parseRamp } from '../../../engine/color';
 import { getDomeProfile, getEllipseDistance } from '../../../engine/distance';
-import { smoothStep } from '../../../engine/math';
+import { getLength, smoothStep } from '../../../engine/math';
 import { setFinish } from '../../../engine/piece';
 import { createSolid } from '../../builders/solid';
 import type { Shape } from '../../types';
@@ -9,6 +9,7 @@ import { createGrain } from '../garnishes/grains';
 import { PALETTES } from '../palettes';
 
 const SHRED_RADIUS = 3.4;
+const RING_HALF_WIDTH = 4.5;
 
 /** A fine shred of cabbage, scallion or ginger. It takes a color but no coating. */
 export const fineShred: Shape = {
@@ -58,4 +59,25 @@ export const toastedSliver: Shape = {
         point.browning = 0.5 * smoothStep(-2.6, 0, distance) - 0.1;
       },
     }),
+};
+
+/** A thin ring of onion or chile. */
+export const thinRing: Shape = {
+  coating: fresh,
+  color: parseRamp('fcf6e4 f4e6c0 e4c484 c08c40'),
+  createPiece(context) {
+    const radius = context.random.getFloat(28, 42);
+    return createSolid(context, {
+      halfLength: radius + RING_HALF_WIDTH,
+      halfWidth: radius + RING_HALF_WIDTH,
+      thickness: 3,
+      bevel: 3,
+      noiseOffset: 1,
+      getDistance: (x, y) => Math.abs(getLength(x, 1.2 * y) - radius) - RING_HALF_WIDTH,
+      addRelief(point) {
+        point.height += 0.08 * point.x - 8;
+        point.browning = -0.05;
+      },
+    });
+  },
 };
