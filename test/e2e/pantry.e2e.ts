@@ -46,6 +46,18 @@ test('a pasted multi-line list adds each line and offers a correction', async ({
   await expect(getInput(page)).toBeFocused();
 });
 
+test('an ambiguous name adds the meaning that the user chooses', async ({ page }) => {
+  await openApp(page, '/pantry');
+  await getInput(page).fill('tomato purée');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toContainText('different foods in the US and the UK');
+
+  await getButton(page, 'Add tomato paste (UK)').click();
+
+  await expect(getButton(page, 'Remove tomato paste')).toBeVisible();
+  await expect(page.getByText('1 of 200 items')).toBeVisible();
+});
+
 test('several common items can be picked from an empty pantry', async ({ page }) => {
   await openApp(page, '/pantry');
 

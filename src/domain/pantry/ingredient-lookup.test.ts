@@ -15,9 +15,11 @@ function suggestIds(text: string, limit = 6) {
 }
 
 describe('resolveName', () => {
-  test('resolves every name, plural and synonym to its own entry', () => {
+  test('resolves every unambiguous name, plural and synonym to its own entry', () => {
     const mismatches = ingredients.flatMap(({ id, name, plural, synonyms }) =>
-      [name, plural, ...synonyms].filter((text) => resolveId(text) !== id),
+      [name, plural, ...synonyms]
+        .filter((text) => lookup.listRegionalMeanings(text).length === 0)
+        .filter((text) => resolveId(text) !== id),
     );
     expect(mismatches).toEqual([]);
   });

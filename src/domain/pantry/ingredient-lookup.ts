@@ -2,11 +2,17 @@ import type { Ingredient } from '../catalog/ingredient';
 import { normalizeText } from '../text/normalize-text';
 import { buildNameIndex, type IngredientNameIndex } from './ingredient-name-index';
 import { buildWordIndex, rankSuggestions, type WordIndex } from './rank-ingredient-suggestions';
+import { findRegionalMeanings, type RegionalMeaning } from './regional-names';
 import { resolveIngredientName } from './resolve-ingredient-name';
 
 export type IngredientLookup = {
-  /** The ingredient that `text` names, ignoring plurals, amounts and modifiers such as "large". */
+  /**
+   * The ingredient that `text` names, ignoring plurals, amounts and modifiers such as "large".
+   * null for an unknown or ambiguous name.
+   */
   resolveName: (text: string) => Ingredient | null;
+  /** The US and UK meanings of an ambiguous name. Empty for any other `text`. */
+  listRegionalMeanings: (text: string) => RegionalMeaning[];
   /** Up to `limit` completions or corrections of `text`, best first. */
   suggestIngredients: (text: string, limit: number) => Ingredient[];
 };
@@ -24,7 +30,13 @@ export function createIngredientLookup(ingredients: readonly Ingredient[]): Ingr
   return {
     resolveName(text) {
       const query = parseQuery(text);
-      return query === null ? null : resolveIngredientName(getNameIndex(), query);
+      if (query === null || findRegionalMeanings(getNameIndex(), query).length > 0) return null;
+      return resolveIngredientName(getNameIndex(), query);
+    },
+
+    listRegionalMeanings(text) {
+      const query = parseQuery(text);
+      return query === null ? [] : findRegionalMeanings(getNameIndex(), query);
     },
 
     suggestIngredients(text, limit) {

@@ -23,6 +23,11 @@ test.each([
   ['Salt & Pepper', ['salt', 'black-pepper']],
   ['garlic & salt', ['garlic', 'salt']],
   ['chicken + sausage', ['chicken', 'sausage']],
+  ['passata, tomato paste', ['tomato-puree', 'tomato-paste']],
+  ['cornflour', ['cornstarch']],
+  ['chopped coriander', ['cilantro']],
+  ['coriander leaves', ['cilantro']],
+  ['frozen chips', ['frozen-french-fries']],
   ['half and half', ['half-and-half']],
   ['sweet & sour sauce', ['sweet-and-sour-sauce']],
 ])('%j resolves to %j', (text, ids) => {
@@ -33,9 +38,26 @@ test.each(['mac and cheese', 'brocoli', '???', '12'])('%j is one unknown entry',
   expect(parseText(text)).toEqual({ ids: [], unknownEntries: [text] });
 });
 
-test('every displayed name resolves to its own ingredient', () => {
+test.each([
+  ['tomato puree', [], 'tomato puree'],
+  ['Tomato Purée (double strength)', [], 'Tomato Purée'],
+  ['coriander, chopped', [], 'coriander'],
+  ['limes and coriander', [{ id: 'lime' }], 'coriander'],
+])('%j resolves to %j and leaves "%s" ambiguous', (text, expectedIngredients, ambiguousName) => {
+  expect(parsePantryText(text, lookup)).toMatchObject({
+    ingredients: expectedIngredients,
+    ambiguousNames: [ambiguousName],
+    unknownEntries: [],
+  });
+});
+
+test('every displayed name resolves to its own ingredient or offers it as a meaning', () => {
   const unresolvedNames = ingredients.flatMap(({ id, name, plural }) =>
-    [name, plural].filter((text) => parseText(text).ids.join() !== id),
+    [name, plural]
+      .filter((text) => parseText(text).ids.join() !== id)
+      .filter(
+        (text) => !lookup.listRegionalMeanings(text).some(({ ingredient }) => ingredient.id === id),
+      ),
   );
   expect(unresolvedNames).toEqual([]);
 });

@@ -25,33 +25,49 @@ function isQualifier(entry: string): boolean {
   );
 }
 
+function isAmbiguous(name: string, lookup: IngredientLookup): boolean {
+  return lookup.listRegionalMeanings(name).length > 0;
+}
+
 /**
- * "half and half" is one ingredient and "salt and pepper" is two. "mac and cheese" is none,
- * because an entry is split only if every part resolves.
+ * "half and half" is one ingredient and "salt and pepper" is two. "mac and cheese" gives null,
+ * because an entry is split only if every part is known.
  */
-function resolveEntry(entry: string, lookup: IngredientLookup): Ingredient[] {
+function resolveEntry(
+  entry: string,
+  lookup: IngredientLookup,
+): { ingredients: Ingredient[]; ambiguousNames: string[] } | null {
   // The lookup drops symbols, which would turn "garlic & salt" into garlic salt.
   const text = entry.replace(CONJUNCTION_SYMBOL, ' and ');
   const bareText = text.replace(PARENTHETICAL, ' ');
   const ingredient = lookup.resolveName(text) ?? lookup.resolveName(bareText);
-  if (ingredient) return [ingredient];
+  if (ingredient) return { ingredients: [ingredient], ambiguousNames: [] };
 
-  const parts = bareText.split(CONJUNCTION).filter((part) => part.trim() !== '');
+  const parts = bareText
+    .split(CONJUNCTION)
+    .map((part) => part.trim())
+    .filter((part) => part !== '');
   const ingredients = parts.flatMap((part) => lookup.resolveName(part) ?? []);
-  return ingredients.length === parts.length ? ingredients : [];
+  const ambiguousNames = parts.filter((part) => isAmbiguous(part, lookup));
+  const isKnown = parts.length > 0 && ingredients.length + ambiguousNames.length === parts.length;
+  return isKnown ? { ingredients, ambiguousNames } : null;
 }
 
 /** Resolves a typed name or a pasted list. */
 export function parsePantryText(text: string, lookup: IngredientLookup) {
   const ingredients: Ingredient[] = [];
+  const ambiguousNames: string[] = [];
   const unresolvedEntries: string[] = [];
   for (const entry of new Set(splitEntries(text))) {
-    const entryIngredients = resolveEntry(entry, lookup);
-    if (entryIngredients.length === 0) unresolvedEntries.push(entry);
-    ingredients.push(...entryIngredients);
+    const result = resolveEntry(entry, lookup);
+    if (result) {
+      ingredients.push(...result.ingredients);
+      ambiguousNames.push(...result.ambiguousNames);
+    } else {
+      unresolvedEntries.push(entry);
+    }
   }
-  const unknownEntries = unresolvedEntries.filter(
-    (entry) => ingredients.length === 0 || !isQualifier(entry),
-  );
-  return { ingredients, unknownEntries };
+  const hasKnownName = ingredients.length > 0 || ambiguousNames.length > 0;
+  const unknownEntries = unresolvedEntries.filter((entry) => !hasKnownName || !isQualifier(entry));
+  return { ingredients, ambiguousNames, unknownEntries };
 }

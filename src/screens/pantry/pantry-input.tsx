@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 
 import type { Ingredient } from '../../domain/catalog/ingredient';
-import { formatSuggestion } from '../../domain/pantry/format-suggestion';
+import { listSuggestions } from '../../domain/pantry/list-suggestions';
 import { splitEntries } from '../../domain/pantry/parse-pantry-text';
 import { useCatalog } from '../../state/catalog/selectors';
 import { addPantryText, type PantryInputState } from '../../state/pantry/add-pantry-text';
@@ -24,8 +24,6 @@ import { TextField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme';
 import { useWindowLayout } from '../../ui/use-window-layout';
 
-const MAX_SUGGESTIONS = 8;
-
 export function PantryInput({ onSubmit }: { onSubmit(): void }) {
   const app = useApp();
   const { hasLargeText } = useWindowLayout();
@@ -33,19 +31,16 @@ export function PantryInput({ onSubmit }: { onSubmit(): void }) {
   const inputRef = useRef<TextInput>(null);
   const [{ text, confirmation = '', error }, setInput] = useState<PantryInputState>({ text: '' });
   const typedName = splitEntries(text).at(-1) ?? '';
-  const suggestions = useMemo(
-    () => lookup.suggestIngredients(typedName, MAX_SUGGESTIONS),
-    [lookup, typedName],
-  );
+  const suggestions = useMemo(() => listSuggestions(typedName, lookup), [lookup, typedName]);
 
-  function submitText(submittedText: string) {
-    setInput(addPantryText(app, submittedText));
+  function submitText(submittedText: string, selectedIngredients?: Ingredient[]) {
+    setInput(addPantryText(app, submittedText, selectedIngredients));
     inputRef.current?.focus();
     onSubmit();
   }
 
   function acceptSuggestion(ingredient: Ingredient) {
-    submitText([...splitEntries(text).slice(0, -1), ingredient.name].join(', '));
+    submitText(splitEntries(text).slice(0, -1).join(', '), [ingredient]);
   }
 
   // react-native-web ignores submitBehavior, so Enter would insert a line break.
@@ -100,12 +95,12 @@ export function PantryInput({ onSubmit }: { onSubmit(): void }) {
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.suggestions}
         >
-          {suggestions.map((ingredient) => (
+          {suggestions.map(({ ingredient, label }) => (
             <Chip
               key={ingredient.id}
               icon={Plus}
-              label={formatSuggestion(ingredient, typedName)}
-              aria-label={`Add ${ingredient.plural}`}
+              label={label}
+              aria-label={`Add ${label}`}
               onPress={() => acceptSuggestion(ingredient)}
             />
           ))}

@@ -44,23 +44,39 @@ function formatUnknownError(unknownEntries: string[]): string | undefined {
   return `We don’t know “${excerpt}”${others}. Check the spelling or try a simpler name.`;
 }
 
-/** Adds every ingredient that `text` names, whether it is one name or a pasted list. */
-export function addPantryText(app: AppContext, text: string): PantryInputState {
+function formatAmbiguousError(ambiguousNames: string[]): string | undefined {
+  const name = ambiguousNames.at(-1);
+  if (name === undefined) return undefined;
+  return `“${name}” means different foods in the US and the UK. Choose one below.`;
+}
+
+/** Adds `selectedIngredients` and every ingredient that `text` names, be it one or a pasted list. */
+export function addPantryText(
+  app: AppContext,
+  text: string,
+  selectedIngredients: Ingredient[] = [],
+): PantryInputState {
   if (text.length > MAX_PANTRY_TEXT_LENGTH) {
     return { text, error: 'That list is too long to add at once. Paste a shorter part of it.' };
   }
-  if (splitEntries(text).length === 0) return { text, error: 'Type an ingredient first.' };
+  if (splitEntries(text).length === 0 && selectedIngredients.length === 0) {
+    return { text, error: 'Type an ingredient first.' };
+  }
 
-  const { ingredients, unknownEntries } = parsePantryText(
+  const { ingredients, ambiguousNames, unknownEntries } = parsePantryText(
     text,
     getIngredientLookup(getCatalog(app)),
   );
-  const addition = addToPantry(app, ingredients);
+  const addition = addToPantry(app, [...ingredients, ...selectedIngredients]);
   const overflowNames = addition.overflow.map((ingredient) => ingredient.plural);
+  // Ambiguous names go last, because the suggestions are for the last entry.
+  const remainingEntries = [...overflowNames, ...unknownEntries, ...ambiguousNames];
   const isRefused = addition.added.length === 0 && addition.duplicates.length === 0;
+  const keepsText = isRefused && ambiguousNames.length === 0 && selectedIngredients.length === 0;
+  const nameError = formatAmbiguousError(ambiguousNames) ?? formatUnknownError(unknownEntries);
   return {
-    text: isRefused ? text : [...overflowNames, ...unknownEntries].join(', '),
+    text: keepsText ? text : remainingEntries.join(', '),
     confirmation: formatConfirmation(addition),
-    error: overflowNames.length > 0 ? PANTRY_FULL_MESSAGE : formatUnknownError(unknownEntries),
+    error: overflowNames.length > 0 ? PANTRY_FULL_MESSAGE : nameError,
   };
 }

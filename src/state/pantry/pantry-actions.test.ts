@@ -35,6 +35,20 @@ describe('addPantryText', () => {
     expect(getPantryIds(app)).toEqual(['zucchini']);
   });
 
+  test('an ambiguous name stays in the field as the last entry', () => {
+    expect(addPantryText(createApp(), 'tomato purée, eggs, brocoli')).toEqual({
+      text: 'brocoli, tomato purée',
+      confirmation: 'Added eggs.',
+      error: '“tomato purée” means different foods in the US and the UK. Choose one below.',
+    });
+  });
+
+  test('a selected ingredient is added although its name is ambiguous', () => {
+    const app = createApp();
+    addPantryText(app, '', [catalog.ingredientsById.get('tomato-puree')]);
+    expect(getPantryIds(app)).toEqual(['tomato-puree']);
+  });
+
   test('a list adds its known entries and keeps the unknown ones', () => {
     expect(addPantryText(createApp(), 'eggs\nbrocoli\nmilk\negg')).toEqual({
       text: 'brocoli',
