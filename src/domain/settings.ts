@@ -2,9 +2,13 @@ import * as v from 'valibot';
 
 import { servingsSchema } from './amounts/scale-amount';
 import { TEMPERATURE_SCALES } from './amounts/temperature';
-import { UNIT_SYSTEMS } from './amounts/units';
+import { UNIT_SYSTEMS, type UnitSystem } from './amounts/units';
 import { ALLERGENS, DIET_TAGS } from './catalog/enums';
-import { DEFAULT_FRYER_PROFILE, fryerProfileSchema } from './fryer/fryer-profile';
+import {
+  convertDefaultBasket,
+  DEFAULT_FRYER_PROFILE,
+  fryerProfileSchema,
+} from './fryer/fryer-profile';
 
 export const settingsSchema = v.object({
   units: v.picklist(UNIT_SYSTEMS),
@@ -26,3 +30,14 @@ export const DEFAULT_SETTINGS: Settings = {
   readsStepsAloud: false,
   fryer: DEFAULT_FRYER_PROFILE,
 };
+
+/** The temperature scale and the default basket follow a change of `units`, and can be set afterward. */
+export function switchUnitSystem(settings: Settings, units: UnitSystem): Settings {
+  if (units === settings.units) return settings;
+  return {
+    ...settings,
+    units,
+    tempFirst: units === 'metric' ? 'C' : 'F',
+    fryer: convertDefaultBasket(settings.fryer, units),
+  };
+}

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import type { UnitSystem } from '../amounts/units';
 import type { Recipe } from '../catalog/recipe';
 import { positiveNumberSchema } from '../schema-fields';
 
@@ -22,14 +23,28 @@ export const fryerProfileSchema = v.object({
 });
 export type FryerProfile = v.InferOutput<typeof fryerProfileSchema>;
 
+/** The same basket, as each market labels it. */
+const DEFAULT_BASKETS: Record<UnitSystem, Pick<FryerProfile, 'basketSize' | 'basketUnit'>> = {
+  us: { basketSize: REFERENCE_BASKET_QT, basketUnit: 'qt' },
+  metric: { basketSize: 3.8, basketUnit: 'L' },
+};
+
 export const DEFAULT_FRYER_PROFILE: FryerProfile = {
-  basketSize: REFERENCE_BASKET_QT,
-  basketUnit: 'qt',
+  ...DEFAULT_BASKETS.us,
   drawerCount: 1,
   maxTempF: null,
   usesPreheat: true,
   speed: 'normal',
 };
+
+/** Restates the default basket in `unitSystem`. A size that the user entered keeps its unit. */
+export function convertDefaultBasket(fryer: FryerProfile, unitSystem: UnitSystem): FryerProfile {
+  const isDefaultBasket = Object.values(DEFAULT_BASKETS).some(
+    ({ basketSize, basketUnit }) =>
+      basketSize === fryer.basketSize && basketUnit === fryer.basketUnit,
+  );
+  return isDefaultBasket ? { ...fryer, ...DEFAULT_BASKETS[unitSystem] } : fryer;
+}
 
 /** Servings that fit one drawer. Nominal sizes are approximate, so 3.7 qt counts as 4 qt. */
 export function getDrawerCapacity(servingsPerLoad: number, fryer: FryerProfile): number {

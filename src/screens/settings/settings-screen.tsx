@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { Screen, ScreenScroll } from '../../containers/screen';
 import { formatFryerSize } from '../../domain/fryer/fryer-profile';
+import { switchUnitSystem } from '../../domain/settings';
 import { useAppNavigation } from '../../navigation/routes';
 import { resetDeckHistory } from '../../state/discovery/deck-actions';
 import { updateSettings, useSettings } from '../../state/settings';
@@ -59,7 +60,7 @@ export function SettingsScreen() {
               label="Units"
               options={UNIT_OPTIONS}
               value={settings.units}
-              onChange={(units) => updateSettings(app, { units })}
+              onChange={(units) => updateSettings(app, switchUnitSystem(settings, units))}
             />
             <RadioChips
               label="Temperature shown first"
