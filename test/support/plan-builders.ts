@@ -39,6 +39,7 @@ export function buildPlannerInput({ recipes, ingredients = [], seed = 1, ...over
     restrictions: { dietPrefs: [], avoidedAllergens: [] },
     favoriteIds: new Set(),
     targets: { kcal: null, proteinG: null },
+    householdSize: 2,
     getRandom: () => uniformFloat64(generator),
     ...overrides,
   };

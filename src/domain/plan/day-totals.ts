@@ -23,13 +23,23 @@ export function addTotals(first: Totals, second: Totals): Totals {
   };
 }
 
-/** One serving of each entry, however many people it feeds. */
+export function scaleTotals({ kcal, proteinG }: Totals, factor: number): Totals {
+  return {
+    kcal: kcal === null ? null : kcal * factor,
+    proteinG: proteinG === null ? null : proteinG * factor,
+  };
+}
+
+/** One person's portion of each entry, however many people it feeds. */
 export function getTotals(
-  entries: readonly Pick<PlanEntry, 'recipeId'>[],
+  entries: readonly Pick<PlanEntry, 'recipeId' | 'isDoublePortion'>[],
   recipesById: Catalog['recipesById'],
 ): Totals {
   return entries
-    .map(({ recipeId }) => recipesById.get(recipeId)?.nutrition ?? UNKNOWN_TOTALS)
+    .map(({ recipeId, isDoublePortion }) => {
+      const servingTotals = recipesById.get(recipeId)?.nutrition ?? UNKNOWN_TOTALS;
+      return isDoublePortion ? scaleTotals(servingTotals, 2) : servingTotals;
+    })
     .reduce(addTotals, ZERO_TOTALS);
 }
 

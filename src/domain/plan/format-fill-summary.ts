@@ -18,6 +18,11 @@ export function formatFillSummary(input: PlannerInput, drafts: readonly EntryDra
 
   const sentences = [];
   if (drafts.length > 0) sentences.push(`Planned ${formatItemCount(drafts.length, 'meal')}.`);
+  const doublePortionCount = drafts.filter((draft) => draft.isDoublePortion).length;
+  if (doublePortionCount > 0) {
+    const subject = formatItemCount(doublePortionCount, 'has', 'have');
+    sentences.push(`${subject} double portions for your targets.`);
+  }
   if (unfilledSlotCount > 0) {
     const subject = formatItemCount(unfilledSlotCount, 'slot stays', 'slots stay');
     sentences.push(`${subject} empty: no other main course fits your diet and allergens.`);

@@ -2,7 +2,7 @@ import { type PlanEntry, type PlanSlot, SLOT_NAMES } from './plan';
 import { addDays, DAYS_PER_WEEK, isCalendarDate, listWeekDates } from './plan-dates';
 
 /** An entry before it has an id and a position in its slot. */
-export type EntryDraft = PlanSlot & Pick<PlanEntry, 'recipeId' | 'servings'>;
+export type EntryDraft = PlanSlot & Pick<PlanEntry, 'recipeId' | 'servings' | 'isDoublePortion'>;
 
 /** Validates the parameters of a link. */
 export function parseSlot(params: { date: string; slot: string }): PlanSlot | null {
@@ -59,7 +59,13 @@ export function copyPreviousWeek(entries: readonly PlanEntry[], startDate: strin
   const previousEntries = getWeekEntries(entries, addDays(startDate, -DAYS_PER_WEEK));
   return listEmptySlots(entries, startDate).flatMap(({ date, slot }) =>
     getSlotEntries(previousEntries, { date: addDays(date, -DAYS_PER_WEEK), slot }).map(
-      ({ recipeId, servings }) => ({ date, slot, recipeId, servings }),
+      ({ recipeId, servings, isDoublePortion }) => ({
+        date,
+        slot,
+        recipeId,
+        servings,
+        isDoublePortion,
+      }),
     ),
   );
 }

@@ -15,7 +15,10 @@ const planEntrySchema = v.object({
   date: v.pipe(v.string(), v.isoDate()),
   slot: v.picklist(SLOT_NAMES),
   recipeId: nonEmptyStringSchema,
+  /** The portions that everyone at the meal eats in total. */
   servings: servingsSchema,
+  /** True when each person eats two of `servings` instead of one. */
+  isDoublePortion: v.optional(v.boolean()),
   /** Sorts the entries of one slot. */
   order: nonNegativeNumberSchema,
   /** The recipes that earlier swaps replaced, which the next swap avoids. */

@@ -10,6 +10,7 @@ export type PlannerInput = Pick<Catalog, 'recipes' | 'recipesById' | 'ingredient
   restrictions: Restrictions;
   favoriteIds: ReadonlySet<string>;
   targets: Targets;
+  householdSize: number;
   getRandom(): number;
 };
 

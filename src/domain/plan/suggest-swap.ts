@@ -1,5 +1,5 @@
 import type { Recipe } from '../catalog/recipe';
-import { getTotals } from './day-totals';
+import { getTotals, scaleTotals } from './day-totals';
 import { pickRecipe } from './pick-recipe';
 import type { PlanEntry } from './plan';
 import { type PlannerInput, rankCandidates } from './rank-candidates';
@@ -16,7 +16,13 @@ export function suggestSwap(input: PlannerInput, entry: PlanEntry): Swap | null 
 
   const otherEntries = weekEntries.filter(({ id, date }) => date === entry.date && id !== entry.id);
   const dayTotals = getTotals(otherEntries, recipesById);
-  const recipe = pickRecipe(isExhausted ? candidates : untriedCandidates, dayTotals, targets);
+  // One serving of a double portion has to supply half of what the day lacks.
+  const factor = entry.isDoublePortion ? 1 / 2 : 1;
+  const recipe = pickRecipe(
+    isExhausted ? candidates : untriedCandidates,
+    scaleTotals(dayTotals, factor),
+    scaleTotals(targets, factor),
+  );
   if (!recipe) return null;
   return { recipe, rejectedRecipeIds: [...(isExhausted ? [] : rejectedRecipeIds), entry.recipeId] };
 }

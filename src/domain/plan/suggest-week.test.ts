@@ -94,7 +94,12 @@ test('completes a half-planned day to its targets', () => {
     targets: { kcal: 850, proteinG: null },
   });
 
-  expect(suggestWeek(input)).toContainEqual({ date: START_DATE, slot: 'lunch', recipeId: 'small' });
+  expect(suggestWeek(input)).toContainEqual({
+    date: START_DATE,
+    slot: 'lunch',
+    recipeId: 'small',
+    servings: 2,
+  });
 });
 
 test('starts with the closest recipes when the target is out of reach', () => {

@@ -1,10 +1,10 @@
 import type { Recipe } from '../catalog/recipe';
 import { groupByKey } from '../group-by-key';
-import { addTotals, getTotals } from './day-totals';
+import { addTotals, getTotals, scaleTotals } from './day-totals';
 import { matchDays, type OpenDay } from './match-days';
 import { pickRecipe } from './pick-recipe';
-import type { PlanSlot, Targets } from './plan';
-import { listEmptySlots } from './plan-entries';
+import { type EntryDraft, listEmptySlots } from './plan-entries';
+import { canDoubleServings, choosePortions } from './portions';
 import { type PlannerInput, rankCandidates } from './rank-candidates';
 import { spreadCategories } from './spread-categories';
 
@@ -19,18 +19,38 @@ function listOpenDays({ weekEntries, startDate, recipesById }: PlannerInput): Op
   });
 }
 
-function halveTargets({ kcal, proteinG }: Targets): Targets {
-  return {
-    kcal: kcal === null ? null : kcal / 2,
-    proteinG: proteinG === null ? null : proteinG / 2,
-  };
+function listUnusedRecipes(candidates: Recipe[], days: OpenDay[]): Recipe[] {
+  const usedRecipes = new Set(days.flatMap((day) => day.recipes));
+  return candidates.filter((recipe) => !usedRecipes.has(recipe));
+}
+
+/** Chooses recipes for the unmatched days that double portions can bring to the targets. */
+function matchDoublePortions(
+  days: OpenDay[],
+  candidates: Recipe[],
+  input: PlannerInput,
+): OpenDay[] {
+  const unmatchedDays = days.filter((day) => day.recipes.length === 0);
+  if (unmatchedDays.length === 0 || !canDoubleServings(input.householdSize)) return days;
+
+  // Double portions meet the targets exactly when single ones meet half of them.
+  const halvedTargets = scaleTotals(input.targets, 1 / 2);
+  const halvedDays = unmatchedDays.map((day) => ({
+    ...day,
+    plannedTotals: scaleTotals(day.plannedTotals, 1 / 2),
+  }));
+  const pool = listUnusedRecipes(candidates.slice(0, MAX_FALLBACK_CANDIDATES), days);
+  const matchedDays = spreadCategories(matchDays(halvedDays, pool, halvedTargets), halvedTargets);
+  return days.map((day) => {
+    const { recipes } = matchedDays[unmatchedDays.indexOf(day)] ?? day;
+    return { ...day, recipes };
+  });
 }
 
 /** Fills the days that cannot meet the targets with the closest unused recipes, favorites first. */
 function fillRemainingDays(days: OpenDay[], candidates: Recipe[], input: PlannerInput): OpenDay[] {
   const { favoriteIds, targets } = input;
-  const usedRecipes = new Set(days.flatMap((day) => day.recipes));
-  const unusedRecipes = candidates.filter((recipe) => !usedRecipes.has(recipe));
+  const unusedRecipes = listUnusedRecipes(candidates, days);
   const favorites = unusedRecipes.filter(({ id }) => favoriteIds.has(id));
   const otherRecipes = unusedRecipes
     .filter(({ id }) => !favoriteIds.has(id))
@@ -45,7 +65,7 @@ function fillRemainingDays(days: OpenDay[], candidates: Recipe[], input: Planner
         day.plannedTotals,
       );
       const isLastSlot = recipes.length === day.emptySlots.length - 1;
-      const recipe = pickRecipe(pool, totals, isLastSlot ? targets : halveTargets(targets));
+      const recipe = pickRecipe(pool, totals, isLastSlot ? targets : scaleTotals(targets, 1 / 2));
       if (!recipe) break;
       pool.splice(pool.indexOf(recipe), 1);
       recipes.push(recipe);
@@ -54,17 +74,25 @@ function fillRemainingDays(days: OpenDay[], candidates: Recipe[], input: Planner
   });
 }
 
-/** One main course for each empty slot of the week, for as long as eligible recipes remain. */
-export function suggestWeek(input: PlannerInput): (PlanSlot & { recipeId: string })[] {
-  const candidates = rankCandidates(input, 'main');
-  const matchedDays = matchDays(listOpenDays(input), candidates, input.targets);
-  const days = fillRemainingDays(spreadCategories(matchedDays, input.targets), candidates, input);
-  return days.flatMap(({ emptySlots, recipes }) => {
-    // Lunch is the first slot, and takes the quicker dish.
-    const sortedRecipes = [...recipes].sort((left, right) => left.totalMin - right.totalMin);
-    return emptySlots.flatMap((slot, index) => {
-      const recipe = sortedRecipes[index];
-      return recipe ? { ...slot, recipeId: recipe.id } : [];
-    });
+function createDrafts({ emptySlots, recipes }: OpenDay, servings: number): EntryDraft[] {
+  // Lunch is the first slot, and takes the quicker dish.
+  const sortedRecipes = [...recipes].sort((left, right) => left.totalMin - right.totalMin);
+  return emptySlots.flatMap((slot, index) => {
+    const recipe = sortedRecipes[index];
+    return recipe ? { ...slot, recipeId: recipe.id, servings } : [];
   });
+}
+
+/** One main course for each empty slot of the week, for as long as eligible recipes remain. */
+export function suggestWeek(input: PlannerInput): EntryDraft[] {
+  const { targets, householdSize } = input;
+  const candidates = rankCandidates(input, 'main');
+  const singlePortionDays = spreadCategories(
+    matchDays(listOpenDays(input), candidates, targets),
+    targets,
+  );
+  const matchedDays = matchDoublePortions(singlePortionDays, candidates, input);
+  return fillRemainingDays(matchedDays, candidates, input).flatMap((day) =>
+    choosePortions(createDrafts(day, householdSize), input),
+  );
 }

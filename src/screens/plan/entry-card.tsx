@@ -40,6 +40,11 @@ export function EntryCard({ entry, showsSlotName, trailing, style }: EntryCardPr
           <Text variant="caption" color="muted">
             {formatItemCount(entry.servings, 'serving')}
           </Text>
+          {entry.isDoublePortion && (
+            <Text variant="caption" color="muted">
+              2 per person
+            </Text>
+          )}
         </Column>
         {trailing}
       </Row>

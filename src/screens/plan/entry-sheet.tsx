@@ -11,7 +11,12 @@ import { isSameSlot } from '../../domain/plan/plan-entries';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecipesById } from '../../state/catalog/selectors';
 import { updateRecipePreferences } from '../../state/cooking/recipe-preferences';
-import { removeEntry, rescheduleEntry, setEntryServings } from '../../state/plan/entry-actions';
+import {
+  removeEntry,
+  rescheduleEntry,
+  setEntryDoublePortion,
+  setEntryServings,
+} from '../../state/plan/entry-actions';
 import { useHasPlanAccess } from '../../state/plan/use-plan';
 import { swapEntry } from '../../state/plan/week-actions';
 import { useApp } from '../../state/use-app';
@@ -19,6 +24,7 @@ import { Button } from '../../ui/button';
 import { LAYOUT_STYLES, Row } from '../../ui/layout';
 import { ServingsStepper } from '../../ui/servings-stepper';
 import { Sheet } from '../../ui/sheet';
+import { SwitchRow } from '../../ui/switch-row';
 import { MISSING_RECIPE_TITLE } from './entry-card';
 import { EntrySummary } from './entry-summary';
 
@@ -29,7 +35,7 @@ function FooterButton(props: { label: string; disabled?: boolean; onPress(): voi
 type EntrySheetProps = { entry: PlanEntry; startDate: string; onClose(): void };
 
 export function EntrySheet({ entry, startDate, onClose }: EntrySheetProps) {
-  const { id, date, slot, recipeId, servings } = entry;
+  const { id, date, slot, recipeId, servings, isDoublePortion = false } = entry;
   const app = useApp();
   const navigation = useAppNavigation();
   const isEditable = useHasPlanAccess();
@@ -93,6 +99,11 @@ export function EntrySheet({ entry, startDate, onClose }: EntrySheetProps) {
               onChange={(value) => setEntryServings(app, id, value)}
             />
           </Row>
+          <SwitchRow
+            label="Two servings per person"
+            isOn={isDoublePortion}
+            onChange={(isOn) => setEntryDoublePortion(app, id, isOn)}
+          />
           <Row wraps>
             {actions.map((action) => (
               <Button key={action.label} {...action} style={styles.action} />

@@ -43,8 +43,8 @@ export function TargetsSheet({ onClose }: { onClose(): void }) {
     >
       <Text color="muted">
         For one person’s lunch and dinner together, without breakfast or snacks. “Plan my week” aims
-        within {KCAL_TOLERANCE_PERCENT}% of the calories and at the protein or more. It counts one
-        serving of each dish, so add sides to reach a high target.
+        within {KCAL_TOLERANCE_PERCENT}% of the calories and at the protein or more. Where one
+        serving falls short, it plans two per person.
       </Text>
       <TextField
         label="Calories (kcal)"

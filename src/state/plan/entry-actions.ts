@@ -1,6 +1,7 @@
 import type { PlanEntry, PlanSlot } from '../../domain/plan/plan';
 import { formatSlot } from '../../domain/plan/plan-dates';
 import { type EntryDraft, getSlotEntries, insertEntry } from '../../domain/plan/plan-entries';
+import { setDoublePortion } from '../../domain/plan/portions';
 import type { AppContext } from '../app-context';
 import { showUndoToast } from '../toast';
 import { checkPlanAccess, updateEntries } from './plan-access';
@@ -58,5 +59,17 @@ export function rescheduleEntry(app: AppContext, entryId: string, destination: P
 export function setEntryServings(app: AppContext, entryId: string, servings: number): void {
   updateEntries(app, (entries) =>
     entries.map((entry) => (entry.id === entryId ? { ...entry, servings } : entry)),
+  );
+}
+
+export function setEntryDoublePortion(
+  app: AppContext,
+  entryId: string,
+  isDoublePortion: boolean,
+): void {
+  updateEntries(app, (entries) =>
+    entries.map((entry) =>
+      entry.id === entryId ? setDoublePortion(entry, isDoublePortion) : entry,
+    ),
   );
 }

@@ -21,13 +21,15 @@ import { checkPlanAccess, updateEntries } from './plan-access';
 function getPlannerInput(app: AppContext, startDate: string): PlannerInput {
   const { entries, targets } = app.stores.plan.getState();
   const { recipes, ingredientsById } = getCatalog(app);
+  const settings = app.stores.settings.getState();
   return {
     recipes,
     ingredientsById,
     recipesById: getRecipesById(app),
     startDate,
     weekEntries: getWeekEntries(entries, startDate),
-    restrictions: app.stores.settings.getState(),
+    restrictions: settings,
+    householdSize: settings.householdSize,
     favoriteIds: new Set(app.stores.favorites.getState().items.map((item) => item.recipeId)),
     targets,
     getRandom: app.ports.system.getRandom,
@@ -51,8 +53,7 @@ function commitDrafts(app: AppContext, drafts: readonly EntryDraft[], message: s
 export function fillWeek(app: AppContext, startDate: string): void {
   if (!checkPlanAccess(app)) return;
   const input = getPlannerInput(app, startDate);
-  const servings = app.stores.settings.getState().householdSize;
-  const drafts = suggestWeek(input).map((suggestion) => ({ ...suggestion, servings }));
+  const drafts = suggestWeek(input);
   commitDrafts(app, drafts, formatFillSummary(input, drafts));
 }
 
