@@ -1,7 +1,7 @@
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 
-import { formatInternalTemperature } from '../../domain/amounts/temperature';
+import { formatDonenessLabel } from '../../domain/amounts/temperature';
 import { formatTurns } from '../../domain/cooking/format-cook-plan';
 import type { QuickCookPlan } from '../../domain/fryer/quick-cook';
 import { useSettings } from '../../state/settings';
@@ -21,7 +21,7 @@ export function TurnsAndDoneness({ plan: { turns, cook }, color }: TurnsAndDonen
       )}
       {cook.doneTempF !== null && (
         <IconText icon={Thermometer} color={color}>
-          Done at {formatInternalTemperature(cook.doneTempF, tempFirst)} inside
+          {formatDonenessLabel(cook.doneTempF, tempFirst)}
         </IconText>
       )}
     </>

@@ -33,3 +33,7 @@ export function formatFryerTemperature(
 export function formatInternalTemperature(tempF: number, firstScale: TemperatureScale): string {
   return getTemperatureLabels(tempF, firstScale, convertToCelsius(tempF)).join(' · ');
 }
+
+export function formatDonenessLabel(doneTempF: number, firstScale: TemperatureScale): string {
+  return `Done at ${formatInternalTemperature(doneTempF, firstScale)} inside`;
+}

@@ -1,11 +1,7 @@
 import { useState } from 'react';
 
-import {
-  type FryerProfile,
-  MAX_BASKET_SIZE,
-  MIN_BASKET_SIZE,
-} from '../../domain/fryer/fryer-profile';
-import { parseDecimal } from '../../domain/text/parse-decimal';
+import type { FryerProfile } from '../../domain/fryer/fryer-profile';
+import { parseBasketSize } from '../../domain/fryer/parse-basket-size';
 import { RadioChips } from '../../ui/chip-group';
 import { Column } from '../../ui/layout';
 import { TextField } from '../../ui/text-field';
@@ -15,11 +11,6 @@ const UNIT_OPTIONS = [
   { value: 'L', label: 'Liters' },
 ] as const;
 
-function parseBasketSize(text: string): number | null {
-  const size = parseDecimal(text);
-  return size !== null && size >= MIN_BASKET_SIZE && size <= MAX_BASKET_SIZE ? size : null;
-}
-
 type BasketSizeFieldProps = { fryer: FryerProfile; onChange(changes: Partial<FryerProfile>): void };
 
 export function BasketSizeField({ fryer, onChange }: BasketSizeFieldProps) {
@@ -27,11 +18,13 @@ export function BasketSizeField({ fryer, onChange }: BasketSizeFieldProps) {
 
   function updateText(nextText: string) {
     setText(nextText);
-    const basketSize = parseBasketSize(nextText);
-    if (basketSize !== null) onChange({ basketSize });
+    const result = parseBasketSize(nextText);
+    if (result.status === 'valid') onChange({ basketSize: result.value });
   }
 
-  const rangeMessage = `Enter a number from ${MIN_BASKET_SIZE} to ${MAX_BASKET_SIZE}. Using ${fryer.basketSize} for now.`;
+  const size = parseBasketSize(text);
+  const error =
+    size.status === 'invalid' ? `${size.message} Using ${fryer.basketSize} for now.` : null;
   return (
     <Column gap="sm">
       <TextField
@@ -39,7 +32,7 @@ export function BasketSizeField({ fryer, onChange }: BasketSizeFieldProps) {
         inputMode="decimal"
         value={text}
         onChangeText={updateText}
-        error={parseBasketSize(text) === null ? rangeMessage : null}
+        error={error}
       />
       <RadioChips
         hidesLabel

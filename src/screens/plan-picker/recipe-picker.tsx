@@ -9,12 +9,12 @@ import { DietConflictNotice } from '../../containers/discovery/diet-conflict-not
 import { RecipeRow } from '../../containers/recipe-row';
 import { SCREEN_PADDING } from '../../containers/screen';
 import type { Recipe } from '../../domain/catalog/recipe';
-import { meetsRestrictions } from '../../domain/catalog/restrictions';
 import { formatMealSummary } from '../../domain/plan/day-totals';
 import type { PlanSlot } from '../../domain/plan/plan';
 import { formatFullDate } from '../../domain/plan/plan-dates';
 import { sortPickerRecipes } from '../../domain/plan/sort-picker-recipes';
 import { useAppNavigation } from '../../navigation/routes';
+import { useDietFilter } from '../../state/discovery/use-recipe-results';
 import { useRecipeSearch } from '../../state/discovery/use-recipe-search';
 import { addEntry } from '../../state/plan/entry-actions';
 import { useSettings } from '../../state/settings';
@@ -34,12 +34,11 @@ export function RecipePicker({ planSlot, onAdded }: { planSlot: PlanSlot; onAdde
   const favorites = useStore(app.stores.favorites).items;
   const listRef = useRef<FlashListRef<Recipe>>(null);
   const [query, setQuery] = useState('');
-  const [showsConflicts, setShowsConflicts] = useState(false);
 
   const favoriteIds = useMemo(() => new Set(favorites.map((item) => item.recipeId)), [favorites]);
   const matches = useRecipeSearch(query);
   const sortedMatches = query.trim() === '' ? sortPickerRecipes(matches, favoriteIds) : matches;
-  const allowedMatches = sortedMatches.filter((recipe) => meetsRestrictions(recipe, settings));
+  const { results, dietConflicts } = useDietFilter(sortedMatches);
 
   function changeQuery(text: string) {
     setQuery(text);
@@ -63,15 +62,11 @@ export function RecipePicker({ planSlot, onAdded }: { planSlot: PlanSlot; onAdde
           value={query}
           onChangeText={changeQuery}
         />
-        <DietConflictNotice
-          count={matches.length - allowedMatches.length}
-          areShown={showsConflicts}
-          toggleVisibility={() => setShowsConflicts(!showsConflicts)}
-        />
+        <DietConflictNotice {...dietConflicts} />
       </Column>
       <VirtualList
         ref={listRef}
-        data={showsConflicts ? sortedMatches : allowedMatches}
+        data={results}
         keyExtractor={(recipe) => recipe.id}
         contentContainerStyle={styles.list}
         renderItem={({ item }) => (

@@ -5,7 +5,7 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 
 import { BatchSummary } from '../../containers/cooking/batch-summary';
 import { FeedbackSummary } from '../../containers/cooking/cook-feedback';
-import { formatInternalTemperature, getTemperatureLabels } from '../../domain/amounts/temperature';
+import { formatDonenessLabel, getTemperatureLabels } from '../../domain/amounts/temperature';
 import type { CookPlan } from '../../domain/cooking/cook-plan';
 import { formatPlanAdjustment, formatRecipeStages } from '../../domain/cooking/format-cook-plan';
 import { formatMinutes } from '../../domain/text/format-duration';
@@ -33,9 +33,7 @@ export function RecipeFryerPanel({ plan }: { plan: CookPlan }) {
       <Column gap="sm">
         {stagesText !== null && <IconText icon={Flame}>{stagesText}</IconText>}
         {recipe.doneTempF !== null && (
-          <IconText
-            icon={Thermometer}
-          >{`Done at ${formatInternalTemperature(recipe.doneTempF, tempFirst)} inside`}</IconText>
+          <IconText icon={Thermometer}>{formatDonenessLabel(recipe.doneTempF, tempFirst)}</IconText>
         )}
         {recipe.waitMin > 0 && (
           <IconText

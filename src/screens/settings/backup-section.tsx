@@ -73,7 +73,9 @@ export function BackupSection() {
         <Sheet
           title={selection.status === 'valid' ? 'Import this backup?' : 'Couldn’t import'}
           onClose={() => setSelection(null)}
-          footer={<Button variant="primary" {...mainAction} style={LAYOUT_STYLES.fill} />}
+          footer={
+            <Button variant="primary" size="large" {...mainAction} style={LAYOUT_STYLES.fill} />
+          }
         >
           {selection.status === 'valid' ? (
             <ImportPreview fileName={selection.fileName} backup={selection.backup} />

@@ -6,7 +6,7 @@ import { RecipeGate } from '../../containers/cooking/recipe-gate';
 import { StepList } from '../../containers/cooking/step-list';
 import { Screen, ScreenScroll } from '../../containers/screen';
 import type { Recipe } from '../../domain/catalog/recipe';
-import { type CookPlan, formatBatchLabel, type PlannedStep } from '../../domain/cooking/cook-plan';
+import { splitByBatch } from '../../domain/cooking/split-by-batch';
 import { hasAccess } from '../../domain/entitlement/access';
 import { formatItemCount } from '../../domain/text/format-text';
 import { useAppNavigation } from '../../navigation/routes';
@@ -18,19 +18,6 @@ import { Button } from '../../ui/button';
 import { Column, Divider, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { useWindowLayout } from '../../ui/use-window-layout';
-
-type Section = { batchLabel: string | null; startIndex: number; steps: PlannedStep[] };
-
-function splitByBatch(plan: CookPlan): Section[] {
-  const sections: Section[] = [];
-  plan.steps.forEach((plannedStep, index) => {
-    const batchLabel = formatBatchLabel(plan, plannedStep);
-    const lastSection = sections.at(-1);
-    if (lastSection?.batchLabel === batchLabel) lastSection.steps.push(plannedStep);
-    else sections.push({ batchLabel, startIndex: index, steps: [plannedStep] });
-  });
-  return sections;
-}
 
 function RecipeSteps({ recipe }: { recipe: Recipe }) {
   const navigation = useAppNavigation();

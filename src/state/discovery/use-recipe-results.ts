@@ -9,25 +9,30 @@ import { useFilters } from './filters';
 /** The results that conflict with the user's diet preferences or avoided allergens. */
 export type DietConflicts = { count: number; areShown: boolean; toggleVisibility(): void };
 
-/** Applies the filters to `recipes` and hides diet conflicts until the user asks for them. */
-export function useRecipeResults(recipes: Recipe[]) {
-  const filters = useFilters();
+/** Hides the diet conflicts among `recipes` until the user asks for them. */
+export function useDietFilter(recipes: Recipe[]) {
   const settings = useSettings();
   const [areShown, setAreShown] = useState(false);
 
+  const compliantRecipes = useMemo(
+    () => recipes.filter((recipe) => meetsRestrictions(recipe, settings)),
+    [recipes, settings],
+  );
+
+  const dietConflicts: DietConflicts = {
+    count: recipes.length - compliantRecipes.length,
+    areShown,
+    toggleVisibility: () => setAreShown(!areShown),
+  };
+  return { results: areShown ? recipes : compliantRecipes, dietConflicts };
+}
+
+/** Applies the search filters to `recipes`, then `useDietFilter`. */
+export function useRecipeResults(recipes: Recipe[]) {
+  const filters = useFilters();
   const filteredRecipes = useMemo(
     () => recipes.filter((recipe) => matchesFilters(recipe, filters)),
     [recipes, filters],
   );
-  const compliantRecipes = useMemo(
-    () => filteredRecipes.filter((recipe) => meetsRestrictions(recipe, settings)),
-    [filteredRecipes, settings],
-  );
-
-  const dietConflicts: DietConflicts = {
-    count: filteredRecipes.length - compliantRecipes.length,
-    areShown,
-    toggleVisibility: () => setAreShown(!areShown),
-  };
-  return { results: areShown ? filteredRecipes : compliantRecipes, dietConflicts };
+  return useDietFilter(filteredRecipes);
 }
