@@ -1,9 +1,24 @@
 import { groupByKey } from '../group-by-key';
-import { addTotals, type Totals } from './day-totals';
+import type { Totals } from './day-totals';
 import type { Targets } from './plan';
-import { getKcalRange, meetsProteinTarget, meetsTargets } from './targets';
+import { getKcalRange } from './targets';
 
 const BUCKET_WIDTH_KCAL = 100;
+/** Keeps floating-point error from missing a target that a sum meets exactly. */
+const EPSILON = 1e-6;
+
+type ComparableItem = { index: number; kcal: number; proteinG: number };
+
+/** Returns null if a value that has a target is unknown, because no sum with it meets the target. */
+function createComparableItem(
+  { kcal, proteinG }: Totals,
+  index: number,
+  targets: Targets,
+): ComparableItem | null {
+  if (kcal === null && targets.kcal !== null) return null;
+  if (proteinG === null && targets.proteinG !== null) return null;
+  return { index, kcal: kcal ?? 0, proteinG: proteinG ?? 0 };
+}
 
 /**
  * Returns a memoized function that lists, in ascending order, the indexes of the other items whose
@@ -12,34 +27,39 @@ const BUCKET_WIDTH_KCAL = 100;
  */
 export function createComplementLookup(items: readonly Totals[], targets: Targets) {
   const { minKcal, maxKcal } = getKcalRange(targets);
-  const itemsByProtein = items
-    .map((totals, index) => ({ totals, index }))
-    .sort((first, second) => (second.totals.proteinG ?? -1) - (first.totals.proteinG ?? -1));
+  const comparableItems = items.map((totals, index) =>
+    createComparableItem(totals, index, targets),
+  );
+  const itemsByProtein = comparableItems
+    .filter((item) => item !== null)
+    .sort((first, second) => second.proteinG - first.proteinG);
   const buckets = [
-    ...groupByKey(itemsByProtein, ({ totals }) =>
-      Math.floor((totals.kcal ?? 0) / BUCKET_WIDTH_KCAL),
-    ),
+    ...groupByKey(itemsByProtein, ({ kcal }) => Math.floor(kcal / BUCKET_WIDTH_KCAL)),
   ].map(([bucketIndex, members]) => ({ startKcal: bucketIndex * BUCKET_WIDTH_KCAL, members }));
   const cachedResults: number[][] = [];
 
-  function findComplements(totals: Totals): number[] {
+  // Compares numbers in place, because without a JIT a call for each pair dominates planning.
+  function findComplements({ index, kcal, proteinG }: ComparableItem): number[] {
+    const minMemberKcal = minKcal - kcal - EPSILON;
+    const maxMemberKcal = maxKcal - kcal + EPSILON;
+    const minMemberProteinG = (targets.proteinG ?? 0) - proteinG - EPSILON;
     const indexes = [];
     for (const { startKcal, members } of buckets) {
-      const lowestSumKcal = (totals.kcal ?? 0) + startKcal;
-      if (lowestSumKcal > maxKcal || lowestSumKcal + BUCKET_WIDTH_KCAL < minKcal) continue;
+      if (startKcal > maxMemberKcal || startKcal + BUCKET_WIDTH_KCAL < minMemberKcal) continue;
       for (const member of members) {
-        const sum = addTotals(totals, member.totals);
-        if (!meetsProteinTarget(sum, targets)) break;
-        if (meetsTargets(sum, targets)) indexes.push(member.index);
+        if (member.proteinG < minMemberProteinG) break;
+        const isInKcalRange = member.kcal >= minMemberKcal && member.kcal <= maxMemberKcal;
+        if (isInKcalRange && member.index !== index) indexes.push(member.index);
       }
     }
+    if (indexes.length === 0) return indexes;
     // A typed array sorts numerically with no comparator calls.
     return Array.from(new Uint32Array(indexes).sort());
   }
 
   return function listComplements(index: number): number[] {
-    const totals = items[index];
-    if (!totals) return [];
-    return (cachedResults[index] ??= findComplements(totals).filter((other) => other !== index));
+    const item = comparableItems[index];
+    if (!item) return [];
+    return (cachedResults[index] ??= findComplements(item));
   };
 }
