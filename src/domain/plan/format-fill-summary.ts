@@ -20,8 +20,7 @@ export function formatFillSummary(input: PlannerInput, drafts: readonly EntryDra
   if (drafts.length > 0) sentences.push(`Planned ${formatItemCount(drafts.length, 'meal')}.`);
   const doublePortionCount = drafts.filter((draft) => draft.isDoublePortion).length;
   if (doublePortionCount > 0) {
-    const subject = formatItemCount(doublePortionCount, 'has', 'have');
-    sentences.push(`${subject} double portions for your targets.`);
+    sentences.push(`Portions are doubled in ${doublePortionCount} for your targets.`);
   }
   if (unfilledSlotCount > 0) {
     const subject = formatItemCount(unfilledSlotCount, 'slot stays', 'slots stay');

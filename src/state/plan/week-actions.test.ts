@@ -32,7 +32,7 @@ describe('fillWeek', () => {
     fillWeek(app, START_DATE);
 
     expect(getToastMessage(app)).toBe(
-      'Planned 14 meals. 14 have double portions for your targets. The recipes can’t meet your targets on 7 days.',
+      'Planned 14 meals. Portions are doubled in 14 for your targets. The recipes can’t meet your targets on 7 days.',
     );
   });
 
