@@ -6,17 +6,17 @@ const expoConfig = require('eslint-config-expo/flat');
 const ALLOWED_IMPORTS_BY_LAYER = {
   domain: [],
   ports: ['domain'],
-  ui: ['domain'],
+  ui: ['domain', 'device/views'],
   device: ['domain', 'ports'],
   state: ['domain', 'ports'],
-  containers: ['domain', 'state', 'ui', 'navigation/routes.ts'],
+  containers: ['domain', 'device/views', 'state', 'ui', 'navigation/routes.ts'],
   screens: [
     'domain',
     'state',
     'ui',
     'containers',
     'navigation/routes.ts',
-    'navigation/lazy-bundle.ts',
+    'navigation/lazy-loading.tsx',
   ],
 };
 

@@ -8,7 +8,7 @@ const UNCOMPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   'moti',
-  'lucide-react-native',
+  '@lucide/icons',
   '@shopify/flash-list',
 ];
 

@@ -6,15 +6,16 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 
 import { ToastHost } from './containers/toast-host';
+import { GestureRoot } from './device/views/gesture-root';
 import { RootNavigator } from './navigation/root-navigator';
 import type { Ports } from './ports/ports';
 import { ConnectScreen } from './screens/connect/connect-screen';
 import { createAppContext } from './state/app-context';
 import { startApp } from './state/start-app';
 import { AppReactContext } from './state/use-app';
-import { GestureRoot } from './ui/gesture-root';
 import { ColorsContext, DARK_COLORS, LIGHT_COLORS } from './ui/theme';
 import { FONT_SOURCES } from './ui/typography';
+import { WindowLayoutProvider } from './ui/window-layout';
 
 export function createApp(ports: Ports): ComponentType {
   const app = createAppContext(ports);
@@ -33,10 +34,12 @@ export function createApp(ports: Ports): ComponentType {
         <ColorsContext value={colors}>
           <GestureRoot style={{ flex: 1, overflow: 'hidden', backgroundColor: colors.background }}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <StatusBar style="auto" />
-              {status === 'needs-connection' && <ConnectScreen />}
-              {status === 'ready' && <RootNavigator />}
-              <ToastHost />
+              <WindowLayoutProvider>
+                <StatusBar style="auto" />
+                {status === 'needs-connection' && <ConnectScreen />}
+                {status === 'ready' && <RootNavigator />}
+                <ToastHost />
+              </WindowLayoutProvider>
             </SafeAreaProvider>
           </GestureRoot>
         </ColorsContext>

@@ -1,5 +1,5 @@
 import { clear } from 'idb-keyval';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import FlaskConical from '@lucide/icons/icons/flask-conical';
 import { type ComponentType, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';

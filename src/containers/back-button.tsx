@@ -1,4 +1,4 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowLeft from '@lucide/icons/icons/arrow-left';
 
 import { useAppNavigation } from '../navigation/routes';
 import { IconButton } from '../ui/button';

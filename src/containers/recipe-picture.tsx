@@ -1,10 +1,9 @@
-import { Image } from 'expo-image';
-import { useDeferredValue } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { Picture } from '../device/views/picture';
 import type { Recipe } from '../domain/catalog/recipe';
 import { usePictureSource } from '../state/catalog/selectors';
-import { useColors } from '../ui/theme';
+import { useColorStyle } from '../ui/color-style';
 
 type RecipePictureProps = {
   recipe: Recipe;
@@ -16,20 +15,10 @@ type RecipePictureProps = {
 /** Decorative, because the recipe's title always accompanies it. */
 export function RecipePicture({ recipe, size, style }: RecipePictureProps) {
   const source = usePictureSource(size === 'full' ? recipe.photoUrl : recipe.thumbnailUrl);
-  // Thumbnails come by the dozen, so they mount just after the text beside them.
-  const hasImage = useDeferredValue(true, size === 'full');
+  const colorStyle = useColorStyle({ backgroundColor: 'fill' });
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: useColors().fill }, style]}>
-      {hasImage && (
-        <Image
-          source={source}
-          placeholder={recipe.placeholderUri ? { uri: recipe.placeholderUri } : null}
-          placeholderContentFit="cover"
-          recyclingKey={recipe.id}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+    <View aria-hidden style={[styles.frame, colorStyle, style]}>
+      <Picture source={source} placeholderUri={recipe.placeholderUri} recyclingKey={recipe.id} />
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { Card, Column, LAYOUT_STYLES } from '../ui/layout';
 import { Text } from '../ui/text';
 import { RADIUS, SPACING } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
-import { useWindowLayout } from '../ui/use-window-layout';
+import { useWindowLayout } from '../ui/window-layout';
 import { RecipeBadges } from './recipe-badges';
 import { RecipePicture } from './recipe-picture';
 

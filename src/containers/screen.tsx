@@ -9,15 +9,15 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScreenRootProps } from '../device/views/use-screen-root-props';
 import { LAYOUT_STYLES, Row } from '../ui/layout';
 import { Heading } from '../ui/text';
 import { MAX_CONTENT_WIDTH, SPACING, TAB_BAR_HEIGHT, useColors } from '../ui/theme';
-import { useWindowLayout } from '../ui/use-window-layout';
+import { useWindowLayout } from '../ui/window-layout';
 import { BackButton } from './back-button';
 import { BottomBars } from './bottom-bars';
 import { StorageBanner } from './storage-banner';
 import { TimerTray } from './timers/timer-tray';
-import { useScreenRootProps } from './use-screen-root-props';
 
 /** The horizontal padding of a screen's content. */
 export const SCREEN_PADDING = SPACING.xl;
@@ -89,9 +89,7 @@ export function Screen(props: ScreenProps) {
               {headerActions}
             </Row>
           )}
-          <ScrollView scrollsToTop={false} style={styles.banner}>
-            <StorageBanner />
-          </ScrollView>
+          <StorageBanner />
           <View style={LAYOUT_STYLES.fill}>{children}</View>
           <BottomBars tabBarHeight={isAboveTabBar ? TAB_BAR_HEIGHT : 0}>
             <TimerTray omittedTimerId={props.displayedTimerId} />
@@ -135,8 +133,6 @@ const styles = StyleSheet.create({
   shortHeader: { minHeight: 52, paddingTop: SPACING.xs, paddingBottom: SPACING.xs },
   headerWithBack: { paddingLeft: SPACING.sm },
   title: { flexGrow: 1, flexShrink: 1 },
-  // With large text, a long message would otherwise leave no room for the content.
-  banner: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
   footer: { borderTopWidth: 1, paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.md },
   shortFooter: { paddingVertical: SPACING.xs },
   scrollContent: {

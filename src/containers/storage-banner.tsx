@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { formatList } from '../domain/text/format-text';
@@ -40,15 +40,19 @@ export function StorageBanner() {
   }
 
   return (
-    <View style={styles.container}>
+    <ScrollView scrollsToTop={false} style={styles.scroll} contentContainerStyle={styles.content}>
       <Banner
         message={
           isExportable ? `${message} To get the copy, export a backup in Settings.` : message
         }
         action={{ label: 'Dismiss', onPress: dismissProblems }}
       />
-    </View>
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ container: { padding: SPACING.sm } });
+const styles = StyleSheet.create({
+  // With large text, a long message would otherwise leave no room for the screen's content.
+  scroll: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
+  content: { padding: SPACING.sm },
+});

@@ -4,27 +4,24 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useCallback } from 'react';
 
 import { TimerAnnouncer } from '../containers/timers/timer-announcer';
 import { TimerSheet } from '../containers/timers/timer-sheet';
-import { useCatalog } from '../state/catalog/selectors';
+import { STACK_OPTIONS } from '../device/views/covered-screens';
 import { findInterruptedSession } from '../state/cooking/cook-session';
 import { useApp } from '../state/use-app';
 import { useColors } from '../ui/theme';
-import { usePreload } from '../ui/use-preload';
-import { STACK_OPTIONS } from './covered-screens';
-import { LAZY_SCREENS, preloadIndexes, preloadScreens } from './lazy-screens';
+import { LAZY_SCREENS } from './lazy-screens';
 import { LINKING } from './linking';
 import type { RootStackParams } from './routes';
 import { renderScreenLayout } from './screen-layout';
 import { TabNavigator } from './tab-navigator';
+import { usePreloading } from './use-preloading';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
 export function RootNavigator() {
   const app = useApp();
-  const catalog = useCatalog();
   const { background } = useColors();
   const navigationRef = useNavigationContainerRef<RootStackParams>();
 
@@ -35,8 +32,7 @@ export function RootNavigator() {
       navigationRef.navigate('CookMode', { recipeId: session.recipeId });
   }
 
-  usePreload(preloadScreens);
-  usePreload(useCallback(() => preloadIndexes(catalog), [catalog]));
+  usePreloading();
 
   return (
     <NavigationContainer

@@ -1,5 +1,6 @@
 import {
   type NavigatorScreenParams,
+  type ParamListBase,
   type RouteProp,
   useNavigation,
   useRoute,
@@ -34,8 +35,8 @@ export type RootStackParams = {
   Privacy: undefined;
 };
 
-export function useAppNavigation() {
-  return useNavigation<NativeStackNavigationProp<RootStackParams>>();
+export function useAppNavigation<Params extends ParamListBase = RootStackParams>() {
+  return useNavigation<NativeStackNavigationProp<Params>>();
 }
 
 /** A link can supply any value, so a screen must handle parameters that match nothing. */

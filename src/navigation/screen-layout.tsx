@@ -1,14 +1,13 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, Suspense } from 'react';
+import TriangleExclamationPoint from '@lucide/icons/icons/triangle-exclamation-point';
+import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Screen, ScreenScroll } from '../containers/screen';
+import { HiddenWhileCovered } from '../device/views/covered-screens';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { LAYOUT_STYLES } from '../ui/layout';
-import { HiddenWhileCovered } from './covered-screens';
-import { LoadingFallback } from './create-lazy-screen';
 import { useAppNavigation } from './routes';
 
 function ErrorFallback({ resetErrorBoundary }: FallbackProps) {
@@ -16,7 +15,7 @@ function ErrorFallback({ resetErrorBoundary }: FallbackProps) {
   const content = (
     <ScreenScroll>
       <EmptyState
-        icon={TriangleAlert}
+        icon={TriangleExclamationPoint}
         title="This screen couldn’t open"
         message="Your saved data and timers are not affected."
       >
@@ -37,9 +36,7 @@ function ErrorFallback({ resetErrorBoundary }: FallbackProps) {
 export function renderScreenLayout({ children }: { children: ReactNode }) {
   return (
     <HiddenWhileCovered>
-      <ErrorBoundary FallbackComponent={ErrorFallback}>
-        <Suspense fallback={<LoadingFallback />}>{children}</Suspense>
-      </ErrorBoundary>
+      <ErrorBoundary FallbackComponent={ErrorFallback}>{children}</ErrorBoundary>
     </HiddenWhileCovered>
   );
 }

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { STACK_OPTIONS } from '../device/views/covered-screens';
 import { DiscoverScreen } from '../screens/discover/discover-screen';
-import { STACK_OPTIONS } from './covered-screens';
 import { LAZY_SCREENS } from './lazy-screens';
 import type { PantryStackParams, TabParams } from './routes';
 import { renderScreenLayout } from './screen-layout';

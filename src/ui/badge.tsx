@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useColorStyle } from './color-style';
 import { Text } from './text';
-import { RADIUS, SPACING, useColors } from './theme';
+import { RADIUS, SPACING } from './theme';
 
 type BadgeProps = { label: string; tone: 'good' | 'warning' };
 
 export function Badge({ label, tone }: BadgeProps) {
-  const colors = useColors();
+  const colorStyle = useColorStyle({ backgroundColor: `${tone}Fill` });
   return (
-    <View style={[styles.badge, { backgroundColor: colors[`${tone}Fill`] }]}>
+    <View style={[styles.badge, colorStyle]}>
       <Text variant="label" color={tone}>
         {label}
       </Text>

@@ -1,9 +1,9 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import TriangleExclamationPoint from '@lucide/icons/icons/triangle-exclamation-point';
 import { StyleSheet } from 'react-native';
 
 import { Button } from './button';
 import { useFontScale } from './font-scale';
-import { type IconComponent, IconText } from './icon';
+import { type IconData, IconText } from './icon';
 import { Row } from './layout';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
 
@@ -12,11 +12,11 @@ const MIN_MESSAGE_WIDTH = 170;
 
 type BannerProps = {
   message: string;
-  icon?: IconComponent;
+  icon?: IconData;
   action?: { label: string; onPress(): void };
 };
 
-export function Banner({ message, icon = TriangleAlert, action }: BannerProps) {
+export function Banner({ message, icon = TriangleExclamationPoint, action }: BannerProps) {
   const flexBasis = MIN_MESSAGE_WIDTH * useFontScale();
   return (
     <Row

@@ -1,21 +1,22 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconComponent } from './icon';
+import { type ColorNames, useColorStyle } from './color-style';
+import { Icon, type IconData } from './icon';
 import { Text } from './text';
-import { type ColorName, MIN_TOUCH_SIZE, SPACING, useColors } from './theme';
+import { type ColorName, MIN_TOUCH_SIZE, SPACING } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
-import { useWindowLayout } from './use-window-layout';
+import { useWindowLayout } from './window-layout';
 
 const LARGE_SIZE = 54;
 
-type Preset = { content: ColorName; background?: ColorName; border?: ColorName };
+type Preset = { content: ColorName; frame: ColorNames };
 
 const PRESETS = {
-  primary: { content: 'onAccent', background: 'accent' },
-  secondary: { content: 'text', background: 'surface', border: 'line' },
-  tonal: { content: 'text', background: 'fill' },
-  link: { content: 'accent' },
-  plain: { content: 'text' },
+  primary: { content: 'onAccent', frame: { backgroundColor: 'accent', borderColor: 'accent' } },
+  secondary: { content: 'text', frame: { backgroundColor: 'surface', borderColor: 'line' } },
+  tonal: { content: 'text', frame: { backgroundColor: 'fill', borderColor: 'fill' } },
+  link: { content: 'accent', frame: {} },
+  plain: { content: 'text', frame: {} },
 } satisfies Record<string, Preset>;
 
 type BaseProps = Omit<TouchableProps, 'children'> & {
@@ -25,14 +26,11 @@ type BaseProps = Omit<TouchableProps, 'children'> & {
 };
 
 function usePreset(variant: keyof typeof PRESETS) {
-  const colors = useColors();
-  const { content, background, border }: Preset = PRESETS[variant];
-  const backgroundColor = background ? colors[background] : 'transparent';
-  const borderColor = border ? colors[border] : backgroundColor;
-  return { contentColor: content, colorStyle: { backgroundColor, borderColor } };
+  const { content, frame } = PRESETS[variant];
+  return { contentColor: content, colorStyle: useColorStyle(frame) };
 }
 
-type ButtonProps = BaseProps & { icon?: IconComponent };
+type ButtonProps = BaseProps & { icon?: IconData };
 
 export function Button({ label, icon, variant = 'secondary', size, style, ...props }: ButtonProps) {
   const { contentColor, colorStyle } = usePreset(variant);
@@ -64,7 +62,7 @@ export function Button({ label, icon, variant = 'secondary', size, style, ...pro
   );
 }
 
-type IconButtonProps = BaseProps & { icon: IconComponent; color?: ColorName; isFilled?: boolean };
+type IconButtonProps = BaseProps & { icon: IconData; color?: ColorName; isFilled?: boolean };
 
 /** `label` is the accessible name. */
 export function IconButton(props: IconButtonProps) {
@@ -88,6 +86,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: LARGE_SIZE / 2,
   },
   button: {

@@ -1,26 +1,26 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconComponent } from './icon';
+import { useColorStyle } from './color-style';
+import { Icon, type IconData } from './icon';
 import { Text } from './text';
-import { MIN_TOUCH_SIZE, SPACING, useColors } from './theme';
+import { MIN_TOUCH_SIZE, SPACING } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
 type ChipProps = Omit<TouchableProps, 'children' | 'role'> & {
   label: string;
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
-  icon?: IconComponent;
-  trailingIcon?: IconComponent;
+  icon?: IconData;
+  trailingIcon?: IconData;
 };
 
 export function Chip(props: ChipProps) {
   const { label, role = 'button', isSelected = false, icon, trailingIcon, style, ...rest } = props;
-  const colors = useColors();
   const contentColor = isSelected ? 'background' : 'text';
-  const colorStyle = {
-    backgroundColor: isSelected ? colors.text : colors.surface,
-    borderColor: isSelected ? colors.text : colors.line,
-  };
+  const colorStyle = useColorStyle({
+    backgroundColor: isSelected ? 'text' : 'surface',
+    borderColor: isSelected ? 'text' : 'line',
+  });
   return (
     <Touchable
       {...rest}

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconComponent } from './icon';
+import { Icon, type IconData } from './icon';
 import { Column, LAYOUT_STYLES } from './layout';
 import { Heading, Text } from './text';
 import { RADIUS, SPACING, useColors } from './theme';
 
 type EmptyStateProps = {
-  icon: IconComponent;
+  icon: IconData;
   title: string;
   /** 1 on a screen that has no other heading. */
   headingLevel?: 1;

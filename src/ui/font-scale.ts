@@ -1,14 +1,18 @@
-import { type StyleProp, type TextStyle, useWindowDimensions } from 'react-native';
+import { createContext, useContext } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
+
+import { scaleTextStyle } from '../device/views/font-scale';
+
+export const FontScaleContext = createContext(1);
 
 /** The user's text size as a multiple of the default. */
 export function useFontScale(): number {
-  return useWindowDimensions().fontScale;
+  return useContext(FontScaleContext);
 }
 
-/** Returns `style` unchanged, because Android and iOS apply the font scale themselves. */
 export function useScaledTextStyle(
   style: StyleProp<TextStyle>,
-  _maxFontScale?: number,
+  maxFontScale = Infinity,
 ): StyleProp<TextStyle> {
-  return style;
+  return scaleTextStyle(style, Math.min(useFontScale(), maxFontScale));
 }

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { LAYOUT_STYLES, Row } from './layout';
 import { Text } from './text';
-import { useWindowLayout } from './use-window-layout';
+import { useWindowLayout } from './window-layout';
 
 type FryerReadoutProps = { temperatureLabels: [string, string]; durationText: string };
 

@@ -1,34 +1,30 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Glyph } from '../device/views/glyph';
 import { useFontScale } from './font-scale';
 import { LAYOUT_STYLES, Row } from './layout';
 import { Text } from './text';
 import { type ColorName, useColors } from './theme';
 
-/** Import each from 'lucide-react-native/icons/<name>'. The package index adds 240 KB. */
-export type IconComponent = LucideIcon;
+/** Import each from '@lucide/icons/icons/<name>'. The package index holds every icon. */
+export type IconData = LucideIconData;
 
-type IconProps = { icon: IconComponent; color?: ColorName; size?: number; isFilled?: boolean };
+type IconProps = { icon: IconData; color?: ColorName; size?: number; isFilled?: boolean };
 
-export function Icon({ icon: Glyph, color = 'text', size = 20, isFilled }: IconProps) {
-  const colorValue = useColors()[color];
-  return (
-    <View aria-hidden>
-      <Glyph size={size} color={colorValue} fill={isFilled ? colorValue : 'none'} />
-    </View>
-  );
+export function Icon({ icon, color = 'text', size = 20, isFilled = false }: IconProps) {
+  return <Glyph icon={icon} size={size} color={useColors()[color]} isFilled={isFilled} />;
 }
 
 const MAX_ICON_SCALE = 1.5;
 
-type IconTextProps = { icon: IconComponent; color?: ColorName; children: ReactNode };
+type IconTextProps = { icon: IconData; color?: ColorName; children: ReactNode };
 
 export function IconText({ icon, color, children }: IconTextProps) {
   const iconScale = Math.min(useFontScale(), MAX_ICON_SCALE);
   return (
-    <Row style={[LAYOUT_STYLES.shrink, { gap: 6 }]}>
+    <Row style={styles.iconText}>
       <Icon icon={icon} color={color} size={16 * iconScale} />
       <Text variant="caption" color={color} style={LAYOUT_STYLES.shrink}>
         {children}
@@ -36,3 +32,5 @@ export function IconText({ icon, color, children }: IconTextProps) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ iconText: { flexShrink: 1, columnGap: 6 } });

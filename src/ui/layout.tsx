@@ -1,6 +1,7 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { RADIUS, SPACING, useColors } from './theme';
+import { useColorStyle } from './color-style';
+import { RADIUS, SPACING } from './theme';
 
 type StackProps = ViewProps & { gap?: keyof typeof SPACING };
 
@@ -10,6 +11,13 @@ export const LAYOUT_STYLES = StyleSheet.create({
   centerText: { textAlign: 'center' },
   spaceBetween: { justifyContent: 'space-between' },
 });
+
+/** Not the `gap` shorthand, which in a browser can take precedence over a caller's `rowGap`. */
+const GAP_STYLES = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(SPACING).map(([name, size]) => [name, { rowGap: size, columnGap: size }]),
+  ),
+);
 
 /** TalkBack can read the label of a group instead of the text inside it, so it skips the group. */
 function getAccessibilityImportance(props: ViewProps) {
@@ -21,7 +29,7 @@ export function Column({ gap, style, ...props }: StackProps) {
     <View
       importantForAccessibility={getAccessibilityImportance(props)}
       {...props}
-      style={[gap && { gap: SPACING[gap] }, style]}
+      style={[gap && GAP_STYLES[gap], style]}
     />
   );
 }
@@ -31,23 +39,23 @@ export function Row({ gap = 'sm', wraps, style, ...props }: StackProps & { wraps
     <View
       importantForAccessibility={getAccessibilityImportance(props)}
       {...props}
-      style={[styles.row, { gap: SPACING[gap] }, wraps && styles.wrap, style]}
+      style={[styles.row, GAP_STYLES[gap], wraps && styles.wrap, style]}
     />
   );
 }
 
 export function Card({ style, ...props }: StackProps) {
-  const colors = useColors();
-  const colorStyle = { backgroundColor: colors.surface, borderColor: colors.line };
+  const colorStyle = useColorStyle({ backgroundColor: 'surface', borderColor: 'line' });
   return <Column {...props} style={[styles.card, colorStyle, style]} />;
 }
 
 export function Divider() {
-  return <View style={{ height: 1, backgroundColor: useColors().line }} />;
+  return <View style={[styles.divider, useColorStyle({ backgroundColor: 'line' })]} />;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  divider: { height: 1 },
   wrap: { flexWrap: 'wrap' },
   card: { borderWidth: 1, borderRadius: RADIUS.lg, padding: SPACING.lg },
 });

@@ -1,13 +1,13 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconComponent } from './icon';
+import { Icon, type IconData } from './icon';
 import { Card, Column, LAYOUT_STYLES } from './layout';
 import { Text } from './text';
 import { SPACING } from './theme';
 import { Touchable } from './touchable';
 
-type LinkRowProps = { icon: IconComponent; label: string; detail?: string; onPress(): void };
+type LinkRowProps = { icon: IconData; label: string; detail?: string; onPress(): void };
 
 export function LinkRow({ icon, label, detail, onPress }: LinkRowProps) {
   return (

@@ -2,7 +2,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useScaledTextStyle } from './font-scale';
-import { Icon, type IconComponent } from './icon';
+import { Icon, type IconData } from './icon';
 import { Column, Row } from './layout';
 import { ErrorText } from './live-text';
 import { Text } from './text';
@@ -14,7 +14,7 @@ type TextFieldProps = Omit<TextInputProps, 'style'> & {
   /** Keeps `label` as the accessible name only, for a field whose icon and placeholder explain it. */
   hidesLabel?: boolean;
   error?: string | null;
-  icon?: IconComponent;
+  icon?: IconData;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 };

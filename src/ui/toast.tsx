@@ -55,8 +55,10 @@ function useOutletRegistration({ isVisible, show, props: toast }: ToastParams): 
 
 function ToastContent(params: ToastParams) {
   useOutletRegistration(params);
-  const clearance = useStore(clearanceStore);
   const { isVisible, position, show, hide, props: toast } = params;
+  const marginBottom = useStore(clearanceStore, (clearance) =>
+    isVisible && position === 'bottom' ? clearance : 0,
+  );
   const { message, action } = toast;
 
   function runAction() {
@@ -66,10 +68,7 @@ function ToastContent(params: ToastParams) {
 
   // The live region stays mounted, because screen readers announce only changes inside one.
   return (
-    <View
-      role="status"
-      style={[styles.region, position === 'bottom' && { marginBottom: clearance }]}
-    >
+    <View role="status" style={[styles.region, { marginBottom }]}>
       {isVisible && (
         <FryerPanel style={[styles.toast, !action && styles.passive]}>
           <Text variant="caption" style={styles.message}>

@@ -1,4 +1,10 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   style?: StyleProp<ViewStyle>;
@@ -22,10 +28,18 @@ export function Touchable({ style, role = 'button', onPress, ...props }: Touchab
       role={role}
       onPress={() => onPress()}
       style={({ pressed }) => [
+        styles.control,
         style,
-        pressed && { opacity: 0.65 },
-        props.disabled && { opacity: 0.4 },
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // In a browser, a double click would select the label.
+  control: { userSelect: 'none' },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.4 },
+});

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type Ref, useDeferredValue } from 'react';
 
-import { ListCell } from './list-cell';
+import { ListCell } from '../device/views/list-cell';
 
 type VirtualListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 

@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createApp } from '../../src/app';
-import { preloadScreens } from '../../src/navigation/lazy-screens';
+import { loadLazyBundle } from '../../src/navigation/lazy-loading';
 import { seedStores } from '../support/create-test-app';
 import { createFakePorts } from '../support/fake-ports';
 
@@ -10,7 +10,7 @@ import { createFakePorts } from '../support/fake-ports';
 export async function renderApp(path = '', { ports = createFakePorts(), stores = {} } = {}) {
   seedStores(ports, stores);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`airfryerrecipe://${path}`);
-  await preloadScreens();
+  await loadLazyBundle();
   const App = createApp(ports);
   render(<App />);
   await screen.findAllByRole('heading', {}, { timeout: 30_000 });

@@ -1,5 +1,5 @@
-import Eye from 'lucide-react-native/icons/eye';
-import Play from 'lucide-react-native/icons/play';
+import Eye from '@lucide/icons/icons/eye';
+import Play from '@lucide/icons/icons/play';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { localizeText } from '../../domain/amounts/localize-text';

@@ -10,7 +10,7 @@ import { useFontScale } from '../../ui/font-scale';
 import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
-import { useWindowLayout } from '../../ui/use-window-layout';
+import { useWindowLayout } from '../../ui/window-layout';
 import { ChartFoodRow } from './chart-food-row';
 import { ChartFoodSheet } from './chart-food-sheet';
 

@@ -1,6 +1,6 @@
-import Eye from 'lucide-react-native/icons/eye';
-import Flame from 'lucide-react-native/icons/flame';
-import Hourglass from 'lucide-react-native/icons/hourglass';
+import Eye from '@lucide/icons/icons/eye';
+import Flame from '@lucide/icons/icons/flame';
+import Hourglass from '@lucide/icons/icons/hourglass';
 
 import { localizeText } from '../../domain/amounts/localize-text';
 import { getTemperatureLabels } from '../../domain/amounts/temperature';

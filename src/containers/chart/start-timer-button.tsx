@@ -1,4 +1,4 @@
-import Play from 'lucide-react-native/icons/play';
+import Play from '@lucide/icons/icons/play';
 import { Keyboard } from 'react-native';
 
 import { formatDuration } from '../../domain/text/format-duration';

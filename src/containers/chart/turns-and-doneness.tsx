@@ -1,5 +1,5 @@
-import Thermometer from 'lucide-react-native/icons/thermometer';
-import Vibrate from 'lucide-react-native/icons/vibrate';
+import Thermometer from '@lucide/icons/icons/thermometer';
+import Vibrate from '@lucide/icons/icons/vibrate';
 
 import { formatDonenessLabel } from '../../domain/amounts/temperature';
 import { formatTurns } from '../../domain/cooking/format-cook-plan';

@@ -1,5 +1,5 @@
-import Layers from 'lucide-react-native/icons/layers';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Layers from '@lucide/icons/icons/layers';
+import TriangleExclamationPoint from '@lucide/icons/icons/triangle-exclamation-point';
 
 import type { CookPlan } from '../../domain/cooking/cook-plan';
 import { formatSizeAdvice } from '../../domain/cooking/format-cook-plan';
@@ -22,7 +22,7 @@ export function BatchSummary({ plan }: { plan: CookPlan }) {
         <IconText icon={Layers}>{summary}</IconText>
       )}
       {sizeAdvice !== null && (
-        <IconText icon={TriangleAlert} color="accent">
+        <IconText icon={TriangleExclamationPoint} color="accent">
           {sizeAdvice}
         </IconText>
       )}

@@ -1,4 +1,4 @@
-import Heart from 'lucide-react-native/icons/heart';
+import Heart from '@lucide/icons/icons/heart';
 
 import { addFavorite, removeFavorite, useIsFavorite } from '../../state/favorites';
 import { useApp } from '../../state/use-app';

@@ -5,7 +5,7 @@ import type { Recipe } from '../../domain/catalog/recipe';
 import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
-import { useWindowLayout } from '../../ui/use-window-layout';
+import { useWindowLayout } from '../../ui/window-layout';
 import { BackButton } from '../back-button';
 import { RecipePicture } from '../recipe-picture';
 import { Screen, SCREEN_PADDING } from '../screen';

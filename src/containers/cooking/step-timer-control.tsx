@@ -1,4 +1,4 @@
-import Play from 'lucide-react-native/icons/play';
+import Play from '@lucide/icons/icons/play';
 import { StyleSheet } from 'react-native';
 
 import type { CookPlan, PlannedStep } from '../../domain/cooking/cook-plan';

@@ -1,4 +1,4 @@
-import X from 'lucide-react-native/icons/x';
+import X from '@lucide/icons/icons/x';
 
 import { updateFilters, useActiveFilters } from '../../state/discovery/filters';
 import { useApp } from '../../state/use-app';

@@ -1,4 +1,4 @@
-import SearchX from 'lucide-react-native/icons/search-x';
+import SearchX from '@lucide/icons/icons/search-x';
 
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';

@@ -1,4 +1,4 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
+import ExternalLink from '@lucide/icons/icons/external-link';
 import { useStore } from 'zustand';
 
 import { useAccountNotice, useSubscriptionId } from '../../state/entitlement/account';

@@ -1,4 +1,4 @@
-import Smartphone from 'lucide-react-native/icons/smartphone';
+import Smartphone from '@lucide/icons/icons/smartphone';
 import { StyleSheet } from 'react-native';
 
 import type { PaidFeature } from '../../domain/entitlement/access';

@@ -1,17 +1,17 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChefHat from 'lucide-react-native/icons/chef-hat';
-import Refrigerator from 'lucide-react-native/icons/refrigerator';
+import BookOpen from '@lucide/icons/icons/book-open';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import ChefHat from '@lucide/icons/icons/chef-hat';
+import Refrigerator from '@lucide/icons/icons/refrigerator';
 
 import type { PaidFeature } from '../../domain/entitlement/access';
 import { PRODUCT_LABELS } from '../../domain/entitlement/format-offer';
 import { useActiveProductId } from '../../state/entitlement/account';
 import { FryerPanel } from '../../ui/fryer-panel';
-import { Icon, type IconComponent } from '../../ui/icon';
+import { Icon, type IconData } from '../../ui/icon';
 import { LAYOUT_STYLES, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 
-type Benefit = { feature: PaidFeature; icon: IconComponent; headline: string; summary: string };
+type Benefit = { feature: PaidFeature; icon: IconData; headline: string; summary: string };
 
 const BENEFITS: Benefit[] = [
   {

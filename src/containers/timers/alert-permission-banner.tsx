@@ -1,4 +1,4 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
+import BellOff from '@lucide/icons/icons/bell-off';
 import { useStore } from 'zustand';
 
 import { useApp } from '../../state/use-app';

@@ -1,7 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
-import Vibrate from 'lucide-react-native/icons/vibrate';
+import Check from '@lucide/icons/icons/check';
+import Pause from '@lucide/icons/icons/pause';
+import Play from '@lucide/icons/icons/play';
+import Vibrate from '@lucide/icons/icons/vibrate';
 import type { ComponentProps } from 'react';
 
 import { formatCuePrompt } from '../../domain/timers/cues';

@@ -1,6 +1,6 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Trash from 'lucide-react-native/icons/trash';
+import BookOpen from '@lucide/icons/icons/book-open';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
+import Trash from '@lucide/icons/icons/trash';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import TimerIcon from 'lucide-react-native/icons/timer';
+import TimerIcon from '@lucide/icons/icons/timer';
 import { StyleSheet } from 'react-native';
 
 import { needsAttention, sortByUrgency, type Timer } from '../../domain/timers/timer';
@@ -13,7 +13,7 @@ import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useIsKeyboardVisible } from '../../ui/use-is-keyboard-visible';
-import { useWindowLayout } from '../../ui/use-window-layout';
+import { useWindowLayout } from '../../ui/window-layout';
 import { AlertPermissionBanner } from './alert-permission-banner';
 import { Countdown, TimerStatus } from './countdown';
 import { TimerAlert } from './timer-alert';

@@ -1,5 +1,5 @@
 import type { Recipe } from '../catalog/recipe';
-import { getPantryCoverage } from '../pantry/pantry-coverage';
+import { computeBasicCoverages, type PantryCoverage } from '../pantry/pantry-coverage';
 import type { PantryIndex } from '../pantry/pantry-index';
 import { createPreferenceScorer, type SwipedRecipe } from './preference-model';
 
@@ -40,8 +40,7 @@ function sampleCandidates(candidates: readonly Recipe[], offset: number): Recipe
   return candidates.filter((_, index) => (index + offset) % stride === 0);
 }
 
-function getPantryRatio(recipe: Recipe, pantryIndex: PantryIndex): number {
-  const { haveCount, requiredCount, hasNonStapleHit } = getPantryCoverage(recipe, pantryIndex);
+function getPantryRatio({ haveCount, requiredCount, hasNonStapleHit }: PantryCoverage): number {
   return hasNonStapleHit ? haveCount / requiredCount : 0;
 }
 
@@ -72,11 +71,13 @@ export function fillDeck(options: FillDeckOptions): Recipe[] {
   if (cards.length === DECK_SIZE) return cards;
 
   const scorePreference = createPreferenceScorer(swipes);
-  const scoredCandidates = sampleCandidates(candidates, swipes.length).map((recipe, index) => ({
+  const sample = sampleCandidates(candidates, swipes.length);
+  const getCoverage = computeBasicCoverages(sample, pantryIndex);
+  const scoredCandidates = sample.map((recipe, index) => ({
     recipe,
     baseScore:
       scorePreference(recipe) +
-      WEIGHTS.pantry * getPantryRatio(recipe, pantryIndex) +
+      WEIGHTS.pantry * getPantryRatio(getCoverage(index)) +
       (recipe.course === 'main' ? WEIGHTS.mainCourse : 0) +
       WEIGHTS.noise * getNoise(seed, index),
   }));

@@ -32,8 +32,12 @@ export function computeCoverages(recipes: readonly Recipe[], matchLine: LineMatc
   return (recipeIndex: number) => coverages[recipeIndex] ?? createEmptyCoverage();
 }
 
-export function getPantryCoverage(recipe: Recipe, { matchesById }: PantryIndex): PantryCoverage {
-  const matchLine: LineMatcher = (line) => matchesById.get(line.ingredientId) ?? null;
-  const getCoverage = computeCoverages([recipe], matchLine);
+/** `computeCoverages` without synonyms or substitutes. */
+export function computeBasicCoverages(recipes: readonly Recipe[], { matchesById }: PantryIndex) {
+  return computeCoverages(recipes, (line) => matchesById.get(line.ingredientId) ?? null);
+}
+
+export function getPantryCoverage(recipe: Recipe, pantryIndex: PantryIndex): PantryCoverage {
+  const getCoverage = computeBasicCoverages([recipe], pantryIndex);
   return getCoverage(0);
 }

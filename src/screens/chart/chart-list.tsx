@@ -1,5 +1,5 @@
 import { type FlashListRef } from '@shopify/flash-list';
-import Flame from 'lucide-react-native/icons/flame';
+import Flame from '@lucide/icons/icons/flame';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 

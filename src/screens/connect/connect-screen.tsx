@@ -1,4 +1,4 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import WifiOff from '@lucide/icons/icons/wifi-off';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ScreenScroll } from '../../containers/screen';

@@ -1,5 +1,5 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowLeft from '@lucide/icons/icons/arrow-left';
+import ArrowRight from '@lucide/icons/icons/arrow-right';
 import { StyleSheet } from 'react-native';
 
 import { AddMinuteButton, TimerStateButton } from '../../containers/timers/timer-buttons';

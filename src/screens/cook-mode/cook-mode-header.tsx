@@ -1,8 +1,8 @@
-import Mic from 'lucide-react-native/icons/mic';
-import MicOff from 'lucide-react-native/icons/mic-off';
-import Volume from 'lucide-react-native/icons/volume-2';
-import VolumeOff from 'lucide-react-native/icons/volume-x';
-import X from 'lucide-react-native/icons/x';
+import Mic from '@lucide/icons/icons/mic';
+import MicOff from '@lucide/icons/icons/mic-off';
+import Volume from '@lucide/icons/icons/volume-2';
+import VolumeOff from '@lucide/icons/icons/volume-x';
+import X from '@lucide/icons/icons/x';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../../navigation/routes';

@@ -1,4 +1,4 @@
-import Vibrate from 'lucide-react-native/icons/vibrate';
+import Vibrate from '@lucide/icons/icons/vibrate';
 import { MotiView } from 'moti';
 import { StyleSheet } from 'react-native';
 
@@ -12,7 +12,7 @@ import { LAYOUT_STYLES } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useWindowLayout } from '../../ui/use-window-layout';
+import { useWindowLayout } from '../../ui/window-layout';
 
 /** The large form of a timer's due cue or end message. It stays until the user acknowledges it. */
 export function CuePrompt({ timer }: { timer: Timer }) {

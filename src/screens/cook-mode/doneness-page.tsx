@@ -1,4 +1,4 @@
-import Thermometer from 'lucide-react-native/icons/thermometer';
+import Thermometer from '@lucide/icons/icons/thermometer';
 
 import { CookFeedbackCard } from '../../containers/cooking/cook-feedback';
 import { formatInternalTemperature, type TemperatureScale } from '../../domain/amounts/temperature';
@@ -6,7 +6,7 @@ import type { Recipe } from '../../domain/catalog/recipe';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { useWindowLayout } from '../../ui/use-window-layout';
+import { useWindowLayout } from '../../ui/window-layout';
 
 export function formatDonenessCheck({ doneTempF }: Recipe, tempFirst: TemperatureScale): string {
   if (doneTempF === null) return 'Check that it is cooked through and as brown as you like it.';

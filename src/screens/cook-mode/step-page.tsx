@@ -10,7 +10,7 @@ import { useSettings } from '../../state/settings';
 import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
-import { useWindowLayout } from '../../ui/use-window-layout';
+import { useWindowLayout } from '../../ui/window-layout';
 import { TimerRing } from './timer-ring';
 
 /** Longer text uses a smaller size, so that the timer stays on screen. */

@@ -1,5 +1,5 @@
-import Clock from 'lucide-react-native/icons/clock';
-import Thermometer from 'lucide-react-native/icons/thermometer';
+import Clock from '@lucide/icons/icons/clock';
+import Thermometer from '@lucide/icons/icons/thermometer';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RecipePicture } from '../../containers/recipe-picture';
@@ -15,7 +15,7 @@ import { IconText } from '../../ui/icon';
 import { Card, Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { RADIUS, SPACING } from '../../ui/theme';
-import { useWindowLayout } from '../../ui/use-window-layout';
+import { useWindowLayout } from '../../ui/window-layout';
 
 /** In a lower window the details shrink to leave room for the picture. */
 const COMPACT_MAX_HEIGHT = 640;

@@ -1,4 +1,4 @@
-import Heart from 'lucide-react-native/icons/heart';
+import Heart from '@lucide/icons/icons/heart';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { DietConflictNotice } from '../../containers/discovery/diet-conflict-notice';

@@ -1,8 +1,6 @@
-import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createStore, useStore } from 'zustand';
 
-import { usePreload } from '../../ui/use-preload';
+import { useLazyBundle } from '../../navigation/lazy-loading';
 import { CardButton } from './card-button';
 import type { CardProps } from './card-props';
 
@@ -15,16 +13,8 @@ function StaticCard({ position, onPress, children }: CardProps) {
   );
 }
 
-const cardStore = createStore<{ Card: ComponentType<CardProps> }>(() => ({ Card: StaticCard }));
-
-async function loadSwipeCard(): Promise<void> {
-  const { SwipeCard } = await import('../../navigation/lazy-bundle');
-  cardStore.setState({ Card: SwipeCard });
-}
-
 /** The animation and gesture libraries are a third of the code, so the first card precedes them. */
 export function DeckCard(props: CardProps) {
-  const { Card } = useStore(cardStore);
-  usePreload(loadSwipeCard);
+  const Card = useLazyBundle()?.SwipeCard ?? StaticCard;
   return <Card {...props} />;
 }

@@ -1,6 +1,6 @@
-import Heart from 'lucide-react-native/icons/heart';
-import Settings from 'lucide-react-native/icons/settings';
-import { lazy, useDeferredValue, useMemo, useState } from 'react';
+import Heart from '@lucide/icons/icons/heart';
+import Settings from '@lucide/icons/icons/settings';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { ActiveFilterChips } from '../../containers/discovery/active-filter-chips';
 import { ChipScrollRow } from '../../containers/discovery/chip-scroll-row';
@@ -10,18 +10,15 @@ import {
   COLLECTION_LABELS,
   getCollections,
 } from '../../domain/discovery/collections';
+import { createLazyComponent } from '../../navigation/lazy-loading';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCatalog } from '../../state/catalog/selectors';
 import { useDeck } from '../../state/discovery/use-deck';
 import { IconButton } from '../../ui/button';
 import { Chip } from '../../ui/chip';
-import { usePreload } from '../../ui/use-preload';
 import { ForYou } from './for-you';
 
-/** Loaded lazily to keep FlashList out of the start-up bundle. */
-async function loadCollectionGrid() {
-  return { default: (await import('../../navigation/lazy-bundle')).CollectionGrid };
-}
+const CollectionGrid = createLazyComponent((bundle) => bundle.CollectionGrid);
 
 export function DiscoverScreen() {
   const navigation = useAppNavigation();
@@ -32,10 +29,6 @@ export function DiscoverScreen() {
   const displayedCollection = useDeferredValue(selectedCollection);
   // Held here so that the cards keep their order while the user browses a category.
   const deck = useDeck();
-  // React.lazy caches a rejection, so each mount gets its own and "Try again" loads again.
-  const [CollectionGrid] = useState(() => lazy(loadCollectionGrid));
-
-  usePreload(loadCollectionGrid);
 
   return (
     <Screen

@@ -1,5 +1,5 @@
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import CheckCheck from '@lucide/icons/icons/check-check';
+import EyeOff from '@lucide/icons/icons/eye-off';
 
 import { NoMatches } from '../../containers/discovery/no-matches';
 import type { ConstraintName } from '../../domain/discovery/eligibility';

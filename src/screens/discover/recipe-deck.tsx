@@ -1,7 +1,7 @@
-import Heart from 'lucide-react-native/icons/heart';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import Heart from '@lucide/icons/icons/heart';
+import Undo2 from '@lucide/icons/icons/undo-2';
+import X from '@lucide/icons/icons/x';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Recipe } from '../../domain/catalog/recipe';
@@ -14,7 +14,7 @@ import { IconButton } from '../../ui/button';
 import { useFontScale } from '../../ui/font-scale';
 import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { SPACING } from '../../ui/theme';
-import { useWindowLayout } from '../../ui/use-window-layout';
+import { useWindowLayout } from '../../ui/window-layout';
 import { CardContent } from './card-content';
 import { type CardPosition, NEXT_CARD_OFFSET } from './card-props';
 import { DeckCard } from './deck-card';
@@ -31,6 +31,8 @@ export function RecipeDeck({ deck }: { deck: Deck }) {
   const navigation = useAppNavigation();
   const { isLandscape, isShort } = useWindowLayout();
   const [topCard, nextCard] = cards;
+  // A card that joins behind the top card mounts after the swipe has responded.
+  const showsNextCard = useDeferredValue(nextCard) === nextCard;
   const minHeight = MIN_CARD_HEIGHT * useFontScale();
   const hasSideButtons = isLandscape && isShort;
   const [announcement, setAnnouncement] = useState('');
@@ -49,7 +51,7 @@ export function RecipeDeck({ deck }: { deck: Deck }) {
 
   // One keyed list, back to front, so that each card animates from one position to the next.
   const stack: { recipe: Recipe; position: CardPosition }[] = [];
-  if (nextCard) stack.push({ recipe: nextCard, position: 'next' });
+  if (nextCard && showsNextCard) stack.push({ recipe: nextCard, position: 'next' });
   if (topCard) stack.push({ recipe: topCard, position: 'top' });
   if (undoableSwipe) stack.push({ recipe: undoableSwipe.recipe, position: undoableSwipe.action });
 

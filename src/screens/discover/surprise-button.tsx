@@ -1,4 +1,4 @@
-import Dices from 'lucide-react-native/icons/dices';
+import Dices from '@lucide/icons/icons/dices';
 import type { ComponentProps } from 'react';
 
 import type { Collection } from '../../domain/discovery/collections';

@@ -1,5 +1,5 @@
 import { MotiView } from 'moti';
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
@@ -30,8 +30,6 @@ const NEXT_ENTRY_STYLE = { ...STYLES_BY_POSITION.next, opacity: 0, translateY: 0
 export function SwipeCard({ position, onSwipe, onPress, children }: CardProps) {
   const isTop = position === 'top';
   const isInDeck = isTop || position === 'next';
-  // A card that joins behind the top card fills in after the swipe has responded.
-  const hasContent = useDeferredValue(true, isTop);
   const dragX = useSharedValue(0);
 
   // An undo or a reset returns a card that still has the offset of its swipe.
@@ -76,15 +74,11 @@ export function SwipeCard({ position, onSwipe, onPress, children }: CardProps) {
     >
       <GestureDetector gesture={panGesture} touchAction="pan-y">
         <Animated.View style={[LAYOUT_STYLES.fill, dragStyle]}>
-          {hasContent && (
-            <>
-              <CardButton disabled={!isTop} onPress={pressUnlessDragged}>
-                {children}
-              </CardButton>
-              <SwipeLabel action="liked" dragX={dragX} threshold={SWIPE_THRESHOLD} />
-              <SwipeLabel action="skipped" dragX={dragX} threshold={-SWIPE_THRESHOLD} />
-            </>
-          )}
+          <CardButton disabled={!isTop} onPress={pressUnlessDragged}>
+            {children}
+          </CardButton>
+          <SwipeLabel action="liked" dragX={dragX} threshold={SWIPE_THRESHOLD} />
+          <SwipeLabel action="skipped" dragX={dragX} threshold={-SWIPE_THRESHOLD} />
         </Animated.View>
       </GestureDetector>
     </MotiView>

@@ -1,5 +1,5 @@
-import Heart from 'lucide-react-native/icons/heart';
-import X from 'lucide-react-native/icons/x';
+import Heart from '@lucide/icons/icons/heart';
+import X from '@lucide/icons/icons/x';
 import { StyleSheet } from 'react-native';
 import Animated, { clamp, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 

@@ -1,7 +1,7 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Layers from 'lucide-react-native/icons/layers';
-import Table2 from 'lucide-react-native/icons/table-2';
-import Timer from 'lucide-react-native/icons/timer';
+import ArrowLeftRight from '@lucide/icons/icons/arrow-left-right';
+import Layers from '@lucide/icons/icons/layers';
+import Table2 from '@lucide/icons/icons/table-2';
+import Timer from '@lucide/icons/icons/timer';
 import { StyleSheet } from 'react-native';
 
 import { useAppNavigation } from '../../navigation/routes';

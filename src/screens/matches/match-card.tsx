@@ -1,7 +1,7 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
-import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import ArrowLeftRight from '@lucide/icons/icons/arrow-left-right';
+import Check from '@lucide/icons/icons/check';
+import Plus from '@lucide/icons/icons/plus';
+import ShoppingBasket from '@lucide/icons/icons/shopping-basket';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 

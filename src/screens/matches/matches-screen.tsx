@@ -1,4 +1,4 @@
-import Refrigerator from 'lucide-react-native/icons/refrigerator';
+import Refrigerator from '@lucide/icons/icons/refrigerator';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 

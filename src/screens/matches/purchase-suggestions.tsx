@@ -1,4 +1,4 @@
-import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import ShoppingBasket from '@lucide/icons/icons/shopping-basket';
 import { StyleSheet } from 'react-native';
 
 import type { Ingredient } from '../../domain/catalog/ingredient';

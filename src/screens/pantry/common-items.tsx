@@ -1,5 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
+import Check from '@lucide/icons/icons/check';
+import Plus from '@lucide/icons/icons/plus';
 import { StyleSheet } from 'react-native';
 
 import { getCommonIngredients } from '../../domain/pantry/common-ingredients';

@@ -1,4 +1,4 @@
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useMemo, useRef, useState } from 'react';
 import {
   Platform,
@@ -22,7 +22,7 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme';
-import { useWindowLayout } from '../../ui/use-window-layout';
+import { useWindowLayout } from '../../ui/window-layout';
 
 export function PantryInput({ onSubmit }: { onSubmit(): void }) {
   const app = useApp();

@@ -1,5 +1,6 @@
-import Trash from 'lucide-react-native/icons/trash';
-import X from 'lucide-react-native/icons/x';
+import Trash from '@lucide/icons/icons/trash';
+import X from '@lucide/icons/icons/x';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -7,7 +8,6 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { capitalizeText } from '../../domain/text/format-text';
 import { IconButton } from '../../ui/button';
-import { Deferred } from '../../ui/deferred';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -29,9 +29,15 @@ export function PantryRow({ name, isFirst, isLast, onRemove }: PantryRowProps) {
   const colors = useColors();
   const offsetX = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  const [hasUnderlay, setHasUnderlay] = useState(false);
+
+  // A recycled row would inherit the offset of the removed item.
+  useEffect(() => offsetX.set(0), [name, offsetX]);
+
   const swipe = Gesture.Pan()
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setHasUnderlay, true))
     .onUpdate(({ translationX }) => offsetX.set(translationX))
     .onEnd(({ translationX }, isCompleted) => {
       if (isCompleted && Math.abs(translationX) >= REMOVAL_DISTANCE) scheduleOnRN(onRemove);
@@ -47,12 +53,12 @@ export function PantryRow({ name, isFirst, isLast, onRemove }: PantryRowProps) {
         { backgroundColor: colors.fill, borderColor: colors.line },
       ]}
     >
-      <Deferred>
+      {hasUnderlay && (
         <Row style={[StyleSheet.absoluteFill, styles.underlay]}>
           <Icon icon={Trash} color="danger" />
           <Icon icon={Trash} color="danger" />
         </Row>
-      </Deferred>
+      )}
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={[styles.row, { backgroundColor: colors.surface }, offsetStyle]}>
           <Text style={styles.name}>{capitalizeText(name)}</Text>

@@ -1,11 +1,11 @@
-import ChefHat from 'lucide-react-native/icons/chef-hat';
+import ChefHat from '@lucide/icons/icons/chef-hat';
 import { useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Screen, SCREEN_PADDING } from '../../containers/screen';
 import { MAX_PANTRY_ITEMS } from '../../domain/pantry/pantry-item';
-import { useAppNavigation } from '../../navigation/routes';
+import { type PantryStackParams, useAppNavigation } from '../../navigation/routes';
 import { useCatalog } from '../../state/catalog/selectors';
 import { removePantryItem } from '../../state/pantry/pantry-actions';
 import { useApp } from '../../state/use-app';
@@ -22,7 +22,7 @@ import { PantryRow } from './pantry-row';
 
 export function PantryScreen() {
   const app = useApp();
-  const navigation = useAppNavigation();
+  const navigation = useAppNavigation<PantryStackParams>();
   const { ingredientsById } = useCatalog();
   const { items } = useStore(app.stores.pantry);
   const rows = useMemo(() => buildPantryRows(items, ingredientsById), [items, ingredientsById]);
@@ -31,17 +31,15 @@ export function PantryScreen() {
 
   function openMatches() {
     Keyboard.dismiss();
-    navigation.navigate('Tabs', { screen: 'PantryTab', params: { screen: 'Matches' } });
+    navigation.navigate('Matches');
   }
 
   function renderRow({ item: row, index }: { item: PantryListRow; index: number }) {
     if (row.type === 'heading') {
       return <ListHeading title={row.title} />;
     }
-    // The key stops a recycled cell from inheriting the swipe offset of a removed row.
     return (
       <PantryRow
-        key={row.key}
         name={row.name}
         isFirst={rows[index - 1]?.type !== 'item'}
         isLast={rows[index + 1]?.type !== 'item'}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import X from 'lucide-react-native/icons/x';
+import X from '@lucide/icons/icons/x';
 import { useEffect, useRef } from 'react';
 
 import { PaywallContent } from '../../containers/paywall/paywall-content';

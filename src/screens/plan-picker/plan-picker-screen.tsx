@@ -1,4 +1,4 @@
-import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CalendarX from '@lucide/icons/icons/calendar-x';
 
 import { PaywallContent } from '../../containers/paywall/paywall-content';
 import { Screen, ScreenScroll } from '../../containers/screen';

@@ -1,6 +1,6 @@
 import { type FlashListRef } from '@shopify/flash-list';
-import Heart from 'lucide-react-native/icons/heart';
-import SearchX from 'lucide-react-native/icons/search-x';
+import Heart from '@lucide/icons/icons/heart';
+import SearchX from '@lucide/icons/icons/search-x';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';

@@ -1,5 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
-import Target from 'lucide-react-native/icons/target';
+import Check from '@lucide/icons/icons/check';
+import Target from '@lucide/icons/icons/target';
 import { StyleSheet } from 'react-native';
 
 import { formatTotals, getTotals } from '../../domain/plan/day-totals';

@@ -1,7 +1,7 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Plus from 'lucide-react-native/icons/plus';
-import Shuffle from 'lucide-react-native/icons/shuffle';
-import Trash from 'lucide-react-native/icons/trash';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import Plus from '@lucide/icons/icons/plus';
+import Shuffle from '@lucide/icons/icons/shuffle';
+import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 

@@ -1,4 +1,4 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
 
 import { Screen, ScreenScroll } from '../../containers/screen';
 import { Button } from '../../ui/button';

@@ -1,4 +1,4 @@
-import Lock from 'lucide-react-native/icons/lock';
+import Lock from '@lucide/icons/icons/lock';
 import { useState } from 'react';
 
 import { WeekStepper } from '../../containers/plan/week-stepper';

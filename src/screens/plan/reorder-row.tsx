@@ -1,4 +1,4 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import GripVertical from '@lucide/icons/icons/grip-vertical';
 import { StyleSheet, View } from 'react-native';
 import type { RenderItemParams } from 'react-native-draggable-flatlist';
 

@@ -1,4 +1,4 @@
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { PlanEntry, PlanSlot } from '../../domain/plan/plan';

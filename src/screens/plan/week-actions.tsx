@@ -1,8 +1,8 @@
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Repeat from 'lucide-react-native/icons/repeat';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import Target from 'lucide-react-native/icons/target';
+import ArrowUpDown from '@lucide/icons/icons/arrow-up-down';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import Repeat from '@lucide/icons/icons/repeat';
+import Sparkles from '@lucide/icons/icons/sparkles';
+import Target from '@lucide/icons/icons/target';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,13 +11,13 @@ import { useHasPlanAccess } from '../../state/plan/use-plan';
 import { addWeekToList, fillWeek, repeatPreviousWeek } from '../../state/plan/week-actions';
 import { useApp } from '../../state/use-app';
 import { Button } from '../../ui/button';
-import type { IconComponent } from '../../ui/icon';
+import type { IconData } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { SPACING } from '../../ui/theme';
-import { useWindowLayout } from '../../ui/use-window-layout';
+import { useWindowLayout } from '../../ui/window-layout';
 import { TargetsSheet } from './targets-sheet';
 
-type ToolButtonProps = { icon: IconComponent; label: string; disabled?: boolean; onPress(): void };
+type ToolButtonProps = { icon: IconData; label: string; disabled?: boolean; onPress(): void };
 
 function ToolButton(props: ToolButtonProps) {
   return <Button {...props} variant="plain" style={styles.toolButton} />;

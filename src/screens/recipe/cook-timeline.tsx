@@ -1,4 +1,4 @@
-import Vibrate from 'lucide-react-native/icons/vibrate';
+import Vibrate from '@lucide/icons/icons/vibrate';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,7 +1,7 @@
-import Flame from 'lucide-react-native/icons/flame';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Thermometer from 'lucide-react-native/icons/thermometer';
+import Flame from '@lucide/icons/icons/flame';
+import Hourglass from '@lucide/icons/icons/hourglass';
+import SlidersHorizontal from '@lucide/icons/icons/sliders-horizontal';
+import Thermometer from '@lucide/icons/icons/thermometer';
 
 import { BatchSummary } from '../../containers/cooking/batch-summary';
 import { FeedbackSummary } from '../../containers/cooking/cook-feedback';

@@ -1,6 +1,4 @@
-import Utensils from 'lucide-react-native/icons/utensils';
-import Play from 'lucide-react-native/icons/play';
-import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Utensils from '@lucide/icons/icons/utensils';
 
 import { RecipeGate } from '../../containers/cooking/recipe-gate';
 import { RecipePage } from '../../containers/cooking/recipe-page';
@@ -15,18 +13,16 @@ import { capitalizeText, formatTitleCase } from '../../domain/text/format-text';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCookPlan } from '../../state/cooking/cook-plan';
 import { useSettings } from '../../state/settings';
-import { addRecipeToList } from '../../state/shopping/add-to-list';
 import { addTogetherDish } from '../../state/together/together-actions';
 import { useApp } from '../../state/use-app';
-import { Button, IconButton } from '../../ui/button';
 import { Deferred } from '../../ui/deferred';
-import { Column, LAYOUT_STYLES } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { LinkRow } from '../../ui/link-row';
 import { Heading, Text } from '../../ui/text';
-import { AddToPlanButton } from './add-to-plan-button';
 import { IngredientList } from './ingredient-list';
 import { NotesSection } from './notes-section';
 import { NutritionSection } from './nutrition-section';
+import { RecipeActions } from './recipe-actions';
 import { RecipeFryerPanel } from './recipe-fryer-panel';
 
 function formatSubtitle({ totalMin, difficulty, cuisine, nutrition }: Recipe): string {
@@ -41,7 +37,7 @@ function formatSubtitle({ totalMin, difficulty, cuisine, nutrition }: Recipe): s
     .join(' · ');
 }
 
-function RecipeDetail({ recipe }: { recipe: Recipe }) {
+function RecipeSections({ recipe }: { recipe: Recipe }) {
   const app = useApp();
   const navigation = useAppNavigation();
   const settings = useSettings();
@@ -52,29 +48,8 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
     navigation.navigate('Together');
   }
 
-  const footer = (
-    <>
-      <IconButton
-        variant="secondary"
-        size="large"
-        icon={ShoppingBasket}
-        label="Add to shopping list"
-        onPress={() => addRecipeToList(app, recipe, plan.servings)}
-      />
-      <AddToPlanButton recipe={recipe} />
-      <Button
-        variant="primary"
-        size="large"
-        icon={Play}
-        label="Start cooking"
-        style={LAYOUT_STYLES.fill}
-        onPress={() => navigation.navigate('Steps', { recipeId: recipe.id })}
-      />
-    </>
-  );
-
   return (
-    <RecipePage recipe={recipe} footer={footer} subtitle={formatSubtitle(recipe)}>
+    <>
       <RestrictionBanner food={recipe} />
       <RecipeFryerPanel plan={plan} />
       <Column gap="xxl">
@@ -102,6 +77,18 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
           <NotesSection recipe={recipe} />
         </Deferred>
       </Column>
+    </>
+  );
+}
+
+function RecipeDetail({ recipe }: { recipe: Recipe }) {
+  return (
+    <RecipePage
+      recipe={recipe}
+      subtitle={formatSubtitle(recipe)}
+      footer={<RecipeActions recipe={recipe} />}
+    >
+      <RecipeSections recipe={recipe} />
     </RecipePage>
   );
 }

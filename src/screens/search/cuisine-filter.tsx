@@ -1,4 +1,4 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import SlidersHorizontal from '@lucide/icons/icons/sliders-horizontal';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import ArrowUpDown from '@lucide/icons/icons/arrow-up-down';
 import { useState } from 'react';
 
 import { SORT_ORDERS, type SortOrder } from '../../domain/discovery/sort-recipes';

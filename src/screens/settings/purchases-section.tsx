@@ -1,4 +1,4 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Sparkles from '@lucide/icons/icons/sparkles';
 
 import {
   AccountNoticeBanner,

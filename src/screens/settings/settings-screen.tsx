@@ -1,6 +1,6 @@
-import CookingPot from 'lucide-react-native/icons/cooking-pot';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import CookingPot from '@lucide/icons/icons/cooking-pot';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
+import ShieldCheck from '@lucide/icons/icons/shield-check';
 import type { ReactNode } from 'react';
 
 import { Screen, ScreenScroll } from '../../containers/screen';

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 
 import { formatLine, type ListLine } from '../../domain/shopping/list-line';

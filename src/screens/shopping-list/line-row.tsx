@@ -1,5 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Check from '@lucide/icons/icons/check';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';

@@ -1,6 +1,6 @@
-import Refrigerator from 'lucide-react-native/icons/refrigerator';
-import Share2 from 'lucide-react-native/icons/share-2';
-import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Refrigerator from '@lucide/icons/icons/refrigerator';
+import Share2 from '@lucide/icons/icons/share-2';
+import ShoppingBasket from '@lucide/icons/icons/shopping-basket';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';

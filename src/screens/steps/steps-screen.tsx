@@ -1,4 +1,4 @@
-import ChefHat from 'lucide-react-native/icons/chef-hat';
+import ChefHat from '@lucide/icons/icons/chef-hat';
 
 import { BatchSummary } from '../../containers/cooking/batch-summary';
 import { CookFeedbackCard } from '../../containers/cooking/cook-feedback';
@@ -17,7 +17,7 @@ import { ProBadge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Column, Divider, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
-import { useWindowLayout } from '../../ui/use-window-layout';
+import { useWindowLayout } from '../../ui/window-layout';
 
 function RecipeSteps({ recipe }: { recipe: Recipe }) {
   const navigation = useAppNavigation();

@@ -1,4 +1,4 @@
-import X from 'lucide-react-native/icons/x';
+import X from '@lucide/icons/icons/x';
 import { StyleSheet } from 'react-native';
 
 import { RecipeBadges } from '../../containers/recipe-badges';

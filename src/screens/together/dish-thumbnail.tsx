@@ -1,4 +1,4 @@
-import Utensils from 'lucide-react-native/icons/utensils';
+import Utensils from '@lucide/icons/icons/utensils';
 import { StyleSheet, View } from 'react-native';
 
 import { RecipePicture } from '../../containers/recipe-picture';

@@ -1,6 +1,6 @@
-import ChartGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
-import Plus from 'lucide-react-native/icons/plus';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import ChartGantt from '@lucide/icons/icons/chart-no-axes-gantt';
+import Plus from '@lucide/icons/icons/plus';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import { useStore } from 'zustand';
 
 import { formatDishNames } from '../../domain/together/timeline-timer';

@@ -1,5 +1,5 @@
-import Play from 'lucide-react-native/icons/play';
-import Plus from 'lucide-react-native/icons/plus';
+import Play from '@lucide/icons/icons/play';
+import Plus from '@lucide/icons/icons/plus';
 import { useState } from 'react';
 
 import { Screen, ScreenScroll } from '../../containers/screen';

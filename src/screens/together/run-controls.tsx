@@ -1,4 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 
 import { TimerStateButton } from '../../containers/timers/timer-buttons';
 import { getDueCue, type Timer } from '../../domain/timers/timer';

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { useCallback } from 'react';
 
 import { Screen, ScreenScroll } from '../../containers/screen';

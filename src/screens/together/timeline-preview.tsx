@@ -1,6 +1,6 @@
-import Info from 'lucide-react-native/icons/info';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Info from '@lucide/icons/icons/info';
+import ListChecks from '@lucide/icons/icons/list-checks';
+import SlidersHorizontal from '@lucide/icons/icons/sliders-horizontal';
 
 import { formatFryerSize } from '../../domain/fryer/fryer-profile';
 import { formatCountdown, formatMinutes } from '../../domain/text/format-duration';

@@ -13,6 +13,8 @@ function useScreenFocus(isActive: boolean) {
     const root = rootRef.current;
     if (!isActive || !(root instanceof HTMLElement)) return;
 
+    // A caret left in a covered screen makes Chromium search that screen on every frame.
+    document.getSelection()?.removeAllRanges();
     const lastControl = lastControlRef.current;
     const focusTarget: HTMLElement = lastControl?.isConnected ? lastControl : root;
     focusTarget.focus({ preventScroll: true });

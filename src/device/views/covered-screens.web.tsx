@@ -1,9 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-
-import { LAYOUT_STYLES } from '../ui/layout';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 /**
  * Any other presentation gives the screen beneath `display: none`. Its lists would then measure
@@ -14,9 +12,19 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'transparentModal',
 };
 
-const HIDDEN_STYLE = { flex: 1, contentVisibility: 'hidden' };
-
 /** Keeps the layout of a covered screen, while the browser neither paints nor focuses it. */
 export function HiddenWhileCovered({ children }: { children: ReactNode }) {
-  return <View style={useIsFocused() ? LAYOUT_STYLES.fill : HIDDEN_STYLE}>{children}</View>;
+  const isCovered = !useIsFocused();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.screen, isCovered && styles.covered]}>
+      {children}
+    </View>
+  );
 }
+
+// React Native's types lack these CSS properties.
+const styles = StyleSheet.create({
+  // Without its own pointerEvents, every element would inherit the value that a tab change sets.
+  screen: { pointerEvents: 'auto', contain: 'strict' } as ViewStyle,
+  covered: { contentVisibility: 'hidden' } as ViewStyle,
+});

@@ -16,16 +16,12 @@ for (const eventName of ['focus', 'resize']) {
   window.addEventListener(eventName, () => fontScaleStore.setState(readFontScale()));
 }
 
-export function useFontScale(): number {
+export function useSystemFontScale(): number {
   return useStore(fontScaleStore);
 }
 
-/** Multiplies the font size and line height of `style` by the font scale, as a phone does. */
-export function useScaledTextStyle(
-  style: StyleProp<TextStyle>,
-  maxFontScale = Infinity,
-): StyleProp<TextStyle> {
-  const scale = Math.min(useFontScale(), maxFontScale);
+/** Multiplies the font size and line height of `style` by `scale`, as a phone does. */
+export function scaleTextStyle(style: StyleProp<TextStyle>, scale: number): StyleProp<TextStyle> {
   if (scale === 1) return style;
 
   const { fontSize, lineHeight } = StyleSheet.flatten(style) ?? {};
