@@ -20,6 +20,14 @@ const DROP_SPRING = { mass: 0.5, stiffness: 800, damping: 40, energyThreshold: 0
 /** Confines the drag gesture to the column of handles, so that the rest of a row scrolls. */
 const DRAG_AREA = { right: 0, width: 90 };
 
+const WEB_SCROLL_VIEW_PROPS = {
+  // The scroll view's gesture handler would cancel the drag. A browser scrolls without it.
+  enabled: false,
+  // The library expects row offsets that ignore scrolling. A browser subtracts the scroll offset
+  // from them if the scroll view is positioned or transformed.
+  style: { position: 'static', transform: 'none' },
+} as const;
+
 function useAndroidBack(onBack: () => void) {
   useFocusEffect(
     useCallback(() => {
@@ -57,6 +65,7 @@ export function ReorderView({ startDate, weekEntries, onClose }: ReorderViewProp
         Drag a dish by its handle to another meal.
       </Text>
       <DraggableFlatList
+        {...(Platform.OS === 'web' && WEB_SCROLL_VIEW_PROPS)}
         data={rows}
         keyExtractor={(row) => row.key}
         renderItem={renderReorderRow}
@@ -67,7 +76,6 @@ export function ReorderView({ startDate, weekEntries, onClose }: ReorderViewProp
         // A row is a drop target only once it has been measured.
         initialNumToRender={rows.length}
         containerStyle={LAYOUT_STYLES.fill}
-        style={Platform.OS === 'web' && styles.webScrollView}
         contentContainerStyle={styles.list}
       />
     </Screen>
@@ -76,8 +84,5 @@ export function ReorderView({ startDate, weekEntries, onClose }: ReorderViewProp
 
 const styles = StyleSheet.create({
   hint: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.sm },
-  // The library expects row offsets that ignore scrolling. A browser subtracts the scroll offset
-  // from them if the scroll view is positioned or transformed.
-  webScrollView: { position: 'static', transform: 'none' },
   list: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xxl },
 });
