@@ -1,7 +1,5 @@
 import revision from '../build/bundled/revision.json';
-import type { Ingredient } from '../src/domain/catalog/ingredient';
 import type { NutrientTable } from '../src/domain/catalog/nutrition';
-import type { Recipe } from '../src/domain/catalog/recipe';
 import type { ChartFood } from '../src/domain/fryer/chart-food';
 import type { BundledCatalogPort } from '../src/ports/catalog';
 
@@ -13,13 +11,8 @@ async function readJsonModule<Value>(module: Promise<{ default: unknown }>): Pro
 // Dynamic imports keep the files out of start-up when a cached catalog exists.
 export const bundledCatalog: BundledCatalogPort = {
   revision: String(revision),
-  async loadRecords() {
-    const [recipes, ingredients] = await Promise.all([
-      readJsonModule<Recipe[]>(import('../build/catalog/catalog.json')),
-      readJsonModule<Ingredient[]>(import('../build/catalog/ingredients.json')),
-    ]);
-    return { recipes, ingredients };
-  },
+  loadRecords: async () =>
+    JSON.parse(await readJsonModule(import('../build/bundled/records.json'))),
   loadNutrientTable: () => readJsonModule<NutrientTable>(import('../build/bundled/nutrients.json')),
   loadChart: () => readJsonModule<ChartFood[]>(import('../build/bundled/chart.json')),
 };

@@ -13,6 +13,7 @@ import { ConnectScreen } from './screens/connect/connect-screen';
 import { createAppContext } from './state/app-context';
 import { startApp } from './state/start-app';
 import { AppReactContext } from './state/use-app';
+import { Deferred } from './ui/deferred';
 import { ColorsContext, DARK_COLORS, LIGHT_COLORS } from './ui/theme';
 import { FONT_SOURCES } from './ui/typography';
 import { WindowLayoutProvider } from './ui/window-layout';
@@ -38,7 +39,9 @@ export function createApp(ports: Ports): ComponentType {
                 <StatusBar style="auto" />
                 {status === 'needs-connection' && <ConnectScreen />}
                 {status === 'ready' && <RootNavigator />}
-                <ToastHost />
+                <Deferred>
+                  <ToastHost />
+                </Deferred>
               </WindowLayoutProvider>
             </SafeAreaProvider>
           </GestureRoot>

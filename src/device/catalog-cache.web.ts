@@ -16,7 +16,8 @@ export function createCatalogCache(): CatalogCachePort {
     },
     async write(text) {
       try {
-        await set(CACHE_KEY, text);
+        // Decoding yields a string of one byte per ASCII character, which IndexedDB stores as it is.
+        await set(CACHE_KEY, await new Blob([text]).text());
         return 'written';
       } catch {
         return 'failed';

@@ -16,7 +16,6 @@ import { LINKING } from './linking';
 import type { RootStackParams } from './routes';
 import { renderScreenLayout } from './screen-layout';
 import { TabNavigator } from './tab-navigator';
-import { usePreloading } from './use-preloading';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -31,8 +30,6 @@ export function RootNavigator() {
     if (session && !wasOpenedByLink)
       navigationRef.navigate('CookMode', { recipeId: session.recipeId });
   }
-
-  usePreloading();
 
   return (
     <NavigationContainer

@@ -1,5 +1,6 @@
 import TriangleExclamationPoint from '@lucide/icons/icons/triangle-exclamation-point';
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useDeferredValue } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -32,11 +33,19 @@ function ErrorFallback({ resetErrorBoundary }: FallbackProps) {
   );
 }
 
-/** Confines a screen's loading state and its render errors to that screen. */
+/** A screen that mounts out of view renders in slices that input can interrupt. */
+function DeferredIfCovered({ children }: { children: ReactNode }): ReactNode {
+  const isMounted = useDeferredValue(true, useIsFocused());
+  return isMounted && children;
+}
+
+/** Confines a screen's render errors to that screen. */
 export function renderScreenLayout({ children }: { children: ReactNode }) {
   return (
     <HiddenWhileCovered>
-      <ErrorBoundary FallbackComponent={ErrorFallback}>{children}</ErrorBoundary>
+      <ErrorBoundary FallbackComponent={ErrorFallback}>
+        <DeferredIfCovered>{children}</DeferredIfCovered>
+      </ErrorBoundary>
     </HiddenWhileCovered>
   );
 }

@@ -11,6 +11,7 @@ import { Text } from '../ui/text';
 import { MAX_CONTENT_WIDTH, SPACING, useColors } from '../ui/theme';
 import { useWindowLayout } from '../ui/window-layout';
 import { type Tab, type TabBarLayout, TabButton } from './tab-button';
+import { usePreloading } from './use-preloading';
 
 const TABS: Tab[] = [
   { name: 'Discover', label: 'Discover', icon: Compass },
@@ -45,6 +46,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   const layout = useTabBarLayout(descriptors);
   const isAtBottom = layout === 'bottom';
   const colors = useColors();
+  usePreloading(navigation);
 
   const barStyle = {
     backgroundColor: colors.surface,

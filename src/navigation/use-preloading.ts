@@ -1,22 +1,32 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
 
 import type { Catalog } from '../domain/catalog/catalog';
-import type { AppContext } from '../state/app-context';
+import type { SystemPort } from '../ports/system';
 import { useCatalog } from '../state/catalog/selectors';
 import { useApp } from '../state/use-app';
 import { loadLazyBundle } from './lazy-loading';
 
-async function preloadCodeAndIndexes(app: AppContext, catalog: Catalog): Promise<void> {
-  await app.ports.system.waitForPaint();
+type TabNavigation = BottomTabBarProps['navigation'];
+
+async function preloadScreens(system: SystemPort, catalog: Catalog, navigation: TabNavigation) {
+  await system.waitForPaint();
   const { buildCatalogIndexes } = await loadLazyBundle();
   await buildCatalogIndexes(catalog);
+  for (const routeName of navigation.getState().routeNames) {
+    await system.waitForPaint();
+    navigation.preload(routeName);
+  }
 }
 
-/** Prepares the other screens after the first paint. If that fails, each one loads on first use. */
-export function usePreloading(): void {
-  const app = useApp();
+/**
+ * After the first paint, loads the remaining code, builds the indexes and mounts the other tabs.
+ * If that fails, each of them is loaded on first use instead.
+ */
+export function usePreloading(navigation: TabNavigation): void {
+  const { system } = useApp().ports;
   const catalog = useCatalog();
   useEffect(() => {
-    preloadCodeAndIndexes(app, catalog).catch(() => {});
-  }, [app, catalog]);
+    preloadScreens(system, catalog, navigation).catch(() => {});
+  }, [system, catalog, navigation]);
 }

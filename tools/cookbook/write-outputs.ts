@@ -55,7 +55,8 @@ export function writeOutputs(
   { recipes, picturesByUrl }: Catalog,
   outputDirectory: string,
 ): void {
-  const ingredientsJson = serializeJson([...data.ingredientsById.values()]);
+  const ingredients = [...data.ingredientsById.values()];
+  const ingredientsJson = serializeJson(ingredients);
   const recipesJson = serializeJson(recipes);
   const revision = createHash('sha256').update(ingredientsJson).update(recipesJson).digest('hex');
   syncDirectory(
@@ -70,6 +71,8 @@ export function writeOutputs(
     path.join(outputDirectory, 'bundled'),
     new Map([
       ['revision.json', serializeJson(revision)],
+      // A string, because JSON.parse is several times faster than evaluating an object literal.
+      ['records.json', serializeJson(JSON.stringify({ recipes, ingredients }))],
       ['nutrients.json', serializeJson(data.nutrientTable)],
       ['chart.json', serializeJson(chartFoods)],
       ['pictures.ts', generatePicturesModule([...picturesByUrl.keys()].sort())],

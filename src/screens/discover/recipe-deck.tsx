@@ -1,7 +1,7 @@
 import Heart from '@lucide/icons/icons/heart';
 import Undo2 from '@lucide/icons/icons/undo-2';
 import X from '@lucide/icons/icons/x';
-import { useDeferredValue, useState } from 'react';
+import { startTransition, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Recipe } from '../../domain/catalog/recipe';
@@ -67,7 +67,8 @@ export function RecipeDeck({ deck }: { deck: Deck }) {
           <DeckCard
             key={recipe.id}
             position={position}
-            onSwipe={swipeTopCard}
+            // The released card is already moving, so its render must not block the frames.
+            onSwipe={(action) => startTransition(() => swipeTopCard(action))}
             onPress={() => navigation.navigate('Recipe', { recipeId: recipe.id })}
           >
             <CardContent recipe={recipe} coverage={getPantryCoverage(recipe, pantryIndex)} />

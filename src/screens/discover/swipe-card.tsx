@@ -2,7 +2,12 @@ import { MotiView } from 'moti';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { LAYOUT_STYLES } from '../../ui/layout';
@@ -45,6 +50,7 @@ export function SwipeCard({ position, onSwipe, onPress, children }: CardProps) {
       // Measured in the direction of the drag, so that pulling the card back cancels the swipe.
       const distance = Math.sign(translationX) * (translationX + velocityX * FLICK_PROJECTION_SEC);
       if (isCompleted && distance >= SWIPE_THRESHOLD) {
+        dragX.set(withTiming(Math.sign(translationX) * EXIT_DISTANCE, TRANSITION));
         scheduleOnRN(onSwipe, translationX > 0 ? 'liked' : 'skipped');
       } else {
         dragX.set(withSpring(0));

@@ -1,5 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { SCREEN_PADDING } from '../../containers/screen';
 import type { ListLine } from '../../domain/shopping/list-line';
@@ -8,9 +9,9 @@ import {
   groupListByRecipe,
   type ListSection,
 } from '../../domain/shopping/list-sections';
-import type { ShoppingItem } from '../../domain/shopping/shopping-item';
 import { useCatalog, useRecipesById } from '../../state/catalog/selectors';
 import { usePantryIndex } from '../../state/pantry/use-pantry-index';
+import { useApp } from '../../state/use-app';
 import { VirtualList } from '../../ui/virtual-list';
 import { EditLineSheet } from './edit-line-sheet';
 import { LineRow } from './line-row';
@@ -30,7 +31,9 @@ function buildSectionRows(section: ListSection): ListRow[] {
   return [{ type: 'header', key: section.key, section }, ...lineRows];
 }
 
-export function GroupedList({ items, grouping }: { items: ShoppingItem[]; grouping: Grouping }) {
+export function GroupedList({ grouping }: { grouping: Grouping }) {
+  // Each row updates itself, so the list can regroup after a checkbox has responded.
+  const items = useDeferredValue(useStore(useApp().stores.shoppingList).items);
   const recipesById = useRecipesById();
   const { ingredientsById } = useCatalog();
   const { matchesById } = usePantryIndex();

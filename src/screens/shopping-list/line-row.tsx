@@ -1,8 +1,6 @@
 import Check from '@lucide/icons/icons/check';
 import Ellipsis from '@lucide/icons/icons/ellipsis';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import {
   formatLine,
@@ -13,6 +11,7 @@ import {
 } from '../../domain/shopping/list-line';
 import { useSettings } from '../../state/settings';
 import { setItemsChecked } from '../../state/shopping/edit-list';
+import { useCurrentLine } from '../../state/shopping/use-current-line';
 import { useApp } from '../../state/use-app';
 import { Badge } from '../../ui/badge';
 import { IconButton } from '../../ui/button';
@@ -40,24 +39,9 @@ type LineRowProps = {
   onEdit(line: ListLine): void;
 };
 
-/** Every change to the list creates new lines, but their unchanged items keep their identity. */
-function arePropsEqual(previous: LineRowProps, next: LineRowProps): boolean {
-  const { line: previousLine, ...previousOthers } = previous;
-  const { line: nextLine, ...nextOthers } = next;
-  return (
-    shallow(previousOthers, nextOthers) &&
-    shallow(previousLine.items, nextLine.items) &&
-    previousLine.ingredient === nextLine.ingredient
-  );
-}
-
-export const LineRow = memo(function LineRow({
-  line,
-  showsPurchaseAmount,
-  isInPantry,
-  isLast,
-  onEdit,
-}: LineRowProps) {
+export function LineRow(props: LineRowProps) {
+  const { showsPurchaseAmount, isInPantry, isLast, onEdit } = props;
+  const line = useCurrentLine(props.line);
   const app = useApp();
   const colors = useColors();
   const { units } = useSettings();
@@ -107,7 +91,7 @@ export const LineRow = memo(function LineRow({
       {!isLast && <Divider />}
     </View>
   );
-}, arePropsEqual);
+}
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, borderLeftWidth: 1, borderRightWidth: 1 },

@@ -4,8 +4,10 @@ import ShoppingBasket from '@lucide/icons/icons/shopping-basket';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 
 import { Screen, SCREEN_PADDING, ScreenScroll } from '../../containers/screen';
+import type { ShoppingList } from '../../domain/shopping/shopping-item';
 import { useAppNavigation } from '../../navigation/routes';
 import { clearCheckedItems, moveCheckedToPantry } from '../../state/shopping/remove-from-list';
 import { shareList } from '../../state/shopping/share-list';
@@ -22,6 +24,14 @@ const GROUPING_OPTIONS: { value: Grouping; label: string }[] = [
   { value: 'recipe', label: 'By recipe' },
   { value: 'aisle', label: 'By aisle' },
 ];
+
+function summarizeList({ items }: ShoppingList) {
+  return {
+    hasItems: items.length > 0,
+    hasCheckedItems: items.some((item) => item.checked),
+    hasCheckedIngredients: items.some((item) => item.checked && item.ingredientId !== null),
+  };
+}
 
 function EmptyList() {
   const navigation = useAppNavigation();
@@ -44,11 +54,11 @@ function EmptyList() {
 
 export function ShoppingListScreen() {
   const app = useApp();
-  const { items } = useStore(app.stores.shoppingList);
+  const { hasItems, hasCheckedItems, hasCheckedIngredients } = useStore(
+    app.stores.shoppingList,
+    useShallow(summarizeList),
+  );
   const [grouping, setGrouping] = useState<Grouping>('recipe');
-  const hasItems = items.length > 0;
-  const hasCheckedItems = items.some((item) => item.checked);
-  const hasCheckedIngredients = items.some((item) => item.checked && item.ingredientId !== null);
 
   return (
     <Screen
@@ -89,7 +99,7 @@ export function ShoppingListScreen() {
           />
         )}
       </Column>
-      {hasItems ? <GroupedList items={items} grouping={grouping} /> : <EmptyList />}
+      {hasItems ? <GroupedList grouping={grouping} /> : <EmptyList />}
     </Screen>
   );
 }

@@ -35,6 +35,14 @@ export async function readCacheEntry(cache: CatalogCachePort): Promise<CacheEntr
   return text === undefined ? null : parseJson(cacheEntrySchema, text);
 }
 
+/** One "⅓" makes a JavaScript engine store, copy and parse the whole text at two bytes a character. */
+function escapeNonAscii(json: string): string {
+  return json.replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 export function writeCacheEntry(cache: CatalogCachePort, entry: CacheEntry) {
-  return cache.write(JSON.stringify({ ...entry, version: CACHE_VERSION }));
+  return cache.write(escapeNonAscii(JSON.stringify({ ...entry, version: CACHE_VERSION })));
 }

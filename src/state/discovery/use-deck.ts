@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import type { SwipeAction } from '../../domain/discovery/deck-history';
@@ -8,12 +7,13 @@ import type { SwipedRecipe } from '../../domain/discovery/preference-model';
 import { useCatalog } from '../catalog/selectors';
 import { usePantryIndex } from '../pantry/use-pantry-index';
 import { useApp } from '../use-app';
+import { useTransitionableStore } from '../use-transitionable-store';
 import { recordSwipe, type Swipe, undoSwipe } from './deck-actions';
 import { useEligibleRecipes } from './use-eligible-recipes';
 
 function useDeckCandidates() {
   const { recipesById } = useCatalog();
-  const history = useStore(useApp().stores.deckHistory).items;
+  const history = useTransitionableStore(useApp().stores.deckHistory).items;
   const { eligibleRecipes, blockingRule } = useEligibleRecipes();
 
   const candidates = useMemo(() => {
