@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentType, useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -14,6 +15,7 @@ import { createAppContext } from './state/app-context';
 import { startApp } from './state/start-app';
 import { AppReactContext } from './state/use-app';
 import { Deferred } from './ui/deferred';
+import { AppErrorFallback } from './ui/error-notice';
 import { ColorsContext, DARK_COLORS, LIGHT_COLORS } from './ui/theme';
 import { FONT_SOURCES } from './ui/typography';
 import { WindowLayoutProvider } from './ui/window-layout';
@@ -37,11 +39,12 @@ export function createApp(ports: Ports): ComponentType {
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <WindowLayoutProvider>
                 <StatusBar style="auto" />
-                {status === 'needs-connection' && <ConnectScreen />}
-                {status === 'ready' && <RootNavigator />}
-                <Deferred>
-                  <ToastHost />
-                </Deferred>
+                <ErrorBoundary FallbackComponent={AppErrorFallback}>
+                  {status === 'ready' ? <RootNavigator /> : <ConnectScreen />}
+                  <Deferred>
+                    <ToastHost />
+                  </Deferred>
+                </ErrorBoundary>
               </WindowLayoutProvider>
             </SafeAreaProvider>
           </GestureRoot>

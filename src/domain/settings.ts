@@ -17,6 +17,8 @@ export const settingsSchema = v.object({
   avoidedAllergens: v.array(v.picklist(ALLERGENS)),
   householdSize: servingsSchema,
   readsStepsAloud: v.boolean(),
+  /** Absent until the user first changes it, which counts as true. */
+  includesSubstitutes: v.optional(v.boolean()),
   fryer: fryerProfileSchema,
 });
 export type Settings = v.InferOutput<typeof settingsSchema>;

@@ -1,4 +1,3 @@
-import TriangleExclamationPoint from '@lucide/icons/icons/triangle-exclamation-point';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
@@ -6,8 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Screen, ScreenScroll } from '../containers/screen';
 import { HiddenWhileCovered } from '../device/views/covered-screens';
-import { Button } from '../ui/button';
-import { EmptyState } from '../ui/empty-state';
+import { ErrorNotice } from '../ui/error-notice';
 import { LAYOUT_STYLES } from '../ui/layout';
 import { useAppNavigation } from './routes';
 
@@ -15,14 +13,10 @@ function ErrorFallback({ resetErrorBoundary }: FallbackProps) {
   const navigation = useAppNavigation();
   const content = (
     <ScreenScroll>
-      <EmptyState
-        icon={TriangleExclamationPoint}
-        title="This screen couldn’t open"
-        message="Your saved data and timers are not affected."
-      >
-        <Button variant="primary" label="Try again" onPress={resetErrorBoundary} />
-        {navigation.canGoBack() && <Button label="Go back" onPress={navigation.goBack} />}
-      </EmptyState>
+      <ErrorNotice
+        onRetry={resetErrorBoundary}
+        onGoBack={navigation.canGoBack() ? navigation.goBack : undefined}
+      />
     </ScreenScroll>
   );
   // The error can come from Screen itself, which renders the timer tray.

@@ -27,7 +27,7 @@ export type BundledCatalogPort = {
   revision: string;
   loadRecords(): Promise<CatalogRecords>;
   loadNutrientTable(): Promise<NutrientTable>;
-  loadChart(): Promise<ChartFood[]>;
+  getChart(): ChartFood[];
 };
 
 /** A bundled asset id or a URI. */

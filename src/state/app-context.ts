@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 import { type Catalog, createCatalog } from '../domain/catalog/catalog';
 import { EMPTY_FILTERS } from '../domain/discovery/filters';
 import type { Purchase } from '../domain/entitlement/purchase';
-import type { ChartFood } from '../domain/fryer/chart-food';
 import type { AlertPermission } from '../ports/alerts';
 import type { OffersResult } from '../ports/billing';
 import type { Ports } from '../ports/ports';
@@ -15,7 +14,6 @@ type CatalogState = {
   catalog: Catalog;
   /** The ETags of the downloaded files that `catalog` came from. */
   etags: { recipes: string | null; ingredients: string | null };
-  chart: ChartFood[];
   /** Incremented when downloaded pictures become available. */
   pictureRevision: number;
 };
@@ -23,7 +21,6 @@ type CatalogState = {
 type AlertsState = {
   /** null until it is known, and while the system prompt is open. */
   permission: AlertPermission | null;
-  isTimerSheetOpen: boolean;
 };
 
 type BillingState = {
@@ -59,11 +56,11 @@ export function createAppContext(ports: Ports) {
       status: 'loading',
       catalog: createCatalog({ recipes: [], ingredients: [] }),
       etags: { recipes: null, ingredients: null },
-      chart: [],
       pictureRevision: 0,
     })),
     filters: createStore(() => EMPTY_FILTERS),
-    alerts: createStore<AlertsState>(() => ({ permission: null, isTimerSheetOpen: false })),
+    alerts: createStore<AlertsState>(() => ({ permission: null })),
+    timerSheet: createStore(() => ({ isOpen: false })),
     billing: createStore<BillingState>(() => ({
       offers: { status: 'loading' },
       purchases: [],

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type Ref, useDeferredValue } from 'react';
+import { type Ref, useDeferredValue, useLayoutEffect, useState } from 'react';
 
 import { ListCell } from '../device/views/list-cell';
 
@@ -8,22 +8,29 @@ type VirtualListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<It
 /** FlashList's default on a phone. Its default in a browser is twice this. */
 const DRAW_DISTANCE = 250;
 
-/** By default FlashList mounts two rows at a time, and lays out after each pair. */
-const OVERRIDE_PROPS = { initialDrawBatchSize: 20 };
+const SHARED_PROPS = {
+  CellRendererComponent: ListCell,
+  keyboardShouldPersistTaps: 'handled',
+  maintainVisibleContentPosition: { disabled: true },
+  // By default FlashList mounts two rows at a time, and lays out after each pair.
+  overrideProps: { initialDrawBatchSize: 20 },
+} as const;
+
+/** Follows `value` in a synchronous render, even if `value` changed in an interruptible one. */
+function useCommittedValue<Value extends object>(value: Value): Value {
+  const [committedValue, setCommittedValue] = useState(value);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- The second render is the purpose.
+  useLayoutEffect(() => setCommittedValue(value), [value]);
+  return committedValue;
+}
 
 /** A FlashList with the settings that every list in the app shares. */
 export function VirtualList<Item>(props: VirtualListProps<Item>) {
   // The first render has only the visible rows.
   const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  // FlashList drops the layouts of removed rows while it renders. It throws if one of those rows
+  // reports its size before that render is committed.
+  const listProps = useCommittedValue({ drawDistance, ...props });
 
-  return (
-    <FlashList
-      CellRendererComponent={ListCell}
-      drawDistance={drawDistance}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      overrideProps={OVERRIDE_PROPS}
-      {...props}
-    />
-  );
+  return <FlashList {...SHARED_PROPS} {...listProps} />;
 }

@@ -60,7 +60,7 @@ export const COOKING_ACTIONS = {
     startQuickTimer(app, createPlainTimerRequest(pickItem(TYPED_TEXTS), pickItem([5, 600]), [])),
   startChartTimer({ app, getState, pickItem }) {
     const settings = getState('settings');
-    const plan = planQuickCook(pickItem(getState('catalog').chart), settings.fryer);
+    const plan = planQuickCook(pickItem(app.ports.bundledCatalog.getChart()), settings.fryer);
     startQuickTimer(app, createQuickCookTimerRequest(plan, settings));
   },
   updateTimer: createItemAction('timers', 'items', ({ app, pickItem }, { id }) =>

@@ -5,6 +5,8 @@ import { createBillingScenarioStore } from '../../dev/billing/billing-scenario';
 import { createFakeBilling } from '../../dev/billing/fake-billing';
 import { readBuiltJson } from './built-catalog';
 
+const CHART = readBuiltJson('bundled/chart.json');
+
 function createEmitter() {
   const listeners = new Set();
   return {
@@ -95,7 +97,7 @@ export function createFakePorts(overrides = {}) {
         ingredients: readBuiltJson('catalog/ingredients.json'),
       }),
       loadNutrientTable: async () => readBuiltJson('bundled/nutrients.json'),
-      loadChart: async () => readBuiltJson('bundled/chart.json'),
+      getChart: () => CHART,
     },
     catalogServer: null,
     catalogCache: createFakeCatalogCache(),

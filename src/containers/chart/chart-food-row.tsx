@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   details: {
     alignItems: 'flex-end',
     justifyContent: 'space-between',
-    gap: 2,
+    rowGap: 2,
     marginTop: SPACING.xs,
     paddingTop: SPACING.sm,
     borderTopWidth: 1,

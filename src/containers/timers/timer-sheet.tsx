@@ -83,7 +83,7 @@ function TimerCard({ timer }: { timer: Timer }) {
 export function TimerSheet() {
   const app = useApp();
   const timers = useTimers();
-  const isOpen = useStore(app.stores.alerts, (state) => state.isTimerSheetOpen);
+  const { isOpen } = useStore(app.stores.timerSheet);
   if (!isOpen || timers.length === 0) return null;
 
   return (

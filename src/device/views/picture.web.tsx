@@ -1,32 +1,55 @@
-import { type CSSProperties, useState } from 'react';
+import { type CSSProperties, useEffect, useRef, useState } from 'react';
 
 import type { PictureProps } from './picture-props';
+
+/** Decoding a placeholder costs as much as rendering a row, so a cached picture skips it. */
+const PLACEHOLDER_DELAY_MS = 200;
 
 const COVER_STYLE: CSSProperties = {
   position: 'absolute',
   width: '100%',
   height: '100%',
   objectFit: 'cover',
-  backgroundSize: 'cover',
 };
 
-/** One element, where expo-image takes three renders and two images for each picture. */
-export function Picture({ source, placeholderUri, recyclingKey }: PictureProps) {
-  const [failedSource, setFailedSource] = useState<PictureProps['source']>(null);
-  const isLoadable = source !== null && typeof source === 'object' && source !== failedSource;
-  const uri = isLoadable ? source.uri : placeholderUri;
-  if (uri === null) return null;
+function ImageWithPlaceholder({
+  uri,
+  placeholderUri,
+}: {
+  uri: string | null;
+  placeholderUri: string | null;
+}) {
+  const imageRef = useRef<HTMLImageElement>(null);
+  const [isSlow, setIsSlow] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+  const showsImage = uri !== null && !hasFailed;
+  const showsPlaceholder = placeholderUri !== null && (isSlow || !showsImage);
 
-  const backgroundImage = placeholderUri ? `url(${CSS.escape(placeholderUri)})` : undefined;
+  useEffect(() => {
+    const timeout = setTimeout(() => {
+      if (imageRef.current?.complete === false) setIsSlow(true);
+    }, PLACEHOLDER_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
   return (
-    <img
-      key={recyclingKey}
-      alt=""
-      src={uri}
-      decoding="async"
-      loading="lazy"
-      onError={() => setFailedSource(source)}
-      style={{ ...COVER_STYLE, backgroundImage }}
-    />
+    <>
+      {showsPlaceholder && <img alt="" src={placeholderUri} style={COVER_STYLE} />}
+      {showsImage && (
+        <img
+          ref={imageRef}
+          alt=""
+          src={uri}
+          onError={() => setHasFailed(true)}
+          style={COVER_STYLE}
+        />
+      )}
+    </>
   );
+}
+
+/** One render and one image, where expo-image takes three renders and two images. */
+export function Picture({ source, placeholderUri }: PictureProps) {
+  const uri = typeof source === 'number' ? null : (source?.uri ?? null);
+  return <ImageWithPlaceholder key={uri} uri={uri} placeholderUri={placeholderUri} />;
 }

@@ -1,18 +1,16 @@
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChartFoodSheet } from '../../containers/chart/chart-food-sheet';
 import { Screen, SCREEN_PADDING } from '../../containers/screen';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { useChart } from '../../state/catalog/selectors';
-import { LAYOUT_STYLES } from '../../ui/layout';
 import { SearchField } from '../../ui/search-field';
-import { SPACING, useColors } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { ChartList } from './chart-list';
 
 export function ChartScreen() {
   const navigation = useAppNavigation();
-  const colors = useColors();
   const chart = useChart();
   const selectedFoodId = useRouteParams<'Chart'>()?.foodId;
   const selectedFood = chart.find((food) => food.id === selectedFoodId);
@@ -32,15 +30,7 @@ export function ChartScreen() {
           onChangeText={setQuery}
         />
       </View>
-      {chart.length === 0 ? (
-        <ActivityIndicator
-          aria-label="Loading the chart"
-          color={colors.accent}
-          style={LAYOUT_STYLES.fill}
-        />
-      ) : (
-        <ChartList query={query} onOpenFood={(food) => selectFood(food.id)} />
-      )}
+      <ChartList query={query} onOpenFood={(food) => selectFood(food.id)} />
       {selectedFood && <ChartFoodSheet food={selectedFood} onClose={() => selectFood(undefined)} />}
     </Screen>
   );

@@ -2,15 +2,13 @@ import Heart from '@lucide/icons/icons/heart';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { DietConflictNotice } from '../../containers/discovery/diet-conflict-notice';
-import { NoMatches } from '../../containers/discovery/no-matches';
+import { NoResults } from '../../containers/discovery/no-results';
 import { SCREEN_PADDING, ScreenScroll } from '../../containers/screen';
 import type { Recipe } from '../../domain/catalog/recipe';
 import type { Collection } from '../../domain/discovery/collections';
 import { formatItemCount } from '../../domain/text/format-text';
-import { clearFilters, useActiveFilters } from '../../state/discovery/filters';
 import { useCollectionRecipes } from '../../state/discovery/use-collection-recipes';
 import { useRecipeResults } from '../../state/discovery/use-recipe-results';
-import { useApp } from '../../state/use-app';
 import { EmptyState } from '../../ui/empty-state';
 import { useFontScale } from '../../ui/font-scale';
 import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
@@ -35,10 +33,8 @@ function renderTile({ item }: { item: Recipe }) {
 }
 
 export function CollectionGrid({ collection }: { collection: Collection }) {
-  const app = useApp();
   const recipes = useCollectionRecipes(collection);
   const { results, dietConflicts } = useRecipeResults(recipes);
-  const hasFilters = useActiveFilters().length > 0;
   const columnCount = useColumnCount();
 
   if (collection === 'favorites' && recipes.length === 0) {
@@ -73,14 +69,7 @@ export function CollectionGrid({ collection }: { collection: Collection }) {
         </Column>
       }
       ListEmptyComponent={
-        hasFilters ? (
-          <NoMatches
-            message="Remove a filter or try another category."
-            onClearFilters={() => clearFilters(app)}
-          />
-        ) : (
-          <NoMatches message="Show the hidden recipes or try another category." />
-        )
+        <NoResults alternative="another category" hiddenCount={dietConflicts.count} />
       }
     />
   );

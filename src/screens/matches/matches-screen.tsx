@@ -1,5 +1,5 @@
 import Refrigerator from '@lucide/icons/icons/refrigerator';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Screen, SCREEN_PADDING } from '../../containers/screen';
@@ -9,7 +9,8 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useTier } from '../../state/entitlement/tier';
 import { useMatches } from '../../state/pantry/use-matches';
 import { usePantryIngredientIds } from '../../state/pantry/use-pantry-index';
-import { useSettings } from '../../state/settings';
+import { updateSettings, useSettings } from '../../state/settings';
+import { useApp } from '../../state/use-app';
 import { ProBadge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -48,9 +49,10 @@ function RestrictionsNote() {
 }
 
 export function MatchesScreen() {
+  const app = useApp();
   const isAdvanced = hasAccess(useTier(), 'advanced-matching');
   const runWithAccess = useFeatureGate('advanced-matching');
-  const [prefersSubstitutes, setPrefersSubstitutes] = useState(true);
+  const prefersSubstitutes = useSettings().includesSubstitutes ?? true;
   const includesSubstitutes = isAdvanced && prefersSubstitutes;
   const { matches, listSuggestions, matchLine } = useMatches(includesSubstitutes);
   const rows = useMemo(() => buildMatchRows(matches), [matches]);
@@ -75,7 +77,9 @@ export function MatchesScreen() {
             <SwitchRow
               label="Include substitutes"
               isOn={includesSubstitutes}
-              onChange={(isOn) => runWithAccess(() => setPrefersSubstitutes(isOn))}
+              onChange={(isOn) =>
+                runWithAccess(() => updateSettings(app, { includesSubstitutes: isOn }))
+              }
               badge={!isAdvanced && <ProBadge />}
             />
             <RestrictionsNote />

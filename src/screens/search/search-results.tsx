@@ -4,19 +4,16 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ChartSearchResults } from '../../containers/chart/chart-search-results';
 import { DietConflictNotice } from '../../containers/discovery/diet-conflict-notice';
-import { NoMatches } from '../../containers/discovery/no-matches';
+import { NoResults } from '../../containers/discovery/no-results';
 import { RecipeRow } from '../../containers/recipe-row';
 import { SCREEN_PADDING } from '../../containers/screen';
 import { formatNutrient, formatRecipeSummary } from '../../domain/catalog/labels';
 import type { Recipe } from '../../domain/catalog/recipe';
-import { getActiveFilters } from '../../domain/discovery/active-filters';
 import type { Filters } from '../../domain/discovery/filters';
 import { type SortOrder, sortRecipes } from '../../domain/discovery/sort-recipes';
 import { formatItemCount } from '../../domain/text/format-text';
 import { useAppNavigation } from '../../navigation/routes';
-import { clearFilters } from '../../state/discovery/filters';
 import type { DietConflicts } from '../../state/discovery/use-recipe-results';
-import { useApp } from '../../state/use-app';
 import { Column, LAYOUT_STYLES, Row } from '../../ui/layout';
 import { LiveText } from '../../ui/live-text';
 import { SPACING } from '../../ui/theme';
@@ -43,9 +40,7 @@ export function SearchResults({
   dietConflicts,
   onClearQuery,
 }: SearchResultsProps) {
-  const app = useApp();
   const navigation = useAppNavigation();
-  const hasFilters = getActiveFilters(filters).length > 0;
   const [sortOrder, setSortOrder] = useState<SortOrder>('relevance');
   const sortedRecipes = useMemo(() => sortRecipes(recipes, sortOrder), [recipes, sortOrder]);
   const showsProtein = sortOrder === 'protein' || filters.minProteinG !== null;
@@ -89,14 +84,11 @@ export function SearchResults({
         </Column>
       }
       ListEmptyComponent={
-        hasFilters ? (
-          <NoMatches
-            message="Try fewer filters or other words."
-            onClearFilters={() => clearFilters(app)}
-          />
-        ) : (
-          <NoMatches message="Try fewer words, or one ingredient." onClearFilters={onClearQuery} />
-        )
+        <NoResults
+          alternative="other words"
+          hiddenCount={dietConflicts.count}
+          onClearQuery={onClearQuery}
+        />
       }
     />
   );

@@ -58,7 +58,8 @@ function listAllergenLabels({ settings }: BackupData): string[] {
 }
 
 function listOtherSettings({ settings }: BackupData): unknown[] {
-  return [settings.units, settings.tempFirst, settings.householdSize, settings.readsStepsAloud];
+  const { units, tempFirst, householdSize, readsStepsAloud, includesSubstitutes = true } = settings;
+  return [units, tempFirst, householdSize, readsStepsAloud, includesSubstitutes];
 }
 
 /** What replacing `current` with `next` changes. Removals come first. */

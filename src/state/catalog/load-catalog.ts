@@ -21,10 +21,6 @@ async function installBundledCatalog(
   await installCatalog(app, entry, previous?.recipes ?? []);
 }
 
-async function loadChart(app: AppContext): Promise<void> {
-  app.stores.catalog.setState({ chart: await app.ports.bundledCatalog.loadChart() });
-}
-
 /** In a browser the bundled files are separate downloads, so loading them can fail. */
 function reportLoadFailure(app: AppContext): void {
   if (app.stores.catalog.getState().status === 'loading') {
@@ -47,7 +43,6 @@ export async function loadCatalog(app: AppContext): Promise<void> {
     if (entry?.bundledRevision === bundledCatalog.revision) showCatalog(app, entry);
     else await installBundledCatalog(app, entry);
     await app.ports.system.waitForPaint();
-    await loadChart(app);
     await syncCatalog(app);
     if (!entry) reportMissingRecipes(app);
   } catch {
@@ -65,7 +60,6 @@ export async function acceptBundledCatalog(app: AppContext): Promise<void> {
   try {
     await installBundledCatalog(app, null);
     reportMissingRecipes(app);
-    await loadChart(app);
   } catch {
     reportLoadFailure(app);
   }

@@ -36,9 +36,8 @@ export function getRecipesById(app: AppContext): RecipesById {
   return mergeRetainedRecipes(getCatalog(app), app.stores.retainedRecipes.getState().items);
 }
 
-/** Empty until the chart has loaded, shortly after the catalog. */
 export function useChart(): ChartFood[] {
-  return useStore(useApp().stores.catalog, (state) => state.chart);
+  return useApp().ports.bundledCatalog.getChart();
 }
 
 export function usePictureSource(url: string): PictureSource | null {

@@ -13,8 +13,8 @@ import { yieldToEventLoop } from '../yield-to-event-loop';
 import { installCatalog } from './install-catalog';
 
 type SyncFailure = DownloadFailure | 'unreadable';
-type FileContent<Item> = { items: Item[]; etag: string | null };
-type ParsedFile<Item> = (FileContent<Item> & { skippedCount: number }) | { failure: SyncFailure };
+type ParsedFile<Item> =
+  { items: Item[]; etag: string | null; skippedCount: number } | { failure: SyncFailure };
 
 const RECORDS_PER_SLICE = 25;
 /** 25 MB can hold millions of tiny invalid records, which would take many minutes to skip. */
@@ -29,12 +29,10 @@ const MESSAGES_BY_FAILURE: Record<SyncFailure, string> = {
 };
 
 async function parseDownload<Item extends { id: string }>(
-  download: DownloadResult,
-  current: FileContent<Item>,
+  download: Exclude<DownloadResult, { status: 'not-modified' }>,
   parseRecords: (records: unknown[]) => Item[],
 ): Promise<ParsedFile<Item>> {
   if (download.status === 'failed') return { failure: download.reason };
-  if (download.status === 'not-modified') return { ...current, skippedCount: 0 };
 
   const records = parseRecordArray(download.body);
   if (records.length > MAX_RECORD_COUNT) return { failure: 'too-large' };
@@ -64,11 +62,12 @@ async function updateRecords(
 ): Promise<SyncFailure | null> {
   const { catalog, etags } = app.stores.catalog.getState();
   const ingredientDownload = await server.downloadFile('ingredients.json', etags.ingredients);
-  const ingredientFile = await parseDownload(
-    ingredientDownload,
-    { items: catalog.ingredients, etag: etags.ingredients },
-    (records) => parseIngredients(records, catalog.ingredientsById),
-  );
+  const ingredientFile =
+    ingredientDownload.status === 'not-modified'
+      ? { items: catalog.ingredients, etag: etags.ingredients, skippedCount: 0 }
+      : await parseDownload(ingredientDownload, (records) =>
+          parseIngredients(records, catalog.ingredientsById),
+        );
   if ('failure' in ingredientFile) return ingredientFile.failure;
 
   // Recipes derive allergens from the dictionary, so a changed one requires their records again.
@@ -79,10 +78,8 @@ async function updateRecords(
   // Entries are never dropped, because the pantry and the shopping list store their ids.
   const ingredientsById = indexById([...catalog.ingredients, ...ingredientFile.items]);
   const nutrientTable = await app.ports.bundledCatalog.loadNutrientTable();
-  const recipeFile = await parseDownload(
-    recipeDownload,
-    { items: catalog.recipes, etag: etags.recipes },
-    (records) => parseRecipes(records, { ingredientsById, nutrientTable }),
+  const recipeFile = await parseDownload(recipeDownload, (records) =>
+    parseRecipes(records, { ingredientsById, nutrientTable }),
   );
   if ('failure' in recipeFile) return recipeFile.failure;
 

@@ -33,7 +33,7 @@ export function startAlertSync(app: AppContext): Unsubscribe {
     app.stores.timers.subscribe(() => void scheduleAlerts(app)),
     app.ports.system.subscribeToForeground(() => void refreshAlerts()),
     app.ports.alerts.subscribeToOpen(() =>
-      app.stores.alerts.setState({ isTimerSheetOpen: hasTimers(app) }),
+      app.stores.timerSheet.setState({ isOpen: hasTimers(app) }),
     ),
   ];
   return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());

@@ -48,6 +48,6 @@ export function cancelTimer(app: AppContext, timer: Timer): void {
   if (timer.state !== 'done') showUndoToast(app, 'Timer canceled', () => restoreTimer(app, timer));
 }
 
-export function setTimerSheetOpen(app: AppContext, isTimerSheetOpen: boolean): void {
-  app.stores.alerts.setState({ isTimerSheetOpen });
+export function setTimerSheetOpen(app: AppContext, isOpen: boolean): void {
+  app.stores.timerSheet.setState({ isOpen });
 }
