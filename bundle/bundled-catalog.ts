@@ -12,8 +12,8 @@ export const bundledCatalog: BundledCatalogPort = {
   revision: String(revision),
   getChart: () => chart as ChartFood[],
   async loadRecords() {
-    const { default: recordsJson } = await import('../build/bundled/records.json');
-    return JSON.parse(String(recordsJson));
+    const { default: records } = await import('../build/bundled/records.json');
+    return JSON.parse((records as { json: string }).json);
   },
   async loadNutrientTable() {
     const { default: nutrientTable } = await import('../build/bundled/nutrients.json');

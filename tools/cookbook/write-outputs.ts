@@ -72,7 +72,7 @@ export function writeOutputs(
     new Map([
       ['revision.json', serializeJson(revision)],
       // A string, because JSON.parse is several times faster than evaluating an object literal.
-      ['records.json', serializeJson(JSON.stringify({ recipes, ingredients }))],
+      ['records.json', serializeJson({ json: JSON.stringify({ recipes, ingredients }) })],
       ['nutrients.json', serializeJson(data.nutrientTable)],
       ['chart.json', serializeJson(chartFoods)],
       ['pictures.ts', generatePicturesModule([...picturesByUrl.keys()].sort())],
