@@ -79,6 +79,8 @@ function ToastContent(params: ToastParams) {
               variant="link"
               label={action.label}
               onPress={runAction}
+              // The library's container claims any touch that moves by two points.
+              cancelable={false}
               // The toast must not time out while its button has the focus.
               onFocus={() => show({ props: toast, autoHide: false })}
               onBlur={() => show({ props: toast, visibilityTime: VISIBLE_DURATION_MS })}
@@ -90,16 +92,20 @@ function ToastContent(params: ToastParams) {
   );
 }
 
-const TOAST_CONFIG = { notice: (params: ToastParams) => <ToastContent {...params} /> };
+const OUTLET_PROPS = {
+  type: 'notice',
+  config: { notice: (params: ToastParams) => <ToastContent {...params} /> },
+  swipeable: false,
+  // A toast that slid in would pass over the tab bar and take its taps.
+  animationConfig: { type: 'timing', duration: 0 },
+} as const;
 
 export function ScreenToastOutlet() {
   return (
     <ToastMessage
-      type="notice"
+      {...OUTLET_PROPS}
       position="bottom"
-      swipeable={false}
       bottomOffset={useSafeAreaInsets().bottom + SPACING.sm}
-      config={TOAST_CONFIG}
     />
   );
 }
@@ -108,11 +114,9 @@ export function ScreenToastOutlet() {
 export function SheetToastOutlet() {
   return (
     <ToastMessage
-      type="notice"
+      {...OUTLET_PROPS}
       position="top"
-      swipeable={false}
       topOffset={useSafeAreaInsets().top + SPACING.xs}
-      config={TOAST_CONFIG}
     />
   );
 }

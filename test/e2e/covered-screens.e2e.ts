@@ -6,7 +6,7 @@ const LIST_CENTER = { x: 150, y: 450 };
 const SCROLL_DISTANCE = 3000;
 
 function getRows(page) {
-  return page.getByRole('button', { name: /kcal/, includeHidden: true });
+  return page.getByRole('button', { name: /min · [\d,]+ kcal/, includeHidden: true });
 }
 
 function readScrollOffset(page) {
@@ -63,4 +63,16 @@ test('a list keeps its scroll position while another tab covers it', async ({ pa
 
   await expect(row).toBeVisible();
   expect(await row.boundingBox()).toEqual(expectedBox);
+});
+
+test('the other tabs mount out of view without taking the focus', async ({ page }) => {
+  await openApp(page, '/search');
+  const searchField = page.getByRole('textbox', { name: 'Search recipes' });
+  await searchField.focus();
+
+  const lastTabContent = page.getByText('Your list is empty');
+  await lastTabContent.waitFor({ state: 'attached' });
+
+  await expect(lastTabContent).toBeHidden();
+  await expect(searchField).toBeFocused();
 });

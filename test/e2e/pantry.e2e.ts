@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { readBuiltCatalog } from '../support/built-catalog';
 import { buildPantry } from '../support/pantry-builders';
 import { PRO_STORES } from '../support/serialize-stores';
 import { getButton, getToast, getVisibleText, openApp, test } from './support/fixtures';
@@ -82,6 +83,22 @@ for (const input of ['touch', 'mouse']) {
   });
 }
 
+test('a row that is reused after a swipe has no offset', async ({ page }) => {
+  const ingredientIds = readBuiltCatalog()
+    .ingredients.filter(({ aisle }) => aisle === 'produce')
+    .slice(0, 60)
+    .map(({ id }) => id);
+  await openApp(page, '/pantry', { stores: { pantry: buildPantry(ingredientIds) } });
+  const removeButtons = getButton(page, /^Remove /);
+
+  await dragElement(page, removeButtons.first().locator('..'), { deltaX: -150, input: 'touch' });
+  await page.getByText('59 of 200 items').waitFor();
+
+  const countLeftEdges = (buttons) =>
+    new Set(buttons.map((button) => button.getBoundingClientRect().x)).size;
+  await expect.poll(() => removeButtons.evaluateAll(countLeftEdges)).toBe(1);
+});
+
 test('"Add missing to list" tapped twice adds the ingredient once', async ({ page }) => {
   await openApp(page, '/matches', {
     stores: { pantry: buildPantry(['chicken-thigh', 'paprika']) },
@@ -105,6 +122,16 @@ test('a paid user sees a named substitute until the switch is turned off', async
   await page.getByRole('switch', { name: 'Include substitutes' }).click();
 
   await expect(card).toContainText('67%');
+});
+
+test('"Include substitutes" stays off after a restart', async ({ page }) => {
+  await openApp(page, '/matches', { stores: PRO_STORES });
+  const substitutesSwitch = page.getByRole('switch', { name: 'Include substitutes' });
+  await substitutesSwitch.click();
+
+  await page.reload();
+
+  await expect(substitutesSwitch).not.toBeChecked();
 });
 
 test('a suggested purchase leads from no matches to some', async ({ page }) => {

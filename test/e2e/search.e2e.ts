@@ -96,3 +96,11 @@ test('sorting by protein brings up the recipe with the most', async ({ page }) =
     getVisibleText(page, `${Math.round(maxProteinG)} g protein`).first(),
   ).toBeInViewport();
 });
+
+test('an empty result names the diet settings when they hide every match', async ({ page }) => {
+  await openApp(page, '/search', { stores: { settings: { dietPrefs: ['vegan'] } } });
+
+  await getSearchField(page).fill('salmon');
+
+  await expect(getVisibleText(page, 'Your diet settings hide every match.')).toBeVisible();
+});

@@ -84,8 +84,8 @@ export const COOKING_ACTIONS = {
   }),
 
   addTogetherDishes(walk) {
-    const { app, getState, pickItem } = walk;
-    const food = pickItem(getState('catalog').chart);
+    const { app, pickItem } = walk;
+    const food = pickItem(app.ports.bundledCatalog.getChart());
     together.addTogetherDish(app, { source: 'recipe', id: pickRecipe(walk).id, servings: 2 });
     together.addTogetherDish(app, { source: 'chart', id: food.id, servings: 2 });
   },
@@ -103,7 +103,7 @@ export const COOKING_ACTIONS = {
     const sources = {
       recipesById: getRecipesById(app),
       ingredientsById: getCatalog(app).ingredientsById,
-      chart: getState('catalog').chart,
+      chart: app.ports.bundledCatalog.getChart(),
       preferences: getState('recipePreferences').items,
       settings,
       tier: getCurrentTier(app),

@@ -1,6 +1,6 @@
 import Trash from '@lucide/icons/icons/trash';
 import X from '@lucide/icons/icons/x';
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -32,7 +32,7 @@ export function PantryRow({ name, isFirst, isLast, onRemove }: PantryRowProps) {
   const [hasUnderlay, setHasUnderlay] = useState(false);
 
   // A recycled row would inherit the offset of the removed item.
-  useEffect(() => offsetX.set(0), [name, offsetX]);
+  useLayoutEffect(() => offsetX.set(0), [name, offsetX]);
 
   const swipe = Gesture.Pan()
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
