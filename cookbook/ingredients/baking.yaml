@@ -91,9 +91,9 @@ sweetened-condensed-milk: { synonyms: [condensed milk], allergens: [milk], stric
 evaporated-milk: { allergens: [milk], strictestDiet: vegetarian, isLiquid: true, nutrientRef: ciqual:19026, gramsPerCup: 252, gramsPerUnit: { can: 354 } }
 milk-powder: { synonyms: [powdered milk, dry milk, dried milk, skimmed milk powder], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:19054, gramsPerCup: 120 }
 protein-powder: { synonyms: [whey protein, whey protein powder], allergens: [soy, milk], strictestDiet: vegetarian, nutrientRef: usda:14066, gramsPerCup: 100 }
-shredded-coconut: { synonyms: [desiccated coconut, unsweetened coconut, dried coconut, grated coconut], substitutes: [coconut-flakes], nutrientRef: ciqual:15007, gramsPerCup: 80 }
+shredded-coconut: { synonyms: [desiccated coconut, unsweetened coconut, dried coconut, grated coconut], substitutes: [coconut-flakes], allergens: [sulfites], nutrientRef: ciqual:15007, gramsPerCup: 80 }
 sweetened-shredded-coconut: { synonyms: [sweetened coconut, sweetened flaked coconut], parent: shredded-coconut, allergens: [sulfites], nutrientRef: usda:12179, gramsPerCup: 93 }
-coconut-flakes: { synonyms: [flaked coconut, coconut chips], substitutes: [shredded-coconut], nutrientRef: ciqual:15007, gramsPerCup: 60 }
+coconut-flakes: { synonyms: [flaked coconut, coconut chips], substitutes: [shredded-coconut], allergens: [sulfites], nutrientRef: ciqual:15007, gramsPerCup: 60 }
 crystallized-ginger: { synonyms: [candied ginger, crystallised ginger, stem ginger], allergens: [sulfites], nutrientRef: ciqual:31027, gramsPerCup: 150 } # nearest food
 candied-peel: { synonyms: [mixed peel, candied orange peel], allergens: [sulfites], nutrientRef: ciqual:31021, gramsPerCup: 160 }
 candied-cherry: { plural: candied cherries, synonyms: [glacé cherry], allergens: [sulfites], nutrientRef: ciqual:31027, gramsPerCup: 180, gramsPerPiece: 4 }

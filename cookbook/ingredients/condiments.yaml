@@ -9,7 +9,7 @@ corn-oil: { parent: oil, isStaple: true, isLiquid: true, nutrientRef: ciqual:171
 grapeseed-oil: { parent: oil, isStaple: true, isLiquid: true, nutrientRef: ciqual:17350, gramsPerCup: 218 }
 avocado-oil: { parent: oil, isStaple: true, isLiquid: true, nutrientRef: ciqual:17100, gramsPerCup: 218 }
 rice-bran-oil: { parent: oil, isStaple: true, isLiquid: true, nutrientRef: ciqual:17390, gramsPerCup: 218 }
-cooking-spray: { synonyms: [oil spray, spray oil, nonstick cooking spray, nonstick spray, olive oil spray, vegetable oil spray], parent: oil, isStaple: true, isLiquid: true, nutrientRef: ciqual:17001, gramsPerCup: 218, gramsPerPiece: 0.3 }
+cooking-spray: { synonyms: [oil spray, spray oil, nonstick cooking spray, nonstick spray, olive oil spray, vegetable oil spray], parent: oil, allergens: [soy], isStaple: true, isLiquid: true, nutrientRef: ciqual:17001, gramsPerCup: 218, gramsPerPiece: 0.3 }
 peanut-oil: { synonyms: [groundnut oil], substitutes: [vegetable-oil], allergens: [peanuts], isLiquid: true, nutrientRef: ciqual:17040, gramsPerCup: 216 }
 sesame-oil: { synonyms: [toasted sesame oil, dark sesame oil, Asian sesame oil], allergens: [sesame], isLiquid: true, nutrientRef: ciqual:17400, gramsPerCup: 218 }
 coconut-oil: { synonyms: [virgin coconut oil], substitutes: [butter], isLiquid: true, nutrientRef: ciqual:16040, gramsPerCup: 218 }
@@ -45,13 +45,13 @@ coconut-aminos: { substitutes: [tamari], isLiquid: true, nutrientRef: ciqual:112
 fish-sauce: { synonyms: [nam pla, Thai fish sauce, Asian fish sauce, nuoc mam], allergens: [fish], strictestDiet: pescatarian, isLiquid: true, nutrientRef: ciqual:11194, gramsPerCup: 288 }
 oyster-sauce: { substitutes: [hoisin-sauce], allergens: [gluten, soy, molluscs], strictestDiet: pescatarian, isLiquid: true, nutrientRef: ciqual:11223, gramsPerCup: 288 }
 hoisin-sauce: { synonyms: [hoisin], allergens: [gluten, soy, sesame], isLiquid: true, nutrientRef: usda:06175, gramsPerCup: 256 }
-teriyaki-sauce: { synonyms: [teriyaki marinade], allergens: [gluten, soy], isLiquid: true, nutrientRef: ciqual:11301, gramsPerCup: 288 }
+teriyaki-sauce: { synonyms: [teriyaki marinade], allergens: [gluten, soy, sesame], isLiquid: true, nutrientRef: ciqual:11301, gramsPerCup: 288 }
 ponzu: { synonyms: [ponzu sauce], allergens: [gluten, fish, soy], strictestDiet: pescatarian, isLiquid: true }
 black-bean-sauce: { synonyms: [black bean garlic sauce], allergens: [gluten, soy] }
 plum-sauce: { synonyms: [duck sauce], substitutes: [sweet-chili-sauce], isLiquid: true, nutrientRef: usda:27046, gramsPerCup: 305 }
-sweet-and-sour-sauce: { isLiquid: true, nutrientRef: ciqual:11163, gramsPerCup: 270 }
+sweet-and-sour-sauce: { allergens: [gluten, soy], isLiquid: true, nutrientRef: ciqual:11163, gramsPerCup: 270 }
 sweet-chili-sauce: { synonyms: [sweet chilli sauce, Thai sweet chili sauce, sweet chile sauce], isLiquid: true, nutrientRef: usda:27046, gramsPerCup: 300 } # nearest food
-worcestershire-sauce: { name: Worcestershire sauce, synonyms: [Worcestershire, Worcester sauce], allergens: [gluten, fish], strictestDiet: pescatarian, isLiquid: true, nutrientRef: usda:06971, gramsPerCup: 275 }
+worcestershire-sauce: { name: Worcestershire sauce, synonyms: [Worcestershire, Worcester sauce], allergens: [gluten, fish, soy], strictestDiet: pescatarian, isLiquid: true, nutrientRef: usda:06971, gramsPerCup: 275 }
 tonkatsu-sauce: { synonyms: [katsu sauce], allergens: [gluten, soy], isLiquid: true, nutrientRef: ciqual:11100, gramsPerCup: 280 } # nearest food
 steak-sauce: { synonyms: [brown sauce, HP sauce], allergens: [gluten], isLiquid: true, nutrientRef: usda:27048, gramsPerCup: 272 }
 hot-sauce: { synonyms: [hot pepper sauce, Tabasco, Tabasco sauce, pepper sauce, chili sauce, chilli sauce], substitutes: [sriracha], isLiquid: true, nutrientRef: usda:06168, gramsPerCup: 226 }
@@ -83,15 +83,15 @@ light-mayonnaise: { synonyms: [light mayo, reduced-fat mayonnaise], parent: mayo
 japanese-mayonnaise: { name: Japanese mayonnaise, synonyms: [Kewpie mayonnaise, Kewpie mayo, Kewpie], parent: mayonnaise, allergens: [eggs, soy, mustard], strictestDiet: vegetarian, nutrientRef: ciqual:11054, gramsPerCup: 220 }
 vegan-mayonnaise: { synonyms: [vegan mayo], allergens: [soy, mustard], nutrientRef: ciqual:11054, gramsPerCup: 220 } # nearest food
 aioli: { synonyms: [garlic mayonnaise], substitutes: [mayonnaise], allergens: [eggs, mustard], strictestDiet: vegetarian, nutrientRef: ciqual:11168, gramsPerCup: 220 }
-mustard: { synonyms: [prepared mustard], allergens: [mustard], nutrientRef: ciqual:11013, gramsPerCup: 250 }
+mustard: { synonyms: [prepared mustard], allergens: [mustard, sulfites], nutrientRef: ciqual:11013, gramsPerCup: 250 }
 dijon-mustard: { name: Dijon mustard, synonyms: [Dijon, Dijon-style mustard], parent: mustard, substitutes: [whole-grain-mustard, yellow-mustard], allergens: [mustard, sulfites], nutrientRef: ciqual:11013, gramsPerCup: 250 }
 yellow-mustard: { synonyms: [American mustard], parent: mustard, substitutes: [dijon-mustard], allergens: [mustard], nutrientRef: usda:02046, gramsPerCup: 249 }
 whole-grain-mustard: { name: whole-grain mustard, synonyms: [wholegrain mustard, grainy mustard, seeded mustard, stone-ground mustard, spicy brown mustard], parent: mustard, substitutes: [dijon-mustard], allergens: [mustard, sulfites], nutrientRef: ciqual:11021, gramsPerCup: 250 }
 english-mustard: { name: English mustard, synonyms: [hot mustard], parent: mustard, substitutes: [dijon-mustard], allergens: [gluten, mustard], nutrientRef: ciqual:11013, gramsPerCup: 250 }
 honey-mustard: { allergens: [eggs, mustard], strictestDiet: vegetarian, nutrientRef: usda:04703, gramsPerCup: 250 }
-barbecue-sauce: { synonyms: [BBQ sauce, barbeque sauce], allergens: [mustard], isLiquid: true, nutrientRef: ciqual:11100, gramsPerCup: 286 }
+barbecue-sauce: { synonyms: [BBQ sauce, barbeque sauce], allergens: [celery, mustard], isLiquid: true, nutrientRef: ciqual:11100, gramsPerCup: 286 }
 tartar-sauce: { synonyms: [tartare sauce], allergens: [eggs, mustard], strictestDiet: vegetarian, nutrientRef: ciqual:11051, gramsPerCup: 230 }
-cocktail-sauce: { synonyms: [seafood sauce], allergens: [fish], strictestDiet: pescatarian, nutrientRef: usda:27051, gramsPerCup: 260 }
+cocktail-sauce: { synonyms: [seafood sauce], allergens: [eggs, fish, mustard], strictestDiet: pescatarian, nutrientRef: usda:27051, gramsPerCup: 260 }
 horseradish: { synonyms: [prepared horseradish], allergens: [sulfites], nutrientRef: usda:02055, gramsPerCup: 240 }
 horseradish-sauce: { synonyms: [creamed horseradish, horseradish cream], allergens: [eggs, milk, mustard, sulfites], strictestDiet: vegetarian }
 wasabi: { synonyms: [wasabi paste], allergens: [mustard], nutrientRef: usda:27064, gramsPerCup: 320 }
@@ -102,8 +102,8 @@ italian-dressing: { name: Italian dressing, synonyms: [Italian salad dressing], 
 vinaigrette: { synonyms: [French dressing, salad dressing, balsamic vinaigrette], allergens: [mustard, sulfites], isLiquid: true, nutrientRef: ciqual:11110, gramsPerCup: 240 }
 thousand-island-dressing: { name: Thousand Island dressing, synonyms: [Russian dressing], allergens: [eggs, soy, mustard], strictestDiet: vegetarian, isLiquid: true, nutrientRef: usda:04017, gramsPerCup: 250 }
 hollandaise-sauce: { synonyms: [hollandaise], allergens: [eggs, milk], strictestDiet: vegetarian, nutrientRef: ciqual:11105, gramsPerCup: 240 }
-pesto: { synonyms: [basil pesto, green pesto, pesto sauce], allergens: [milk, nuts], strictestDiet: omnivore, nutrientRef: ciqual:11179, gramsPerCup: 250 }
-red-pesto: { synonyms: [sun-dried tomato pesto], substitutes: [pesto], allergens: [milk, nuts], strictestDiet: omnivore, nutrientRef: ciqual:11210, gramsPerCup: 250 }
+pesto: { synonyms: [basil pesto, green pesto, pesto sauce], allergens: [eggs, milk, nuts], strictestDiet: omnivore, nutrientRef: ciqual:11179, gramsPerCup: 250 }
+red-pesto: { synonyms: [sun-dried tomato pesto], substitutes: [pesto], allergens: [eggs, milk, nuts], strictestDiet: omnivore, nutrientRef: ciqual:11210, gramsPerCup: 250 }
 vegan-pesto: { allergens: [nuts], nutrientRef: ciqual:11179, gramsPerCup: 250 } # nearest food
 tapenade: { synonyms: [olive tapenade], allergens: [fish], strictestDiet: pescatarian, nutrientRef: ciqual:11043, gramsPerCup: 240 }
 salsa: { synonyms: [tomato salsa, picante sauce], substitutes: [pico-de-gallo], nutrientRef: usda:06164, gramsPerCup: 260 }
@@ -126,7 +126,7 @@ green-olive: { plural: green olives, synonyms: [Castelvetrano olive, pimento-stu
 kalamata-olive: { name: Kalamata olive, plural: Kalamata olives, parent: olive, substitutes: [black-olive], nutrientRef: ciqual:13186, gramsPerCup: 135, gramsPerPiece: 4 }
 caper: { plural: capers, synonyms: [baby caper], nutrientRef: usda:02054, gramsPerCup: 138 }
 dill-pickle: { plural: dill pickles, synonyms: [pickle, gherkin, pickle chip, dill pickle chip, pickled cucumber], substitutes: [cornichon], allergens: [mustard], nutrientRef: usda:11937, gramsPerCup: 143, gramsPerPiece: 65, gramsPerUnit: { slice: 7 } }
-cornichon: { plural: cornichons, substitutes: [dill-pickle], allergens: [mustard], nutrientRef: ciqual:11004, gramsPerCup: 150, gramsPerPiece: 8 }
+cornichon: { plural: cornichons, substitutes: [dill-pickle], allergens: [mustard, sulfites], nutrientRef: ciqual:11004, gramsPerCup: 150, gramsPerPiece: 8 }
 pickle-relish: { synonyms: [relish, sweet relish, sweet pickle relish], substitutes: [dill-pickle], allergens: [mustard], nutrientRef: usda:11945, gramsPerCup: 245 }
 pickled-jalapeno: { name: pickled jalapeño, plural: pickled jalapeños, synonyms: [jarred jalapeño, canned jalapeño], substitutes: [jalapeno], nutrientRef: usda:11632, gramsPerCup: 136, gramsPerPiece: 22, gramsPerUnit: { slice: 2 } }
 pepperoncini: { allergens: [sulfites], nutrientRef: usda:31034, gramsPerCup: 130, gramsPerPiece: 10 } # nearest food

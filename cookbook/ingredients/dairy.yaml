@@ -42,7 +42,7 @@ monterey-jack: { name: Monterey Jack, synonyms: [Monterey Jack cheese, Jack chee
 pepper-jack: { name: pepper Jack, synonyms: [pepper Jack cheese], parent: cheese, substitutes: [monterey-jack], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01025, gramsPerCup: 113, gramsPerUnit: { slice: 21 } } # nearest food
 colby: { name: Colby, synonyms: [Colby cheese, Colby Jack, red Leicester], parent: cheese, substitutes: [cheddar], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01011, gramsPerCup: 113, gramsPerUnit: { slice: 21 } }
 mexican-cheese-blend: { name: Mexican cheese blend, synonyms: [Mexican blend cheese, taco cheese], parent: cheese, substitutes: [cheddar, monterey-jack], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:01251, gramsPerCup: 113 }
-american-cheese: { name: American cheese, synonyms: [processed cheese, cheese single], parent: cheese, substitutes: [cheddar], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12300, gramsPerCup: 113, gramsPerUnit: { slice: 21 } }
+american-cheese: { name: American cheese, synonyms: [processed cheese, cheese single], parent: cheese, substitutes: [cheddar], allergens: [soy, milk], strictestDiet: vegetarian, nutrientRef: ciqual:12300, gramsPerCup: 113, gramsPerUnit: { slice: 21 } }
 swiss-cheese: { name: Swiss cheese, synonyms: [Emmental, Emmentaler, Jarlsberg], parent: cheese, substitutes: [gruyere, gouda], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12115, gramsPerCup: 108, gramsPerUnit: { slice: 21 } }
 gouda: { name: Gouda, synonyms: [smoked Gouda, Gouda cheese], parent: cheese, substitutes: [edam, cheddar], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12736, gramsPerCup: 113, gramsPerUnit: { slice: 21 } }
 edam: { name: Edam, synonyms: [Edam cheese], parent: cheese, substitutes: [gouda], allergens: [milk], strictestDiet: vegetarian, nutrientRef: ciqual:12729, gramsPerCup: 113, gramsPerUnit: { slice: 21 } }
@@ -92,11 +92,12 @@ rice-milk: { substitutes: [oat-milk], isLiquid: true, nutrientRef: ciqual:18904,
 soy-yogurt: { synonyms: [soya yoghurt, vegan yogurt, dairy-free yogurt], substitutes: [coconut-yogurt], allergens: [soy], nutrientRef: ciqual:19693, gramsPerCup: 245 }
 coconut-yogurt: { synonyms: [coconut yoghurt], substitutes: [soy-yogurt] }
 vegan-butter: { synonyms: [plant butter, dairy-free spread, dairy-free butter], allergens: [soy], nutrientRef: ciqual:16593, gramsPerCup: 227 }
-vegan-cheese: { synonyms: [dairy-free cheese], nutrientRef: ciqual:1029, gramsPerCup: 113, gramsPerUnit: { slice: 20 } }
+vegan-cheese: { synonyms: [dairy-free cheese], allergens: [soy, nuts], nutrientRef: ciqual:1029, gramsPerCup: 113, gramsPerUnit: { slice: 20 } }
 
 # Chilled dough and wrappers
 pizza-dough: { allergens: [gluten], nutrientRef: ciqual:37001, gramsPerPiece: 454 }
-pie-crust: { plural: pie crusts, synonyms: [shortcrust pastry, pie dough, pie shell, piecrust, pie pastry], allergens: [gluten], nutrientRef: ciqual:23410, gramsPerPiece: 210, gramsPerUnit: { sheet: 210 } }
+pie-crust: { plural: pie crusts, synonyms: [shortcrust pastry, pie dough, pie shell, piecrust, pie pastry], allergens: [gluten, milk], strictestDiet: omnivore, nutrientRef: ciqual:23410, gramsPerPiece: 210, gramsPerUnit: { sheet: 210 } }
+vegetarian-pie-crust: { plural: vegetarian pie crusts, synonyms: [all-butter pie crust, all-butter shortcrust pastry], substitutes: [pie-crust], allergens: [gluten, milk], strictestDiet: vegetarian, nutrientRef: ciqual:23410, gramsPerPiece: 210, gramsPerUnit: { sheet: 210 } }
 crescent-roll-dough: { synonyms: [crescent rolls, crescent dough], allergens: [gluten, soy, milk], strictestDiet: vegetarian, nutrientRef: ciqual:23420, gramsPerPiece: 28, gramsPerUnit: { can: 226, sheet: 226 } } # nearest food
 biscuit-dough: { synonyms: [refrigerated biscuits, canned biscuits], allergens: [gluten, soy, milk], strictestDiet: vegetarian, nutrientRef: usda:18014, gramsPerPiece: 58, gramsPerUnit: { can: 462 } }
 wonton-wrapper: { plural: wonton wrappers, synonyms: [wonton skin], substitutes: [dumpling-wrapper], allergens: [gluten, eggs], strictestDiet: vegetarian, nutrientRef: ciqual:9815, gramsPerPiece: 8, gramsPerUnit: { sheet: 8 } } # nearest food

@@ -56,12 +56,12 @@ lasagna-noodle: { plural: lasagna noodles, synonyms: [lasagne sheet, lasagna she
 whole-wheat-pasta: { synonyms: [wholemeal pasta], parent: pasta, allergens: [gluten], nutrientRef: ciqual:9870, gramsPerCup: 100 }
 cooked-pasta: { parent: pasta, allergens: [gluten], nutrientRef: ciqual:9811, gramsPerCup: 140 }
 gluten-free-pasta: { name: gluten-free pasta, nutrientRef: ciqual:9874, gramsPerCup: 100 }
-cheese-ravioli: { synonyms: [ravioli], allergens: [gluten, eggs, milk], strictestDiet: vegetarian, nutrientRef: usda:22901, gramsPerCup: 110, gramsPerPiece: 14 } # nearest food
-cheese-tortellini: { synonyms: [tortellini], allergens: [gluten, eggs, milk], strictestDiet: vegetarian, nutrientRef: usda:22901, gramsPerCup: 108, gramsPerPiece: 4 }
-gnocchi: { synonyms: [potato gnocchi], allergens: [gluten, eggs, milk], strictestDiet: vegetarian, nutrientRef: ciqual:26264, gramsPerCup: 150 }
+cheese-ravioli: { synonyms: [ravioli], allergens: [gluten, eggs, milk], strictestDiet: omnivore, nutrientRef: usda:22901, gramsPerCup: 110, gramsPerPiece: 14 } # nearest food
+cheese-tortellini: { synonyms: [tortellini], allergens: [gluten, eggs, milk], strictestDiet: omnivore, nutrientRef: usda:22901, gramsPerCup: 108, gramsPerPiece: 4 }
+gnocchi: { synonyms: [potato gnocchi], allergens: [gluten, eggs, milk, sulfites], strictestDiet: vegetarian, nutrientRef: ciqual:26264, gramsPerCup: 150 }
 noodles: { allergens: [gluten, eggs], strictestDiet: vegetarian, nutrientRef: ciqual:9863, gramsPerCup: 60 }
 egg-noodles: { synonyms: [lo mein noodles, chow mein noodles], parent: noodles, allergens: [gluten, eggs], strictestDiet: vegetarian, nutrientRef: ciqual:9821, gramsPerCup: 38 }
-ramen-noodles: { synonyms: [ramen, instant noodles], parent: noodles, allergens: [gluten, eggs], strictestDiet: vegetarian, nutrientRef: ciqual:9863, gramsPerPiece: 85 }
+ramen-noodles: { synonyms: [ramen, instant noodles], parent: noodles, allergens: [gluten, eggs, soy], strictestDiet: vegetarian, nutrientRef: ciqual:9863, gramsPerPiece: 85 }
 udon-noodles: { synonyms: [udon], parent: noodles, allergens: [gluten] }
 soba-noodles: { synonyms: [soba, buckwheat noodles], parent: noodles, allergens: [gluten] }
 rice-noodles: { synonyms: [rice vermicelli, rice stick noodles, vermicelli noodles, rice sticks], nutrientRef: ciqual:9900, gramsPerCup: 90 }
@@ -69,10 +69,11 @@ glass-noodles: { synonyms: [cellophane noodles, bean thread noodles], substitute
 rice-paper-wrapper: { plural: rice paper wrappers, synonyms: [rice paper], nutrientRef: ciqual:9900, gramsPerPiece: 9, gramsPerUnit: { sheet: 9 } } # nearest food
 
 # Crumbs and cereals
-breadcrumbs: { synonyms: [bread crumbs, dried breadcrumbs, dry bread crumbs, dry breadcrumbs, dried bread crumbs], allergens: [gluten], nutrientRef: ciqual:7500, gramsPerCup: 108 }
+breadcrumbs: { synonyms: [bread crumbs, dried breadcrumbs, dry bread crumbs, dry breadcrumbs, dried bread crumbs], allergens: [gluten, soy, milk, sesame], strictestDiet: vegetarian, nutrientRef: ciqual:7500, gramsPerCup: 108 }
+vegan-breadcrumbs: { synonyms: [vegan bread crumbs, dairy-free breadcrumbs], substitutes: [panko, breadcrumbs], allergens: [gluten, soy, sesame], nutrientRef: ciqual:7500, gramsPerCup: 108 }
 panko: { synonyms: [panko breadcrumbs, panko bread crumbs, Japanese breadcrumbs], parent: breadcrumbs, substitutes: [italian-breadcrumbs], allergens: [gluten], nutrientRef: ciqual:7500, gramsPerCup: 60 } # nearest food
-italian-breadcrumbs: { name: Italian breadcrumbs, synonyms: [seasoned breadcrumbs, seasoned bread crumbs, Italian bread crumbs, Italian-seasoned bread crumbs], parent: breadcrumbs, substitutes: [panko], allergens: [gluten, milk], strictestDiet: omnivore, nutrientRef: usda:18376, gramsPerCup: 120 }
-fresh-breadcrumbs: { synonyms: [fresh bread crumbs, white breadcrumbs, soft breadcrumbs, white bread crumbs], parent: breadcrumbs, substitutes: [panko], allergens: [gluten], nutrientRef: ciqual:7200, gramsPerCup: 45 }
+italian-breadcrumbs: { name: Italian breadcrumbs, synonyms: [seasoned breadcrumbs, seasoned bread crumbs, Italian bread crumbs, Italian-seasoned bread crumbs], parent: breadcrumbs, substitutes: [panko], allergens: [gluten, soy, milk, sesame], strictestDiet: omnivore, nutrientRef: usda:18376, gramsPerCup: 120 }
+fresh-breadcrumbs: { synonyms: [fresh bread crumbs, white breadcrumbs, soft breadcrumbs, white bread crumbs], parent: breadcrumbs, substitutes: [panko], allergens: [gluten, soy], nutrientRef: ciqual:7200, gramsPerCup: 45 }
 gluten-free-breadcrumbs: { name: gluten-free breadcrumbs, synonyms: [gluten-free panko, gluten-free bread crumbs], nutrientRef: ciqual:7500, gramsPerCup: 108 } # nearest food
 matzo-meal: { allergens: [gluten] }
 stuffing-mix: { synonyms: [stuffing], allergens: [gluten, soy, milk, celery], strictestDiet: omnivore }

@@ -59,9 +59,9 @@ oxtail: { plural: oxtails, strictestDiet: omnivore, rawProtein: whole-meat }
 beef-liver: { synonyms: [calf's liver, calves' liver], strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:40104 }
 ground-beef: { synonyms: [beef mince, minced beef, mince, hamburger meat, ground chuck, hamburger], substitutes: [ground-lamb, ground-pork], strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: ciqual:6254, gramsPerCup: 225 }
 lean-ground-beef: { synonyms: [lean beef mince, lean minced beef, ground sirloin], parent: ground-beef, strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: ciqual:6252, gramsPerCup: 225 }
-corned-beef: { synonyms: [salt beef], strictestDiet: omnivore, nutrientRef: ciqual:28505, gramsPerCup: 150, gramsPerUnit: { slice: 28 } }
+corned-beef: { synonyms: [salt beef], allergens: [mustard], strictestDiet: omnivore, nutrientRef: ciqual:28505, gramsPerCup: 150, gramsPerUnit: { slice: 28 } }
 deli-roast-beef: { synonyms: [roast beef], strictestDiet: omnivore, nutrientRef: usda:07043, gramsPerUnit: { slice: 20 } }
-pastrami: { substitutes: [corned-beef], strictestDiet: omnivore, nutrientRef: usda:13355, gramsPerUnit: { slice: 28 } }
+pastrami: { substitutes: [corned-beef], allergens: [mustard], strictestDiet: omnivore, nutrientRef: usda:13355, gramsPerUnit: { slice: 28 } }
 bresaola: { strictestDiet: omnivore, nutrientRef: ciqual:28503, gramsPerUnit: { slice: 8 } }
 veal: { strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:6550 }
 veal-cutlet: { plural: veal cutlets, synonyms: [veal escalope, veal scallopini], parent: veal, substitutes: [pork-cutlet], strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:6521, gramsPerPiece: 110 }
@@ -100,16 +100,16 @@ italian-sausage: { name: Italian sausage, plural: Italian sausages, synonyms: [s
 bratwurst: { plural: bratwursts, synonyms: [brat], parent: sausage, substitutes: [italian-sausage], allergens: [milk, mustard], strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: ciqual:30110, gramsPerPiece: 85 } # nearest food
 breakfast-sausage: { plural: breakfast sausages, synonyms: [breakfast link, sausage link], parent: sausage, strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: usda:07063, gramsPerPiece: 25 }
 sausage-meat: { synonyms: [sausagemeat, bulk sausage, ground sausage, sausage mince, bulk pork sausage], parent: sausage, allergens: [gluten, sulfites], strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: usda:07063, gramsPerCup: 225 }
-chorizo: { synonyms: [Spanish chorizo, cured chorizo, chorizo sausage], strictestDiet: omnivore, nutrientRef: ciqual:30316, gramsPerCup: 140, gramsPerPiece: 60, gramsPerUnit: { slice: 4 } }
+chorizo: { synonyms: [Spanish chorizo, cured chorizo, chorizo sausage], allergens: [milk], strictestDiet: omnivore, nutrientRef: ciqual:30316, gramsPerCup: 140, gramsPerPiece: 60, gramsPerUnit: { slice: 4 } }
 mexican-chorizo: { name: Mexican chorizo, synonyms: [fresh chorizo, cooking chorizo, raw chorizo], strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: ciqual:30315, gramsPerCup: 225, gramsPerPiece: 90 }
 smoked-sausage: { plural: smoked sausages, substitutes: [kielbasa, andouille-sausage], allergens: [mustard], strictestDiet: omnivore, nutrientRef: usda:07916, gramsPerCup: 140, gramsPerPiece: 85 }
 kielbasa: { synonyms: [Polish sausage], substitutes: [smoked-sausage], allergens: [mustard], strictestDiet: omnivore, nutrientRef: usda:07970, gramsPerCup: 140, gramsPerPiece: 370 }
 andouille-sausage: { plural: andouille sausages, synonyms: [andouille], substitutes: [smoked-sausage, kielbasa], allergens: [mustard], strictestDiet: omnivore, nutrientRef: usda:07916, gramsPerCup: 140, gramsPerPiece: 85 } # nearest food
-hot-dog: { plural: hot dogs, synonyms: [frankfurter, wiener, frank], allergens: [mustard], strictestDiet: omnivore, nutrientRef: ciqual:30134, gramsPerPiece: 48 }
-cocktail-sausage: { plural: cocktail sausages, synonyms: [little smokies, cocktail frank], allergens: [mustard], strictestDiet: omnivore, nutrientRef: ciqual:30746, gramsPerPiece: 10 }
+hot-dog: { plural: hot dogs, synonyms: [frankfurter, wiener, frank], allergens: [soy, milk, mustard], strictestDiet: omnivore, nutrientRef: ciqual:30134, gramsPerPiece: 48 }
+cocktail-sausage: { plural: cocktail sausages, synonyms: [little smokies, cocktail frank], allergens: [gluten, mustard, sulfites], strictestDiet: omnivore, nutrientRef: ciqual:30746, gramsPerPiece: 10 }
 pepperoni: { substitutes: [salami], allergens: [mustard], strictestDiet: omnivore, nutrientRef: usda:07057, gramsPerCup: 130, gramsPerUnit: { slice: 2 } }
-salami: { synonyms: [Genoa salami, soppressata], substitutes: [pepperoni], strictestDiet: omnivore, nutrientRef: ciqual:30350, gramsPerCup: 130, gramsPerUnit: { slice: 10 } }
-mortadella: { allergens: [nuts], strictestDiet: omnivore, nutrientRef: ciqual:30797, gramsPerUnit: { slice: 15 } }
+salami: { synonyms: [Genoa salami, soppressata], substitutes: [pepperoni], allergens: [milk], strictestDiet: omnivore, nutrientRef: ciqual:30350, gramsPerCup: 130, gramsPerUnit: { slice: 10 } }
+mortadella: { allergens: [milk, nuts], strictestDiet: omnivore, nutrientRef: ciqual:30797, gramsPerUnit: { slice: 15 } }
 black-pudding: { synonyms: [blood sausage], allergens: [gluten], strictestDiet: omnivore }
 
 # Lamb and game
@@ -120,7 +120,7 @@ leg-of-lamb: { plural: legs of lamb, synonyms: [lamb leg, lamb leg steak], paren
 lamb-shoulder: { synonyms: [shoulder of lamb], parent: lamb, strictestDiet: omnivore, rawProtein: whole-meat, nutrientRef: ciqual:21504 }
 lamb-shank: { plural: lamb shanks, parent: lamb, strictestDiet: omnivore, rawProtein: whole-meat }
 ground-lamb: { synonyms: [lamb mince, minced lamb], substitutes: [ground-beef], strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: usda:17224, gramsPerCup: 225 }
-merguez: { synonyms: [merguez sausage], strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: ciqual:30150, gramsPerPiece: 60 }
+merguez: { synonyms: [merguez sausage], allergens: [sulfites], strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: ciqual:30150, gramsPerPiece: 60 }
 goat: { synonyms: [goat meat], strictestDiet: omnivore, rawProtein: whole-meat }
 venison: { strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: ciqual:14006 }
 rabbit: { strictestDiet: omnivore, rawProtein: ground-meat, nutrientRef: ciqual:34001 }

@@ -245,7 +245,7 @@ dragon-fruit: { plural: dragon fruits, synonyms: [pitaya] }
 tofu: { synonyms: [bean curd], allergens: [soy], nutrientRef: ciqual:20904, gramsPerCup: 250 }
 firm-tofu: { parent: tofu, substitutes: [extra-firm-tofu], allergens: [soy], nutrientRef: ciqual:20904, gramsPerCup: 250 }
 extra-firm-tofu: { name: extra-firm tofu, synonyms: [super-firm tofu], parent: tofu, substitutes: [firm-tofu], allergens: [soy], nutrientRef: ciqual:20904, gramsPerCup: 250 }
-smoked-tofu: { parent: tofu, substitutes: [extra-firm-tofu], allergens: [soy], nutrientRef: ciqual:20912, gramsPerCup: 250 }
+smoked-tofu: { parent: tofu, substitutes: [extra-firm-tofu], allergens: [gluten, soy], nutrientRef: ciqual:20912, gramsPerCup: 250 }
 silken-tofu: { synonyms: [soft tofu], allergens: [soy], nutrientRef: ciqual:20906, gramsPerCup: 250 }
 tempeh: { allergens: [soy], nutrientRef: ciqual:20917, gramsPerCup: 166 }
 seitan: { synonyms: [wheat meat], allergens: [gluten, soy], nutrientRef: ciqual:25598, gramsPerCup: 150 }

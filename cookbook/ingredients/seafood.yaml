@@ -36,20 +36,20 @@ salt-cod: { synonyms: [bacalao, dried cod, salted cod], allergens: [fish], stric
 fish-roe: { synonyms: [caviar, salmon roe, tobiko], allergens: [fish], strictestDiet: pescatarian }
 
 # Shellfish
-shrimp: { synonyms: [prawn], allergens: [crustaceans], strictestDiet: pescatarian, rawProtein: seafood, nutrientRef: ciqual:10021, gramsPerCup: 145, gramsPerPiece: 14 }
-jumbo-shrimp: { synonyms: [king prawn, tiger prawn], parent: shrimp, allergens: [crustaceans], strictestDiet: pescatarian, rawProtein: seafood, nutrientRef: ciqual:10021, gramsPerPiece: 22 }
-shell-on-shrimp: { name: shell-on shrimp, synonyms: [shell-on prawn], parent: shrimp, allergens: [crustaceans], strictestDiet: pescatarian, rawProtein: seafood, nutrientRef: ciqual:10021, gramsPerPiece: 22, refusePercent: 15 }
-cooked-shrimp: { synonyms: [cooked prawn], allergens: [crustaceans], strictestDiet: pescatarian, nutrientRef: ciqual:10086, gramsPerCup: 145, gramsPerPiece: 10 }
+shrimp: { synonyms: [prawn], allergens: [crustaceans, sulfites], strictestDiet: pescatarian, rawProtein: seafood, nutrientRef: ciqual:10021, gramsPerCup: 145, gramsPerPiece: 14 }
+jumbo-shrimp: { synonyms: [king prawn, tiger prawn], parent: shrimp, allergens: [crustaceans, sulfites], strictestDiet: pescatarian, rawProtein: seafood, nutrientRef: ciqual:10021, gramsPerPiece: 22 }
+shell-on-shrimp: { name: shell-on shrimp, synonyms: [shell-on prawn], parent: shrimp, allergens: [crustaceans, sulfites], strictestDiet: pescatarian, rawProtein: seafood, nutrientRef: ciqual:10021, gramsPerPiece: 22, refusePercent: 15 }
+cooked-shrimp: { synonyms: [cooked prawn], allergens: [crustaceans, sulfites], strictestDiet: pescatarian, nutrientRef: ciqual:10086, gramsPerCup: 145, gramsPerPiece: 10 }
 scallop: { plural: scallops, allergens: [molluscs], strictestDiet: pescatarian, rawProtein: seafood, nutrientRef: ciqual:10045, gramsPerPiece: 30 }
 sea-scallop: { plural: sea scallops, synonyms: [king scallop], parent: scallop, allergens: [molluscs], strictestDiet: pescatarian, rawProtein: seafood, nutrientRef: ciqual:10045, gramsPerPiece: 30 }
 bay-scallop: { plural: bay scallops, synonyms: [queen scallop], parent: scallop, allergens: [molluscs], strictestDiet: pescatarian, rawProtein: seafood, nutrientRef: ciqual:10045, gramsPerPiece: 6 }
 crabmeat: { synonyms: [crab, crab meat, lump crabmeat, lump crab meat, white crab meat], substitutes: [imitation-crab], allergens: [crustaceans], strictestDiet: pescatarian, nutrientRef: ciqual:10025, gramsPerCup: 135, gramsPerUnit: { can: 125 } }
 crab-leg: { plural: crab legs, synonyms: [king crab leg, snow crab leg], allergens: [crustaceans], strictestDiet: pescatarian, nutrientRef: usda:15137, gramsPerPiece: 240, refusePercent: 45 }
-imitation-crab: { synonyms: [surimi, crab stick, imitation crabmeat], substitutes: [crabmeat], allergens: [gluten, crustaceans, eggs, fish], strictestDiet: pescatarian, nutrientRef: ciqual:26046, gramsPerCup: 140, gramsPerPiece: 17 }
+imitation-crab: { synonyms: [surimi, crab stick, imitation crabmeat], substitutes: [crabmeat], allergens: [gluten, crustaceans, eggs, fish, soy], strictestDiet: pescatarian, nutrientRef: ciqual:26046, gramsPerCup: 140, gramsPerPiece: 17 }
 lobster: { plural: lobsters, synonyms: [lobster meat], allergens: [crustaceans], strictestDiet: pescatarian, rawProtein: seafood, nutrientRef: ciqual:10010, gramsPerPiece: 600, refusePercent: 70 }
-lobster-tail: { plural: lobster tails, parent: lobster, allergens: [crustaceans], strictestDiet: pescatarian, rawProtein: seafood, nutrientRef: ciqual:10010, gramsPerPiece: 140, refusePercent: 35 }
+lobster-tail: { plural: lobster tails, parent: lobster, allergens: [crustaceans, sulfites], strictestDiet: pescatarian, rawProtein: seafood, nutrientRef: ciqual:10010, gramsPerPiece: 140, refusePercent: 35 }
 crawfish: { synonyms: [crayfish, yabby], allergens: [crustaceans], strictestDiet: pescatarian, rawProtein: seafood }
-langoustine: { plural: langoustines, synonyms: [scampi], allergens: [crustaceans], strictestDiet: pescatarian, rawProtein: seafood }
+langoustine: { plural: langoustines, synonyms: [scampi], allergens: [crustaceans, sulfites], strictestDiet: pescatarian, rawProtein: seafood }
 mussel: { plural: mussels, allergens: [molluscs], strictestDiet: pescatarian, rawProtein: seafood, nutrientRef: ciqual:10014, gramsPerPiece: 25, refusePercent: 60 }
 clam: { plural: clams, synonyms: [littleneck clam, cockle, pipi], allergens: [molluscs], strictestDiet: pescatarian, rawProtein: seafood, nutrientRef: ciqual:10017, gramsPerPiece: 50, refusePercent: 80 }
 oyster: { plural: oysters, allergens: [molluscs], strictestDiet: pescatarian, rawProtein: seafood, nutrientRef: ciqual:10011, gramsPerPiece: 100, refusePercent: 85 }

@@ -11,7 +11,7 @@ pink-peppercorn: { plural: pink peppercorns }
 green-peppercorn: { plural: green peppercorns }
 garlic-salt: { nutrientRef: ciqual:11017, gramsPerCup: 210 } # nearest food
 celery-salt: { allergens: [celery], nutrientRef: ciqual:11017, gramsPerCup: 190 } # nearest food
-seasoned-salt: { synonyms: [seasoning salt], nutrientRef: ciqual:11017, gramsPerCup: 190 } # nearest food
+seasoned-salt: { synonyms: [seasoning salt], allergens: [celery], nutrientRef: ciqual:11017, gramsPerCup: 190 } # nearest food
 msg: { name: MSG, synonyms: [monosodium glutamate] }
 
 # Spices
@@ -87,10 +87,10 @@ italian-seasoning: { name: Italian seasoning, synonyms: [Italian herbs, mixed he
 herbes-de-provence: { name: herbes de Provence, substitutes: [italian-seasoning], nutrientRef: ciqual:11038, gramsPerCup: 48 } # nearest food
 bouquet-garni: {}
 poultry-seasoning: { substitutes: [dried-sage], nutrientRef: usda:02034, gramsPerCup: 70 }
-curry-powder: { synonyms: [Madras curry powder], substitutes: [garam-masala], allergens: [mustard], nutrientRef: ciqual:11005, gramsPerCup: 101 }
+curry-powder: { synonyms: [Madras curry powder], substitutes: [garam-masala], allergens: [celery, mustard], nutrientRef: ciqual:11005, gramsPerCup: 101 }
 garam-masala: { substitutes: [curry-powder], nutrientRef: ciqual:11005, gramsPerCup: 101 } # nearest food
 tandoori-masala: { synonyms: [tandoori spice, tandoori seasoning], substitutes: [garam-masala], nutrientRef: ciqual:11005, gramsPerCup: 101 } # nearest food
-chaat-masala: { nutrientRef: usda:02075, gramsPerCup: 130 } # nearest food
+chaat-masala: { allergens: [gluten], nutrientRef: usda:02075, gramsPerCup: 130 } # nearest food
 five-spice-powder: { name: five-spice powder, synonyms: [Chinese five-spice, five-spice, Chinese five-spice powder, "5-spice powder"], nutrientRef: ciqual:11081, gramsPerCup: 100 } # nearest food
 cajun-seasoning: { name: Cajun seasoning, synonyms: [Cajun spice, Creole seasoning, blackening seasoning], substitutes: [old-bay-seasoning], nutrientRef: usda:02075, gramsPerCup: 140 } # nearest food
 old-bay-seasoning: { name: Old Bay seasoning, synonyms: [Old Bay, seafood seasoning], substitutes: [cajun-seasoning], allergens: [celery, mustard], nutrientRef: usda:02075, gramsPerCup: 115 } # nearest food
@@ -100,11 +100,11 @@ jerk-seasoning: { synonyms: [jerk spice, Jamaican jerk seasoning], nutrientRef: 
 lemon-pepper: { synonyms: [lemon pepper seasoning], nutrientRef: usda:02075, gramsPerCup: 135 } # nearest food
 ranch-seasoning: { synonyms: [ranch seasoning mix, ranch dressing mix], allergens: [milk], strictestDiet: vegetarian, nutrientRef: usda:02075, gramsPerCup: 145 } # nearest food
 steak-seasoning: { synonyms: [Montreal steak seasoning], nutrientRef: usda:02075, gramsPerCup: 155 } # nearest food
-barbecue-rub: { synonyms: [BBQ rub, barbecue seasoning, BBQ seasoning, dry rub], allergens: [mustard], nutrientRef: usda:02075, gramsPerCup: 145 } # nearest food
+barbecue-rub: { synonyms: [BBQ rub, barbecue seasoning, BBQ seasoning, dry rub], allergens: [celery, mustard], nutrientRef: usda:02075, gramsPerCup: 145 } # nearest food
 chili-lime-seasoning: { synonyms: [Tajín], nutrientRef: usda:02075, gramsPerCup: 190 } # nearest food
 adobo-seasoning: {}
 everything-bagel-seasoning: { synonyms: [everything seasoning], allergens: [sesame], nutrientRef: ciqual:15010, gramsPerCup: 145 } # nearest food
-zaatar: { name: za'atar, synonyms: [zatar, za'atar seasoning], allergens: [sesame], nutrientRef: ciqual:11038, gramsPerCup: 110 } # nearest food
+zaatar: { name: za'atar, synonyms: [zatar, za'atar seasoning], allergens: [gluten, sesame], nutrientRef: ciqual:11038, gramsPerCup: 110 } # nearest food
 ras-el-hanout: { synonyms: [Moroccan seasoning], substitutes: [baharat, garam-masala], nutrientRef: ciqual:11081, gramsPerCup: 105 } # nearest food
 baharat: { synonyms: [Lebanese seven spice], substitutes: [ras-el-hanout], nutrientRef: ciqual:11081, gramsPerCup: 105 } # nearest food
 berbere: { nutrientRef: usda:02009, gramsPerCup: 128 } # nearest food

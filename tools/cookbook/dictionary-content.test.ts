@@ -1,5 +1,4 @@
 import nutrientTable from '../../cookbook/nutrients.json';
-import { mayContainAllergen } from '../../src/domain/catalog/derive-diet';
 import { loadDictionary } from './load-dictionary';
 
 const { ingredients, errors } = loadDictionary('cookbook');
@@ -21,52 +20,6 @@ test('the dictionary loads without errors', () => {
 
 test('the dictionary has at least 800 ingredients', () => {
   expect(ingredients.length).toBeGreaterThanOrEqual(800);
-});
-
-describe('allergens and diets', () => {
-  test.each([
-    ['soy-sauce', ['gluten', 'soy']],
-    ['worcestershire-sauce', ['fish']],
-    ['pesto', ['nuts', 'milk']],
-    ['chicken-stock', ['celery']],
-    ['white-wine', ['sulfites']],
-    ['mayonnaise', ['eggs']],
-    ['oyster-sauce', ['molluscs']],
-  ])('%s contains %j', (id, expectedAllergens) => {
-    expect(getIngredient(id).allergens).toEqual(expect.arrayContaining(expectedAllergens));
-  });
-
-  test.each([
-    ['celery', 'celery'],
-    ['egg', 'eggs'],
-    ['fish', 'fish'],
-    ['mustard', 'mustard'],
-    ['peanut', 'peanuts'],
-    ['sesame', 'sesame'],
-    ['soy', 'soy'],
-    ['wheat', 'gluten'],
-  ])('every id with the word "%s" declares %s', (word, allergen) => {
-    const undeclaredIds = ingredients
-      .filter(({ id }) => id.split('-').includes(word))
-      .filter((ingredient) => !mayContainAllergen(ingredient, allergen))
-      .map(({ id }) => id);
-    expect(undeclaredIds).toEqual([]);
-  });
-
-  test('every seafood entry declares an allergen', () => {
-    const seafood = ingredients.filter(({ aisle }) => aisle === 'seafood');
-    expect(seafood.filter(({ allergens }) => allergens?.length === 0)).toEqual([]);
-  });
-
-  test.each([
-    ['parmesan', 'omnivore'],
-    ['gelatin', 'omnivore'],
-    ['worcestershire-sauce', 'pescatarian'],
-    ['honey', 'vegetarian'],
-    ['tofu', 'vegan'],
-  ])('the strictest diet that permits %s is %s', (id, expectedDiet) => {
-    expect(getIngredient(id).strictestDiet).toBe(expectedDiet);
-  });
 });
 
 describe('families', () => {

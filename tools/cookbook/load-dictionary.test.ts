@@ -55,12 +55,18 @@ test.each([
   ['kale: {}\nchard: { synonyms: [Kale] }', 'chard: name "kale" is already used by kale'],
   ['dip: { allergens: [milk] }', 'dip: strictestDiet "vegan" contradicts allergen "milk"'],
   ['hen: { rawProtein: poultry }', 'hen: strictestDiet "vegan" contradicts rawProtein "poultry"'],
+  ['celery-root: {}', 'celery-root: allergens lacks "celery", which name "celery root" implies'],
+  ['walnuts: {}', 'walnuts: allergens lacks "nuts", which name "walnuts" implies'],
   ['kale: {}\nkale: {}', 'Map keys must be unique at line 2'],
   ['', 'expected a mapping from ingredient ids to entries'],
 ])('reports the file and cause for %j', (source, expectedCause) => {
   expect(loadFiles({ 'produce.yaml': source }).errors).toContainEqual(
     expect.stringContaining(`ingredients/produce.yaml: ${expectedCause}`),
   );
+});
+
+test.each(['eggplant', 'buckwheat', 'nutmeg'])('infers no allergen from a substring of %s', (id) => {
+  expect(loadFiles({ 'produce.yaml': `${id}: {}` }).errors).toEqual([]);
 });
 
 test('reports a diet that contradicts the aisle', () => {

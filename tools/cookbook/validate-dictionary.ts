@@ -1,6 +1,7 @@
 import type { Aisle, Allergen, RawProtein } from '../../src/domain/catalog/enums';
 import type { Ingredient, IngredientsById } from '../../src/domain/catalog/ingredient';
 import { normalizeText } from '../../src/domain/text/normalize-text';
+import { findUndeclaredAllergens } from './validate-allergens';
 
 type Diet = Ingredient['strictestDiet'];
 type DictionaryError = { ingredient: Ingredient; cause: string };
@@ -30,6 +31,7 @@ export function validateDictionary(ingredients: Ingredient[]): DictionaryError[]
       ...findReferenceErrors(ingredient, ingredientsById),
       ...findParentCycle(ingredient, ingredientsById),
       ...findDietConflicts(ingredient),
+      ...findUndeclaredAllergens(ingredient),
     ].map((cause) => ({ ingredient, cause })),
   );
   return [
