@@ -1,3 +1,4 @@
+import os from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from './test/e2e/support/chromium';
@@ -9,7 +10,7 @@ export default defineConfig({
   testMatch: '*.e2e.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.max(2, os.availableParallelism() - 1),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -14,7 +14,6 @@ import { ConnectScreen } from './screens/connect/connect-screen';
 import { createAppContext } from './state/app-context';
 import { startApp } from './state/start-app';
 import { AppReactContext } from './state/use-app';
-import { Deferred } from './ui/deferred';
 import { AppErrorFallback } from './ui/error-notice';
 import { ColorsContext, DARK_COLORS, LIGHT_COLORS } from './ui/theme';
 import { FONT_SOURCES } from './ui/typography';
@@ -41,9 +40,7 @@ export function createApp(ports: Ports): ComponentType {
                 <StatusBar style="auto" />
                 <ErrorBoundary FallbackComponent={AppErrorFallback}>
                   {status === 'ready' ? <RootNavigator /> : <ConnectScreen />}
-                  <Deferred>
-                    <ToastHost />
-                  </Deferred>
+                  <ToastHost />
                 </ErrorBoundary>
               </WindowLayoutProvider>
             </SafeAreaProvider>

@@ -17,8 +17,7 @@ export const settingsSchema = v.object({
   avoidedAllergens: v.array(v.picklist(ALLERGENS)),
   householdSize: servingsSchema,
   readsStepsAloud: v.boolean(),
-  /** Absent until the user first changes it, which counts as true. */
-  includesSubstitutes: v.optional(v.boolean()),
+  includesSubstitutes: v.optional(v.boolean(), true),
   fryer: fryerProfileSchema,
 });
 export type Settings = v.InferOutput<typeof settingsSchema>;
@@ -30,6 +29,7 @@ export const DEFAULT_SETTINGS: Settings = {
   avoidedAllergens: [],
   householdSize: 2,
   readsStepsAloud: false,
+  includesSubstitutes: true,
   fryer: DEFAULT_FRYER_PROFILE,
 };
 

@@ -4,6 +4,11 @@ import type { StoreApi } from 'zustand/vanilla';
 /** Like `useStore`, but a change made inside `startTransition` renders as part of that transition. */
 export function useTransitionableStore<State>(store: StoreApi<State>): State {
   const [state, setState] = useState(store.getState);
-  useLayoutEffect(() => store.subscribe((nextState) => setState(nextState)), [store]);
+  useLayoutEffect(() => {
+    const copyState = () => setState(store.getState());
+    // `store` can change between the render and this effect.
+    copyState();
+    return store.subscribe(copyState);
+  }, [store]);
   return state;
 }

@@ -1,4 +1,5 @@
-import { useEffect, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useRef } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { useAnnouncement } from './announcement';
@@ -10,14 +11,16 @@ type LiveTextProps = Omit<TextProps, 'children'> & { children: string };
 export function LiveText(props: LiveTextProps) {
   const text = props.children;
   const previousTextRef = useRef(text);
+  const navigation = useContext(NavigationContext);
 
   useEffect(() => {
+    const isOnScreen = navigation?.isFocused() ?? true;
     // iOS has no live regions.
-    if (Platform.OS === 'ios' && text !== previousTextRef.current) {
+    if (Platform.OS === 'ios' && isOnScreen && text !== previousTextRef.current) {
       AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
     }
     previousTextRef.current = text;
-  }, [text]);
+  }, [text, navigation]);
 
   return <Text {...props} aria-live="polite" />;
 }

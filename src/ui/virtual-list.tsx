@@ -17,7 +17,7 @@ const SHARED_PROPS = {
 } as const;
 
 /** Follows `value` in a synchronous render, even if `value` changed in an interruptible one. */
-function useCommittedValue<Value extends object>(value: Value): Value {
+function useCommittedValue<Value extends object | number>(value: Value): Value {
   const [committedValue, setCommittedValue] = useState(value);
   // eslint-disable-next-line react-hooks/set-state-in-effect -- The second render is the purpose.
   useLayoutEffect(() => setCommittedValue(value), [value]);
@@ -26,11 +26,11 @@ function useCommittedValue<Value extends object>(value: Value): Value {
 
 /** A FlashList with the settings that every list in the app shares. */
 export function VirtualList<Item>(props: VirtualListProps<Item>) {
-  // The first render has only the visible rows.
-  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   // FlashList drops the layouts of removed rows while it renders. It throws if one of those rows
   // reports its size before that render is committed.
-  const listProps = useCommittedValue({ drawDistance, ...props });
+  const listProps = useCommittedValue(props);
+  // The first render has only the visible rows.
+  const drawDistance = useCommittedValue(useDeferredValue(DRAW_DISTANCE, 0));
 
-  return <FlashList {...SHARED_PROPS} {...listProps} />;
+  return <FlashList {...SHARED_PROPS} drawDistance={drawDistance} {...listProps} />;
 }

@@ -1,6 +1,7 @@
 import {
   combineAllergens,
   isCompatibleWithDiet,
+  type IngredientDietFacts,
   UNKNOWN_INGREDIENT,
 } from '../../src/domain/catalog/derive-diet';
 import { DIET_TAGS } from '../../src/domain/catalog/enums';
@@ -11,7 +12,7 @@ import type { ReferenceData } from './reference-data';
 /** In the `ingredients` column, represents the contents that vary by brand or by cook. */
 export const UNKNOWN_NAME = 'unknown';
 
-function combineDietFacts(ingredients: (typeof UNKNOWN_INGREDIENT)[]): ChartFood['knownFacts'] {
+function combineDietFacts(ingredients: IngredientDietFacts[]): ChartFood['knownFacts'] {
   return {
     allergens: combineAllergens(ingredients),
     dietTags: DIET_TAGS.filter((tag) =>

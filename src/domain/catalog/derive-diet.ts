@@ -7,19 +7,22 @@ import type { RecipeIngredient } from './recipe';
 const LOW_CARB_MAX_CARBS_G = 15;
 const HIGH_PROTEIN_MIN_PROTEIN_G = 30;
 
-type DietFacts = Pick<Ingredient, 'allergens' | 'strictestDiet'>;
+export type IngredientDietFacts = Pick<Ingredient, 'allergens' | 'strictestDiet'>;
 
-export const UNKNOWN_INGREDIENT: DietFacts = { allergens: null, strictestDiet: 'omnivore' };
+export const UNKNOWN_INGREDIENT: IngredientDietFacts = {
+  allergens: null,
+  strictestDiet: 'omnivore',
+};
 
 /** Unknown allergens count as present. */
 export function mayContainAllergen(
-  { allergens }: Pick<DietFacts, 'allergens'>,
+  { allergens }: Pick<IngredientDietFacts, 'allergens'>,
   allergen: Allergen,
 ): boolean {
   return allergens === null || allergens.includes(allergen);
 }
 
-export function isCompatibleWithDiet(ingredient: DietFacts, tag: DietTag): boolean {
+export function isCompatibleWithDiet(ingredient: IngredientDietFacts, tag: DietTag): boolean {
   const { strictestDiet } = ingredient;
   switch (tag) {
     case 'vegan':
@@ -49,7 +52,7 @@ function isMetByNutrition({ carbsG, proteinG }: Nutrition, tag: DietTag): boolea
 function listDietFacts(
   recipeIngredients: readonly RecipeIngredient[],
   ingredientsById: IngredientsById,
-): DietFacts[] {
+): IngredientDietFacts[] {
   if (recipeIngredients.length === 0) return [UNKNOWN_INGREDIENT];
   return recipeIngredients.map(
     ({ ingredientId }) => ingredientsById.get(ingredientId) ?? UNKNOWN_INGREDIENT,
@@ -57,7 +60,7 @@ function listDietFacts(
 }
 
 /** Returns null if any ingredient's allergens are unknown. */
-export function combineAllergens(ingredients: readonly DietFacts[]): Allergen[] | null {
+export function combineAllergens(ingredients: readonly IngredientDietFacts[]): Allergen[] | null {
   const allergenLists = ingredients.map(({ allergens }) => allergens);
   if (allergenLists.includes(null)) return null;
   const presentAllergens = new Set(allergenLists.flat());

@@ -26,7 +26,6 @@ function suggestFirstDayServings(overrides) {
 
 test.each([
   [{ servings: 2 }, true, 4],
-  [{ servings: 7 }, true, 12],
   [{ servings: 4, isDoublePortion: true }, true, 4],
   [{ servings: 4, isDoublePortion: true }, false, 2],
   [{ servings: 1, isDoublePortion: true }, false, 1],
@@ -35,6 +34,12 @@ test.each([
     servings,
     isDoublePortion,
   });
+});
+
+test('an entry that would need over 12 servings is not doubled', () => {
+  const entry = buildEntry('a', { servings: 7 });
+
+  expect(setDoublePortion(entry, true)).toEqual(entry);
 });
 
 test('a double portion counts twice in the totals', () => {

@@ -16,15 +16,17 @@ export function canDoubleServings(servings: number): boolean {
   return servings * 2 <= MAX_SERVINGS;
 }
 
-/** Also scales `servings`, so that the entry feeds the same number of people. */
+/**
+ * Also scales `servings`, so that the entry feeds the same number of people. An entry with too many
+ * servings to double is returned unchanged.
+ */
 export function setDoublePortion<Entry extends EntryDraft>(
   entry: Entry,
   isDoublePortion: boolean,
 ): Entry {
   if (isDoublePortion === Boolean(entry.isDoublePortion)) return entry;
-  const servings = isDoublePortion
-    ? Math.min(entry.servings * 2, MAX_SERVINGS)
-    : Math.ceil(entry.servings / 2);
+  if (isDoublePortion && !canDoubleServings(entry.servings)) return entry;
+  const servings = isDoublePortion ? entry.servings * 2 : Math.ceil(entry.servings / 2);
   return { ...entry, servings, isDoublePortion };
 }
 
@@ -33,9 +35,7 @@ export function setDoublePortion<Entry extends EntryDraft>(
  * without exceeding the calorie range.
  */
 export function choosePortions(drafts: EntryDraft[], input: PlannerInput): EntryDraft[] {
-  const { weekEntries, recipesById, targets, householdSize } = input;
-  if (!canDoubleServings(householdSize)) return drafts;
-
+  const { weekEntries, recipesById, targets } = input;
   const plannedEntries = weekEntries.filter(({ date }) => date === drafts[0]?.date);
   const { maxKcal } = getKcalRange(targets);
   let closest = { drafts, deviation: Infinity };

@@ -1,6 +1,7 @@
 import { scaleAmount } from '../amounts/scale-amount';
 import type { Amount } from '../amounts/units';
 import type { Recipe } from '../catalog/recipe';
+import { getCookedServings } from '../cooking/cooked-servings';
 import type { ShoppingItem } from './shopping-item';
 
 /** What one recipe needs of one ingredient in one unit. A `qty` of 0 means "no stated amount". */
@@ -13,7 +14,7 @@ export function getLineKey(line: Pick<ShoppingItem, 'recipeId' | 'ingredientId' 
   return `${line.recipeId}\n${line.ingredientId}\n${line.unit ?? ''}`;
 }
 
-/** The ingredients of `recipe` other than water, scaled to `servings`, with distinct keys. */
+/** The ingredients of `recipe` other than water, as cooked for `servings`, with distinct keys. */
 export function getRecipeLines(recipe: Recipe, servings: number): RecipeLine[] {
   const linesByKey = new Map<string, RecipeLine>();
   for (const { ingredientId, name, qty, unit } of recipe.ingredients) {
@@ -22,5 +23,8 @@ export function getRecipeLines(recipe: Recipe, servings: number): RecipeLine[] {
     const key = getLineKey(line);
     linesByKey.set(key, { ...line, qty: qty + (linesByKey.get(key)?.qty ?? 0) });
   }
-  return [...linesByKey.values()].map((line) => scaleAmount(line, servings, recipe.baseServings));
+  const cookedServings = getCookedServings(recipe, servings);
+  return [...linesByKey.values()].map((line) =>
+    scaleAmount(line, cookedServings, recipe.baseServings),
+  );
 }

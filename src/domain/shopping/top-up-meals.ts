@@ -1,5 +1,4 @@
 import type { Recipe } from '../catalog/recipe';
-import { getCookedServings } from '../cooking/cooked-servings';
 import { groupByKey } from '../group-by-key';
 import { indexByLineKey, QTY_EPSILON, topUpLines } from './add-lines';
 import { getLineKey, getRecipeLines, type RecipeLine } from './recipe-lines';
@@ -20,32 +19,10 @@ function getReservations(item: ShoppingItem | undefined): Reservation[] {
   }));
 }
 
-/** Rounds each meal up to whole birds or roasts, and omits a meal that their leftovers cover. */
-function listCookedMeals(meals: readonly Meal[], purchasedItems: ShoppingItem[]): Meal[] {
-  const purchasedEntryIds = new Set(
-    purchasedItems.flatMap(getReservations).map(({ entryId }) => entryId),
-  );
-  // A meal that is already bought goes first, so that it is the one that supplies the leftovers.
-  const sortedMeals = [
-    ...meals.filter(({ entryId }) => purchasedEntryIds.has(entryId)),
-    ...meals.filter(({ entryId }) => !purchasedEntryIds.has(entryId)),
-  ];
-
-  const leftoverServingsByRecipeId = new Map<string, number>();
-  const cookedMeals: Meal[] = [];
-  for (const { entryId, recipe, servings } of sortedMeals) {
-    const missingServings = servings - (leftoverServingsByRecipeId.get(recipe.id) ?? 0);
-    const cookedServings = missingServings > 0 ? getCookedServings(recipe, missingServings) : 0;
-    leftoverServingsByRecipeId.set(recipe.id, cookedServings - missingServings);
-    if (cookedServings > 0) cookedMeals.push({ entryId, recipe, servings: cookedServings });
-  }
-  return cookedMeals;
-}
-
 /** The lines of `meals`, less what has already been bought for each meal. */
 function getUnpurchasedLines(meals: readonly Meal[], purchasedItems: ShoppingItem[]): MealLine[] {
   const purchasedItemsByKey = groupByKey(purchasedItems, getLineKey);
-  return listCookedMeals(meals, purchasedItems).flatMap(({ entryId, recipe, servings }) =>
+  return meals.flatMap(({ entryId, recipe, servings }) =>
     getRecipeLines(recipe, servings).flatMap((line) => {
       const purchases = (purchasedItemsByKey.get(getLineKey(line)) ?? [])
         .flatMap(getReservations)

@@ -66,7 +66,7 @@ export function StepPage({ plan, plannedStep, text, timer }: StepPageProps) {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1 },
-  landscapePage: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxl },
+  landscapePage: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.xxl },
   timer: { alignItems: 'center' },
   portraitTimer: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -32,26 +32,28 @@ export function RecipeDeck({ deck }: { deck: Deck }) {
   const { isLandscape, isShort } = useWindowLayout();
   const [topCard, nextCard] = cards;
   // A card that joins behind the top card mounts after the swipe has responded.
-  const showsNextCard = useDeferredValue(nextCard) === nextCard;
+  const deferredCards = useDeferredValue(cards);
   const minHeight = MIN_CARD_HEIGHT * useFontScale();
   const hasSideButtons = isLandscape && isShort;
   const [announcement, setAnnouncement] = useState('');
 
   function swipeTopCard(action: SwipeAction) {
-    if (!topCard) return;
+    if (!topCard || deck.hasUnrenderedSwipe()) return;
     deck.swipeCard(topCard.id, action);
     const nextText = nextCard ? `Next: ${nextCard.title}.` : 'No cards left.';
     setAnnouncement(`${ACTION_LABELS[action]}. ${nextText}`);
   }
 
   function undoLastSwipe() {
+    if (deck.hasUnrenderedSwipe()) return;
     deck.undoLastSwipe();
     setAnnouncement('Swipe undone.');
   }
 
   // One keyed list, back to front, so that each card animates from one position to the next.
   const stack: { recipe: Recipe; position: CardPosition }[] = [];
-  if (nextCard && showsNextCard) stack.push({ recipe: nextCard, position: 'next' });
+  if (nextCard && deferredCards.includes(nextCard))
+    stack.push({ recipe: nextCard, position: 'next' });
   if (topCard) stack.push({ recipe: topCard, position: 'top' });
   if (undoableSwipe) stack.push({ recipe: undoableSwipe.recipe, position: undoableSwipe.action });
 

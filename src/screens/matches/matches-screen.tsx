@@ -52,7 +52,7 @@ export function MatchesScreen() {
   const app = useApp();
   const isAdvanced = hasAccess(useTier(), 'advanced-matching');
   const runWithAccess = useFeatureGate('advanced-matching');
-  const prefersSubstitutes = useSettings().includesSubstitutes ?? true;
+  const prefersSubstitutes = useSettings().includesSubstitutes;
   const includesSubstitutes = isAdvanced && prefersSubstitutes;
   const { matches, listSuggestions, matchLine } = useMatches(includesSubstitutes);
   const rows = useMemo(() => buildMatchRows(matches), [matches]);

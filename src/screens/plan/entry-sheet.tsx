@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { SlotSelector } from '../../containers/plan/slot-selector';
 import type { PlanEntry, PlanSlot } from '../../domain/plan/plan';
 import { isSameSlot } from '../../domain/plan/plan-entries';
+import { canDoubleServings } from '../../domain/plan/portions';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRecipesById } from '../../state/catalog/selectors';
 import { updateRecipePreferences } from '../../state/cooking/recipe-preferences';
@@ -99,11 +100,13 @@ export function EntrySheet({ entry, startDate, onClose }: EntrySheetProps) {
               onChange={(value) => setEntryServings(app, id, value)}
             />
           </Row>
-          <SwitchRow
-            label="Two servings per person"
-            isOn={isDoublePortion}
-            onChange={(isOn) => setEntryDoublePortion(app, id, isOn)}
-          />
+          {(isDoublePortion || canDoubleServings(servings)) && (
+            <SwitchRow
+              label="Two servings per person"
+              isOn={isDoublePortion}
+              onChange={(isOn) => setEntryDoublePortion(app, id, isOn)}
+            />
+          )}
           <Row wraps>
             {actions.map((action) => (
               <Button key={action.label} {...action} style={styles.action} />

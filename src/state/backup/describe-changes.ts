@@ -58,7 +58,7 @@ function listAllergenLabels({ settings }: BackupData): string[] {
 }
 
 function listOtherSettings({ settings }: BackupData): unknown[] {
-  const { units, tempFirst, householdSize, readsStepsAloud, includesSubstitutes = true } = settings;
+  const { units, tempFirst, householdSize, readsStepsAloud, includesSubstitutes } = settings;
   return [units, tempFirst, householdSize, readsStepsAloud, includesSubstitutes];
 }
 

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
-import type { SwipeAction } from '../../domain/discovery/deck-history';
+import type { DeckHistoryEntry, SwipeAction } from '../../domain/discovery/deck-history';
 import { fillDeck } from '../../domain/discovery/fill-deck';
 import type { SwipedRecipe } from '../../domain/discovery/preference-model';
 import { useCatalog } from '../catalog/selectors';
@@ -11,9 +11,8 @@ import { useTransitionableStore } from '../use-transitionable-store';
 import { recordSwipe, type Swipe, undoSwipe } from './deck-actions';
 import { useEligibleRecipes } from './use-eligible-recipes';
 
-function useDeckCandidates() {
+function useDeckCandidates(history: DeckHistoryEntry[]) {
   const { recipesById } = useCatalog();
-  const history = useTransitionableStore(useApp().stores.deckHistory).items;
   const { eligibleRecipes, blockingRule } = useEligibleRecipes();
 
   const candidates = useMemo(() => {
@@ -34,15 +33,24 @@ function useDeckCandidates() {
 /** The "For You" deck. A card stays in its position until it is swiped or becomes ineligible. */
 export function useDeck() {
   const app = useApp();
-  const { candidates, swipes, blockingRule } = useDeckCandidates();
+  const history = useTransitionableStore(app.stores.deckHistory).items;
+  const { candidates, swipes, blockingRule } = useDeckCandidates(history);
   const pantryIndex = usePantryIndex();
   const [seed] = useState(() => app.ports.system.getRandom());
   const [currentIds, setCurrentIds] = useState<string[]>([]);
   const [lastSwipe, setLastSwipe] = useState<Swipe | null>(null);
 
-  const cards = fillDeck({ currentIds, candidates, swipes, pantryIndex, seed });
+  const cards = useMemo(
+    () => fillDeck({ currentIds, candidates, swipes, pantryIndex, seed }),
+    [currentIds, candidates, swipes, pantryIndex, seed],
+  );
   const cardIds = cards.map(({ id }) => id);
   if (!shallow(cardIds, currentIds)) setCurrentIds(cardIds);
+
+  /** While this is true, `cards` and `undoableSwipe` are out of date. */
+  function hasUnrenderedSwipe(): boolean {
+    return app.stores.deckHistory.getState().items !== history;
+  }
 
   function swipeCard(recipeId: string, action: SwipeAction): void {
     setLastSwipe(recordSwipe(app, recipeId, action));
@@ -60,7 +68,15 @@ export function useDeck() {
   const isUndoable = newestSwipe?.recipe.id === lastSwipe?.recipeId;
   const undoableSwipe = isUndoable ? newestSwipe : undefined;
 
-  return { cards, pantryIndex, blockingRule, undoableSwipe, swipeCard, undoLastSwipe };
+  return {
+    cards,
+    pantryIndex,
+    blockingRule,
+    undoableSwipe,
+    hasUnrenderedSwipe,
+    swipeCard,
+    undoLastSwipe,
+  };
 }
 
 export type Deck = ReturnType<typeof useDeck>;

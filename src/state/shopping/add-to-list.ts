@@ -1,5 +1,4 @@
 import type { Recipe } from '../../domain/catalog/recipe';
-import { getCookedServings } from '../../domain/cooking/cooked-servings';
 import type { PlanEntry } from '../../domain/plan/plan';
 import {
   addLines,
@@ -44,8 +43,7 @@ export function addRecipeToList(app: AppContext, recipe: Recipe, servings: numbe
 /** Tops up `ingredientIds` to what `recipe` needs at the servings last used for it. */
 export function addMissingToList(app: AppContext, recipe: Recipe, ingredientIds: string[]): void {
   const { items } = app.stores.shoppingList.getState();
-  const servings = getCookedServings(recipe, getRecipeServings(app, recipe));
-  const lines = getRecipeLines(recipe, servings).filter((line) =>
+  const lines = getRecipeLines(recipe, getRecipeServings(app, recipe)).filter((line) =>
     ingredientIds.includes(line.ingredientId),
   );
   const nextItems = topUpLines(items, lines, () => createItemMetadata(app));

@@ -3,7 +3,7 @@ import { createTestApp } from '../../../test/support/create-test-app';
 import { buildEntry } from '../../../test/support/plan-builders';
 import { getLineTexts, getListItems } from '../../../test/support/shopping-list';
 import { updateRecipePreferences } from '../cooking/recipe-preferences';
-import { addMissingToList, addPlanEntriesToList } from './add-to-list';
+import { addMissingToList, addPlanEntriesToList, addRecipeToList } from './add-to-list';
 import { setItemsChecked } from './edit-list';
 import { clearCheckedItems } from './remove-from-list';
 
@@ -30,22 +30,27 @@ afterEach(() => jest.useRealTimers());
 test.each([
   [{ sunday: 2 }, '1 whole chicken'],
   [{ sunday: 5 }, '2 whole chickens'],
-  [{ sunday: 2, monday: 2 }, '1 whole chicken'],
-  [{ sunday: 3, monday: 3 }, '2 whole chickens'],
+  [{ sunday: 2, monday: 2 }, '2 whole chickens'],
 ])('planned servings of %j add %s', (servingsByEntryId, expectedText) => {
   addWeek(servingsByEntryId);
 
   expect(getLineTexts(app)).toContain(expectedText);
 });
 
-test('a meal that the leftovers of a bought chicken cover adds nothing', () => {
+test('a chicken that was bought for a meal is not added again', () => {
   addWeek({ sunday: 2 });
   setItemsChecked(app, getListItems(app), true);
   clearCheckedItems(app);
 
-  addWeek({ monday: 2, sunday: 2 });
+  addWeek({ sunday: 3 });
 
   expect(getLineTexts(app)).toEqual([]);
+});
+
+test('a recipe adds its chicken whole', () => {
+  addRecipeToList(app, ROAST_CHICKEN, 5);
+
+  expect(getLineTexts(app)).toContain('2 whole chickens');
 });
 
 test('a missing chicken is added whole', () => {
