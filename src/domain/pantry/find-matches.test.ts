@@ -84,6 +84,18 @@ test('omits recipes that conflict with a diet or have avoided or unknown allerge
   ]);
 });
 
+test.each([
+  [[], 100],
+  [['gluten'], 50],
+])('avoiding %j, English mustard for mustard gives %i%%', (avoidedAllergens, expectedPercent) => {
+  const recipes = [buildRecipeWith(['potato', 'mustard'], { id: 'potatoes' })];
+  const options = { ...BASIC_OPTIONS, restrictions: { dietPrefs: [], avoidedAllergens } };
+
+  expect(getPercents(recipes, ['potato', 'english-mustard'], options)).toEqual([
+    ['potatoes', expectedPercent],
+  ]);
+});
+
 test('adding to the pantry never lowers or removes a match', () => {
   const ingredientIds = shuffledSubarray([...CATALOG.ingredientsById.keys()], {
     minLength: 1,

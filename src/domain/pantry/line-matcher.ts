@@ -26,15 +26,15 @@ function restrictPantryIndex(pantryIndex: PantryIndex, restrictions: Restriction
 export function createLineMatcher(pantryIndex: PantryIndex, options: MatchOptions): LineMatcher {
   const { ingredientsById } = pantryIndex;
   const { isAdvanced, includesSubstitutes, restrictions, lookup } = options;
-  const substituteIndex =
-    isAdvanced && includesSubstitutes ? restrictPantryIndex(pantryIndex, restrictions) : null;
+  const allowedIndex = restrictPantryIndex(pantryIndex, restrictions);
 
   function matchIngredient({ id, substitutes }: Ingredient): IngredientMatch | null {
-    const match = pantryIndex.matchesById.get(id);
+    const match = allowedIndex.matchesById.get(id);
     if (match) return match;
+    if (!isAdvanced || !includesSubstitutes) return null;
 
     for (const substituteId of substitutes) {
-      const substitute = substituteIndex?.matchesById.get(substituteId);
+      const substitute = allowedIndex.matchesById.get(substituteId);
       if (substitute) return { kind: 'substituted', source: substitute.source };
     }
     return null;

@@ -9,7 +9,7 @@ import { EntrySheet } from './entry-sheet';
 import { PlanDay } from './plan-day';
 
 /** The number of planned days that fit on a phone without scrolling. */
-const VISIBLE_DAY_COUNT = 3;
+const VISIBLE_DAY_COUNT = 4;
 
 type WeekGridProps = { startDate: string; weekEntries: PlanEntry[]; onReorder(): void };
 
