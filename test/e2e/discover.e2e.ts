@@ -99,6 +99,19 @@ test('a left swipe records a skip and brings up the card that was behind', async
   expect(await readHistory(page)).toMatchObject([{ recipeId: recipe.id, action: 'skipped' }]);
 });
 
+test('Skip pressed as a swipe ends applies to the next card', async ({ page }) => {
+  await openSwipeableDeck(page);
+  await getButton(page, 'Skip').evaluate((button: HTMLElement) => {
+    window.addEventListener('pointerup', () => setTimeout(() => button.click()), true);
+  });
+
+  await dragElement(page, getTopCard(page), { deltaX: 150 });
+
+  await expect
+    .poll(() => readHistory(page))
+    .toMatchObject([{ action: 'liked' }, { action: 'skipped' }]);
+});
+
 test('a short drag moves the card, which returns without a swipe or a press', async ({ page }) => {
   await openSwipeableDeck(page);
   const start = await getCenter(getTopCard(page));

@@ -1,7 +1,7 @@
 import Heart from '@lucide/icons/icons/heart';
 import Undo2 from '@lucide/icons/icons/undo-2';
 import X from '@lucide/icons/icons/x';
-import { startTransition, useDeferredValue, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Recipe } from '../../domain/catalog/recipe';
@@ -38,14 +38,13 @@ export function RecipeDeck({ deck }: { deck: Deck }) {
   const [announcement, setAnnouncement] = useState('');
 
   function swipeTopCard(action: SwipeAction) {
-    if (!topCard || deck.hasUnrenderedSwipe()) return;
+    if (!topCard) return;
     deck.swipeCard(topCard.id, action);
     const nextText = nextCard ? `Next: ${nextCard.title}.` : 'No cards left.';
     setAnnouncement(`${ACTION_LABELS[action]}. ${nextText}`);
   }
 
   function undoLastSwipe() {
-    if (deck.hasUnrenderedSwipe()) return;
     deck.undoLastSwipe();
     setAnnouncement('Swipe undone.');
   }
@@ -69,8 +68,8 @@ export function RecipeDeck({ deck }: { deck: Deck }) {
           <DeckCard
             key={recipe.id}
             position={position}
-            // The released card is already moving, so its render must not block the frames.
-            onSwipe={(action) => startTransition(() => swipeTopCard(action))}
+            // Not a transition: until its commit, the next input would apply to the swiped card.
+            onSwipe={swipeTopCard}
             onPress={() => navigation.navigate('Recipe', { recipeId: recipe.id })}
           >
             <CardContent recipe={recipe} coverage={getPantryCoverage(recipe, pantryIndex)} />

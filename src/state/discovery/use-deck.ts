@@ -1,18 +1,19 @@
 import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import type { DeckHistoryEntry, SwipeAction } from '../../domain/discovery/deck-history';
+import type { SwipeAction } from '../../domain/discovery/deck-history';
 import { fillDeck } from '../../domain/discovery/fill-deck';
 import type { SwipedRecipe } from '../../domain/discovery/preference-model';
 import { useCatalog } from '../catalog/selectors';
 import { usePantryIndex } from '../pantry/use-pantry-index';
 import { useApp } from '../use-app';
-import { useTransitionableStore } from '../use-transitionable-store';
 import { recordSwipe, type Swipe, undoSwipe } from './deck-actions';
 import { useEligibleRecipes } from './use-eligible-recipes';
 
-function useDeckCandidates(history: DeckHistoryEntry[]) {
+function useDeckCandidates() {
   const { recipesById } = useCatalog();
+  const history = useStore(useApp().stores.deckHistory).items;
   const { eligibleRecipes, blockingRule } = useEligibleRecipes();
 
   const candidates = useMemo(() => {
@@ -33,8 +34,7 @@ function useDeckCandidates(history: DeckHistoryEntry[]) {
 /** The "For You" deck. A card stays in its position until it is swiped or becomes ineligible. */
 export function useDeck() {
   const app = useApp();
-  const history = useTransitionableStore(app.stores.deckHistory).items;
-  const { candidates, swipes, blockingRule } = useDeckCandidates(history);
+  const { candidates, swipes, blockingRule } = useDeckCandidates();
   const pantryIndex = usePantryIndex();
   const [seed] = useState(() => app.ports.system.getRandom());
   const [currentIds, setCurrentIds] = useState<string[]>([]);
@@ -46,11 +46,6 @@ export function useDeck() {
   );
   const cardIds = cards.map(({ id }) => id);
   if (!shallow(cardIds, currentIds)) setCurrentIds(cardIds);
-
-  /** While this is true, `cards` and `undoableSwipe` are out of date. */
-  function hasUnrenderedSwipe(): boolean {
-    return app.stores.deckHistory.getState().items !== history;
-  }
 
   function swipeCard(recipeId: string, action: SwipeAction): void {
     setLastSwipe(recordSwipe(app, recipeId, action));
@@ -68,15 +63,7 @@ export function useDeck() {
   const isUndoable = newestSwipe?.recipe.id === lastSwipe?.recipeId;
   const undoableSwipe = isUndoable ? newestSwipe : undefined;
 
-  return {
-    cards,
-    pantryIndex,
-    blockingRule,
-    undoableSwipe,
-    hasUnrenderedSwipe,
-    swipeCard,
-    undoLastSwipe,
-  };
+  return { cards, pantryIndex, blockingRule, undoableSwipe, swipeCard, undoLastSwipe };
 }
 
 export type Deck = ReturnType<typeof useDeck>;
