@@ -1,3 +1,4 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import {
   type NavigatorScreenParams,
   type ParamListBase,
@@ -18,6 +19,11 @@ export type TabParams = {
   Plan: undefined;
   List: undefined;
 };
+
+export type TabNavigation = Pick<
+  BottomTabBarProps['navigation'],
+  'emit' | 'getState' | 'navigate' | 'preload'
+>;
 
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;

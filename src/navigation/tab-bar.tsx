@@ -1,15 +1,18 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { NavigationState } from '@react-navigation/native';
 import CalendarDays from '@lucide/icons/icons/calendar-days';
 import Compass from '@lucide/icons/icons/compass';
 import Refrigerator from '@lucide/icons/icons/refrigerator';
 import Search from '@lucide/icons/icons/search';
 import ShoppingBasket from '@lucide/icons/icons/shopping-basket';
-import { useLayoutEffect } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LAYOUT_STYLES } from '../ui/layout';
 import { Text } from '../ui/text';
 import { MAX_CONTENT_WIDTH, SPACING, useColors } from '../ui/theme';
 import { useWindowLayout } from '../ui/window-layout';
+import type { TabNavigation } from './routes';
 import { type Tab, type TabBarLayout, TabButton } from './tab-button';
 import { usePreloading } from './use-preloading';
 
@@ -25,28 +28,20 @@ const SIDEBAR_WIDTH = 200;
 /** Leaves room for the two columns of Discover and Plan beside the sidebar. */
 const MIN_SIDEBAR_WINDOW_WIDTH = 1180;
 
-/** Selects the layout for the window, and tells the navigator which edge the bar is on. */
-function useTabBarLayout(descriptors: BottomTabBarProps['descriptors']): TabBarLayout {
+function useTabBarLayout(): TabBarLayout {
   const { width } = useWindowDimensions();
   const { isLandscape } = useWindowLayout();
-
-  useLayoutEffect(() => {
-    const tabBarPosition = isLandscape ? 'left' : 'bottom';
-    for (const { options, navigation } of Object.values(descriptors)) {
-      const currentPosition = options.tabBarPosition ?? 'bottom';
-      if (currentPosition !== tabBarPosition) navigation.setOptions({ tabBarPosition });
-    }
-  }, [descriptors, isLandscape]);
-
   if (!isLandscape) return 'bottom';
   return width >= MIN_SIDEBAR_WINDOW_WIDTH ? 'sidebar' : 'rail';
 }
 
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
-  const layout = useTabBarLayout(descriptors);
+type TabBarProps = { state: NavigationState; navigation: TabNavigation };
+
+function TabBar({ state, navigation }: TabBarProps) {
+  const layout = useTabBarLayout();
   const isAtBottom = layout === 'bottom';
   const colors = useColors();
-  usePreloading(navigation);
+  const insets = useSafeAreaInsets();
 
   const barStyle = {
     backgroundColor: colors.surface,
@@ -78,7 +73,26 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   );
 }
 
+/**
+ * Puts the tab bar below or beside the screens. The navigator's `tabBarPosition` option would
+ * reattach the screens when it changes, which resets their scroll offsets without a scroll event.
+ */
+export function TabFrame({ state, navigation, children }: TabBarProps & { children: ReactNode }) {
+  const { isLandscape } = useWindowLayout();
+  usePreloading(navigation);
+
+  const tabBar = <TabBar state={state} navigation={navigation} />;
+  return (
+    <View style={[LAYOUT_STYLES.fill, isLandscape && styles.horizontalFrame]}>
+      {isLandscape && tabBar}
+      {children}
+      {!isLandscape && tabBar}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  horizontalFrame: { flexDirection: 'row' },
   bottomBar: { alignItems: 'center', borderTopWidth: 1 },
   leftBar: { borderRightWidth: 1 },
   appName: { padding: SPACING.xl, paddingTop: 25, paddingRight: 0 },

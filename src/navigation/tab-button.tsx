@@ -1,4 +1,3 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -7,7 +6,7 @@ import { Icon, type IconData } from '../ui/icon';
 import { Text } from '../ui/text';
 import { RADIUS, SPACING, TAB_BAR_HEIGHT, useColors } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
-import type { TabParams } from './routes';
+import type { TabNavigation, TabParams } from './routes';
 
 export type Tab = { name: keyof TabParams; label: string; icon: IconData };
 export type TabBarLayout = 'bottom' | 'rail' | 'sidebar';
@@ -24,7 +23,7 @@ function useBadgeCount({ name }: Tab): number {
 type TabButtonProps = {
   tab: Tab;
   routeKey: string | undefined;
-  navigation: BottomTabBarProps['navigation'];
+  navigation: TabNavigation;
   layout: TabBarLayout;
   isSelected: boolean;
 };

@@ -6,7 +6,7 @@ import { DiscoverScreen } from '../screens/discover/discover-screen';
 import { LAZY_SCREENS } from './lazy-screens';
 import type { PantryStackParams, TabParams } from './routes';
 import { renderScreenLayout } from './screen-layout';
-import { TabBar } from './tab-bar';
+import { TabFrame } from './tab-bar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 const PantryStack = createNativeStackNavigator<PantryStackParams>();
@@ -25,7 +25,8 @@ export function TabNavigator() {
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={renderScreenLayout}
-      tabBar={(props) => <TabBar {...props} />}
+      layout={(props) => <TabFrame {...props} />}
+      tabBar={() => null}
     >
       <Tabs.Screen name="Discover" component={DiscoverScreen} />
       <Tabs.Screen name="Search" component={LAZY_SCREENS.Search} />

@@ -1,4 +1,3 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
 
 import type { Catalog } from '../domain/catalog/catalog';
@@ -6,8 +5,7 @@ import type { SystemPort } from '../ports/system';
 import { useCatalog } from '../state/catalog/selectors';
 import { useApp } from '../state/use-app';
 import { loadLazyBundle } from './lazy-loading';
-
-type TabNavigation = BottomTabBarProps['navigation'];
+import type { TabNavigation } from './routes';
 
 async function preloadScreens(system: SystemPort, catalog: Catalog, navigation: TabNavigation) {
   await system.waitForPaint();

@@ -65,6 +65,15 @@ test('a list keeps its scroll position while another tab covers it', async ({ pa
   expect(await row.boundingBox()).toEqual(expectedBox);
 });
 
+test('a list keeps its scroll position when the tab bar moves to the side', async ({ page }) => {
+  const row = await scrollSearchList(page);
+
+  await page.setViewportSize({ width: 1280, height: 844 });
+  await page.getByRole('navigation').getByText('Air Fryer Recipe').waitFor();
+
+  await expect(row).toBeInViewport();
+});
+
 test('the other tabs mount out of view without taking the focus', async ({ page }) => {
   await openApp(page, '/search');
   const searchField = page.getByRole('textbox', { name: 'Search recipes' });
