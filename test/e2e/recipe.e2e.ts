@@ -33,6 +33,12 @@ test('acceptance 2: a recipe shows both temperature scales', async ({ page }) =>
   await expect(getFryerPanel(page).getByText('205 °C')).toBeInViewport();
 });
 
+test('a fryer panel without notes ends with its timeline', async ({ page }) => {
+  await openApp(page, '/recipe/r-502');
+
+  await expect(getFryerPanel(page).locator('> *').last()).toContainText('Preheat');
+});
+
 test('the servings last used are remembered', async ({ page }) => {
   await openApp(page, '/recipe/r-101');
   await getButton(page, 'More servings').click();

@@ -13,7 +13,6 @@ import { useSettings } from '../../state/settings';
 import { FryerPanel } from '../../ui/fryer-panel';
 import { FryerReadout } from '../../ui/fryer-readout';
 import { IconText } from '../../ui/icon';
-import { Column, Divider } from '../../ui/layout';
 import { CookTimeline } from './cook-timeline';
 
 export function RecipeFryerPanel({ plan }: { plan: CookPlan }) {
@@ -29,25 +28,22 @@ export function RecipeFryerPanel({ plan }: { plan: CookPlan }) {
         durationText={formatMinutes(recipe.cookMin)}
       />
       <CookTimeline recipe={recipe} />
-      <Divider />
-      <Column gap="sm">
-        {stagesText !== null && <IconText icon={Flame}>{stagesText}</IconText>}
-        {recipe.doneTempF !== null && (
-          <IconText icon={Thermometer}>{formatDonenessLabel(recipe.doneTempF, tempFirst)}</IconText>
-        )}
-        {recipe.waitMin > 0 && (
-          <IconText
-            icon={Hourglass}
-          >{`Plan ahead: ${formatMinutes(recipe.waitMin)} of waiting`}</IconText>
-        )}
-        <BatchSummary plan={plan} />
-        {adjustmentText !== null && (
-          <IconText icon={SlidersHorizontal} color="accent">
-            {adjustmentText}
-          </IconText>
-        )}
-        <FeedbackSummary recipeId={recipe.id} />
-      </Column>
+      {stagesText !== null && <IconText icon={Flame}>{stagesText}</IconText>}
+      {recipe.doneTempF !== null && (
+        <IconText icon={Thermometer}>{formatDonenessLabel(recipe.doneTempF, tempFirst)}</IconText>
+      )}
+      {recipe.waitMin > 0 && (
+        <IconText
+          icon={Hourglass}
+        >{`Plan ahead: ${formatMinutes(recipe.waitMin)} of waiting`}</IconText>
+      )}
+      <BatchSummary plan={plan} />
+      {adjustmentText !== null && (
+        <IconText icon={SlidersHorizontal} color="accent">
+          {adjustmentText}
+        </IconText>
+      )}
+      <FeedbackSummary recipeId={recipe.id} />
     </FryerPanel>
   );
 }
