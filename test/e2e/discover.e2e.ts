@@ -9,7 +9,7 @@ import {
   readStoredState,
   test,
 } from './support/fixtures';
-import { dragElement, getCenter } from './support/gestures';
+import { dragElement, flickElement, getCenter } from './support/gestures';
 
 const TIMESTAMP = '2027-01-01T00:00:00.000Z';
 const { recipes, recipesById } = readBuiltCatalog();
@@ -106,6 +106,18 @@ test('Skip pressed as a swipe ends applies to the next card', async ({ page }) =
   });
 
   await dragElement(page, getTopCard(page), { deltaX: 150 });
+
+  await expect
+    .poll(() => readHistory(page))
+    .toMatchObject([{ action: 'liked' }, { action: 'skipped' }]);
+});
+
+test('the first tap after a flick presses its button', async ({ page }) => {
+  await openSwipeableDeck(page);
+  const { x, y } = await getCenter(getButton(page, 'Skip'));
+
+  await flickElement(page, getTopCard(page), 180);
+  await page.touchscreen.tap(x, y);
 
   await expect
     .poll(() => readHistory(page))

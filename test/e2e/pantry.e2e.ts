@@ -14,6 +14,14 @@ function getMatchCard(page, title) {
   return page.getByRole('group', { name: title, exact: true });
 }
 
+function buildLongPantry() {
+  const ingredientIds = readBuiltCatalog()
+    .ingredients.filter(({ aisle }) => aisle === 'produce')
+    .slice(0, 60)
+    .map(({ id }) => id);
+  return buildPantry(ingredientIds);
+}
+
 test('acceptance 5: chicken and paprika match at 67% with garlic missing', async ({ page }) => {
   await openApp(page, '/pantry');
   await getInput(page).click();
@@ -84,11 +92,7 @@ for (const input of ['touch', 'mouse']) {
 }
 
 test('a row that is reused after a swipe has no offset', async ({ page }) => {
-  const ingredientIds = readBuiltCatalog()
-    .ingredients.filter(({ aisle }) => aisle === 'produce')
-    .slice(0, 60)
-    .map(({ id }) => id);
-  await openApp(page, '/pantry', { stores: { pantry: buildPantry(ingredientIds) } });
+  await openApp(page, '/pantry', { stores: { pantry: buildLongPantry() } });
   const removeButtons = getButton(page, /^Remove /);
 
   await dragElement(page, removeButtons.first().locator('..'), { deltaX: -150, input: 'touch' });
@@ -142,4 +146,21 @@ test('a suggested purchase leads from no matches to some', async ({ page }) => {
   await page.getByRole('button', { name: 'I have it' }).first().click();
 
   await expect(page.getByText(/^\d+%$/).first()).toBeVisible();
+});
+
+test('a vertical touch drag on a row scrolls the pantry', async ({ page }) => {
+  await openApp(page, '/pantry', { stores: { pantry: buildLongPantry() } });
+  const firstLabel = await getButton(page, /^Remove /)
+    .first()
+    .getAttribute('aria-label');
+
+  await dragElement(
+    page,
+    getButton(page, /^Remove /)
+      .nth(8)
+      .locator('..'),
+    { deltaY: -300 },
+  );
+
+  await expect(getButton(page, firstLabel)).not.toBeInViewport();
 });

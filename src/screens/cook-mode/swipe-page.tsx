@@ -1,9 +1,10 @@
 import { MotiView } from 'moti';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 
 import { ScreenScroll } from '../../containers/screen';
+import { HorizontalGestureDetector } from '../../ui/horizontal-gesture-detector';
 import { SPACING } from '../../ui/theme';
 
 const ACTIVATION_DISTANCE = 15;
@@ -23,7 +24,7 @@ export function SwipePage({ onSwipe, children }: SwipePageProps) {
 
   return (
     <ScreenScroll tabIndex={0}>
-      <GestureDetector gesture={pan} touchAction="pan-y">
+      <HorizontalGestureDetector gesture={pan}>
         <View style={styles.page}>
           <MotiView
             from={{ opacity: 0, translateY: 12 }}
@@ -34,7 +35,7 @@ export function SwipePage({ onSwipe, children }: SwipePageProps) {
             {children}
           </MotiView>
         </View>
-      </GestureDetector>
+      </HorizontalGestureDetector>
     </ScreenScroll>
   );
 }

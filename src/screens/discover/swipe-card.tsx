@@ -1,7 +1,7 @@
 import { MotiView } from 'moti';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { HorizontalGestureDetector } from '../../ui/horizontal-gesture-detector';
 import { LAYOUT_STYLES } from '../../ui/layout';
 import { CardButton } from './card-button';
 import { type CardProps, NEXT_CARD_OFFSET } from './card-props';
@@ -78,7 +79,7 @@ export function SwipeCard({ position, onSwipe, onPress, children }: CardProps) {
       aria-hidden={!isTop}
       style={[StyleSheet.absoluteFill, styles.layer, !isTop && styles.inert]}
     >
-      <GestureDetector gesture={panGesture} touchAction="pan-y">
+      <HorizontalGestureDetector gesture={panGesture}>
         <Animated.View style={[LAYOUT_STYLES.fill, dragStyle]}>
           <CardButton disabled={!isTop} onPress={pressUnlessDragged}>
             {children}
@@ -86,7 +87,7 @@ export function SwipeCard({ position, onSwipe, onPress, children }: CardProps) {
           <SwipeLabel action="liked" dragX={dragX} threshold={SWIPE_THRESHOLD} />
           <SwipeLabel action="skipped" dragX={dragX} threshold={-SWIPE_THRESHOLD} />
         </Animated.View>
-      </GestureDetector>
+      </HorizontalGestureDetector>
     </MotiView>
   );
 }

@@ -2,12 +2,13 @@ import Trash from '@lucide/icons/icons/trash';
 import X from '@lucide/icons/icons/x';
 import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { capitalizeText } from '../../domain/text/format-text';
 import { IconButton } from '../../ui/button';
+import { HorizontalGestureDetector } from '../../ui/horizontal-gesture-detector';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -59,12 +60,12 @@ export function PantryRow({ name, isFirst, isLast, onRemove }: PantryRowProps) {
           <Icon icon={Trash} color="danger" />
         </Row>
       )}
-      <GestureDetector gesture={swipe} touchAction="pan-y">
+      <HorizontalGestureDetector gesture={swipe}>
         <Animated.View style={[styles.row, { backgroundColor: colors.surface }, offsetStyle]}>
           <Text style={styles.name}>{capitalizeText(name)}</Text>
           <IconButton icon={X} label={`Remove ${name}`} color="muted" onPress={onRemove} />
         </Animated.View>
-      </GestureDetector>
+      </HorizontalGestureDetector>
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { MAX_KCAL } from '../../domain/discovery/filters';
 import { type BoundIndex, getNearestBoundIndex } from '../../domain/discovery/kcal-range';
+import { HorizontalGestureDetector } from '../../ui/horizontal-gesture-detector';
 import { MIN_TOUCH_SIZE, RADIUS, useColors } from '../../ui/theme';
 import { type BoundControlProps, CalorieThumb, getTrackPercentage } from './calorie-thumb';
 
@@ -46,7 +47,7 @@ export function CalorieSlider({ range, onMoveBound }: Omit<BoundControlProps, 'b
   return (
     // On Android a Modal is outside the app's gesture root.
     <GestureHandlerRootView style={styles.root}>
-      <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)} touchAction="pan-y">
+      <HorizontalGestureDetector gesture={Gesture.Race(panGesture, tapGesture)}>
         <View collapsable={false} style={styles.touchArea}>
           <View
             style={styles.track}
@@ -58,7 +59,7 @@ export function CalorieSlider({ range, onMoveBound }: Omit<BoundControlProps, 'b
             <CalorieThumb range={range} boundIndex={1} onMoveBound={onMoveBound} />
           </View>
         </View>
-      </GestureDetector>
+      </HorizontalGestureDetector>
     </GestureHandlerRootView>
   );
 }

@@ -1,4 +1,5 @@
 const MOVE_STEP_COUNT = 12;
+const FLICK_STEP_SEC = 0.004;
 
 export async function getCenter(locator) {
   await locator.waitFor();
@@ -9,12 +10,12 @@ export async function getCenter(locator) {
 async function createTouchPointer(page) {
   // Playwright has no API for a touch drag.
   const session = await page.context().newCDPSession(page);
-  const dispatchTouch = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const dispatchTouch = (type, touchPoints, timestamp) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
   return {
-    pressAt: (point) => dispatchTouch('touchStart', [point]),
-    moveTo: (point) => dispatchTouch('touchMove', [point]),
-    release: () => dispatchTouch('touchEnd', []),
+    pressAt: (point, timeSec?) => dispatchTouch('touchStart', [point], timeSec),
+    moveTo: (point, timeSec?) => dispatchTouch('touchMove', [point], timeSec),
+    release: (timeSec?) => dispatchTouch('touchEnd', [], timeSec),
   };
 }
 
@@ -40,4 +41,18 @@ export async function dragElement(page, locator, options) {
   }
   await beforeRelease?.();
   await pointer.release();
+}
+
+/** A fast horizontal touch drag. Its timestamps make the velocity independent of the machine. */
+export async function flickElement(page, locator, deltaX) {
+  const pointer = await createTouchPointer(page);
+  const { x, y } = await getCenter(locator);
+  let timeSec = Date.now() / 1000;
+
+  await pointer.pressAt({ x, y }, timeSec);
+  for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
+    timeSec += FLICK_STEP_SEC;
+    await pointer.moveTo({ x: x + (deltaX * step) / MOVE_STEP_COUNT, y }, timeSec);
+  }
+  await pointer.release(timeSec);
 }
