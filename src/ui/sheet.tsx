@@ -1,5 +1,6 @@
 import X from '@lucide/icons/icons/x';
-import type { ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -23,6 +24,10 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isWide = useWindowDimensions().width > MAX_CONTENT_WIDTH.readable;
+  const navigation = useContext(NavigationContext);
+
+  // A Modal would stay above the screen that a link or the browser's Back button opens.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   return (
     <Modal

@@ -85,3 +85,14 @@ test('the other tabs mount out of view without taking the focus', async ({ page 
   await expect(lastTabContent).toBeHidden();
   await expect(searchField).toBeFocused();
 });
+
+test('a sheet closes when the browser navigates away from its screen', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await getButton(page, 'Filters').click();
+  await page.getByRole('dialog').waitFor();
+
+  await page.goBack();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
