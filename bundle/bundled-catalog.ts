@@ -1,4 +1,3 @@
-import chart from '../build/bundled/chart.json';
 import revision from '../build/bundled/revision.json';
 import type { NutrientTable } from '../src/domain/catalog/nutrition';
 import type { ChartFood } from '../src/domain/fryer/chart-food';
@@ -10,7 +9,8 @@ import type { BundledCatalogPort } from '../src/ports/catalog';
  */
 export const bundledCatalog: BundledCatalogPort = {
   revision: String(revision),
-  getChart: () => chart as ChartFood[],
+  // An import would evaluate the chart during start-up.
+  getChart: (): ChartFood[] => require('../build/bundled/chart.json'),
   async loadRecords() {
     const { default: records } = await import('../build/bundled/records.json');
     return JSON.parse((records as { json: string }).json);

@@ -2,7 +2,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentType, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useColorScheme } from 'react-native';
+import { Dimensions, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -18,6 +18,12 @@ import { AppErrorFallback } from './ui/error-notice';
 import { ColorsContext, DARK_COLORS, LIGHT_COLORS } from './ui/theme';
 import { FONT_SOURCES } from './ui/typography';
 import { WindowLayoutProvider } from './ui/window-layout';
+
+/** A browser has no initial metrics, and the provider would render nothing until it has measured. */
+const INITIAL_METRICS = initialWindowMetrics ?? {
+  frame: { x: 0, y: 0, ...Dimensions.get('window') },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
 
 export function createApp(ports: Ports): ComponentType {
   const app = createAppContext(ports);
@@ -35,7 +41,7 @@ export function createApp(ports: Ports): ComponentType {
       <AppReactContext value={app}>
         <ColorsContext value={colors}>
           <GestureRoot style={{ flex: 1, overflow: 'hidden', backgroundColor: colors.background }}>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <SafeAreaProvider initialMetrics={INITIAL_METRICS}>
               <WindowLayoutProvider>
                 <StatusBar style="auto" />
                 <ErrorBoundary FallbackComponent={AppErrorFallback}>

@@ -7,12 +7,33 @@ import { useApp } from '../state/use-app';
 import { loadLazyBundle } from './lazy-loading';
 import type { TabNavigation } from './routes';
 
-async function preloadScreens(system: SystemPort, catalog: Catalog, navigation: TabNavigation) {
+/** Long enough for a painted frame to reach the screen. */
+const BUNDLE_DELAY_MS = 200;
+/** Long enough for a slow phone to mount a tab. React would merge two pending ones into one task. */
+const TAB_DELAY_MS = 700;
+
+type PreloadOptions = {
+  system: SystemPort;
+  catalog: Catalog;
+  navigation: TabNavigation;
+  signal: AbortSignal;
+};
+
+/** Rejects if `signal` has aborted by the end of `delayMs`. */
+async function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
+  await new Promise((resolve) => setTimeout(resolve, delayMs));
+  if (signal.aborted) throw new Error('The signal has aborted.');
+}
+
+async function preloadScreens({ system, catalog, navigation, signal }: PreloadOptions) {
   await system.waitForPaint();
+  await waitForDelay(BUNDLE_DELAY_MS, signal);
   const { buildCatalogIndexes } = await loadLazyBundle();
   await buildCatalogIndexes(catalog);
-  for (const routeName of navigation.getState().routeNames) {
-    await system.waitForPaint();
+
+  const { routeNames, index: focusedIndex } = navigation.getState();
+  for (const routeName of routeNames.filter((_, index) => index !== focusedIndex)) {
+    await waitForDelay(TAB_DELAY_MS, signal);
     navigation.preload(routeName);
   }
 }
@@ -25,6 +46,8 @@ export function usePreloading(navigation: TabNavigation): void {
   const { system } = useApp().ports;
   const catalog = useCatalog();
   useEffect(() => {
-    preloadScreens(system, catalog, navigation).catch(() => {});
+    const controller = new AbortController();
+    preloadScreens({ system, catalog, navigation, signal: controller.signal }).catch(() => {});
+    return () => controller.abort();
   }, [system, catalog, navigation]);
 }

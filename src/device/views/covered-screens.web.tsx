@@ -26,5 +26,6 @@ export function HiddenWhileCovered({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   // Without its own pointerEvents, every element would inherit the value that a tab change sets.
   screen: { pointerEvents: 'auto', contain: 'strict' } as ViewStyle,
-  covered: { contentVisibility: 'hidden' } as ViewStyle,
+  // With content-visibility, each measurement of a covered list's row would lay out its screen.
+  covered: { visibility: 'hidden' } as ViewStyle,
 });
