@@ -2,7 +2,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Picture } from '../device/views/picture';
 import type { Recipe } from '../domain/catalog/recipe';
-import { usePictureSource } from '../state/catalog/selectors';
+import { usePictureRevision, usePictureSource } from '../state/catalog/selectors';
 import { useColorStyle } from '../ui/color-style';
 
 type RecipePictureProps = {
@@ -15,10 +15,16 @@ type RecipePictureProps = {
 /** Decorative, because the recipe's title always accompanies it. */
 export function RecipePicture({ recipe, size, style }: RecipePictureProps) {
   const source = usePictureSource(size === 'full' ? recipe.photoUrl : recipe.thumbnailUrl);
+  const revision = usePictureRevision();
   const colorStyle = useColorStyle({ backgroundColor: 'fill' });
   return (
     <View aria-hidden style={[styles.frame, colorStyle, style]}>
-      <Picture source={source} placeholderUri={recipe.placeholderUri} recyclingKey={recipe.id} />
+      <Picture
+        source={source}
+        placeholderUri={recipe.placeholderUri}
+        recyclingKey={recipe.id}
+        revision={revision}
+      />
     </View>
   );
 }

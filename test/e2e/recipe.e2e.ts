@@ -126,3 +126,16 @@ test('a picture that cannot load shows its blurred placeholder', async ({ page }
     1,
   );
 });
+
+test('a picture that failed to load appears after the next sync', async ({ page }) => {
+  await page.route('**/pictures/**', (route) => route.abort());
+  const pausedSync = new Promise((resolve) => page.route('**/ingredients.json', resolve));
+  await openApp(page, '/recipe/r-101');
+  const images = page.getByRole('main').locator('img');
+  await expect(images.last()).toHaveAttribute('src', /^data:/);
+
+  await page.unroute('**/pictures/**');
+  await (await pausedSync).continue();
+
+  await expect(images.last()).toHaveAttribute('src', /lemon-pepper-wings/);
+});

@@ -6,4 +6,6 @@ export type PictureProps = {
   placeholderUri: string | null;
   /** Identifies the subject, so that a recycled list row never shows its previous picture. */
   recyclingKey: string;
+  /** When this changes, a browser retries a `source` that failed to load. */
+  revision: number;
 };

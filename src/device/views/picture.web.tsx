@@ -12,17 +12,13 @@ const COVER_STYLE: CSSProperties = {
   objectFit: 'cover',
 };
 
-function ImageWithPlaceholder({
-  uri,
-  placeholderUri,
-}: {
-  uri: string | null;
-  placeholderUri: string | null;
-}) {
+type ImageProps = Pick<PictureProps, 'placeholderUri' | 'revision'> & { uri: string | null };
+
+function ImageWithPlaceholder({ uri, placeholderUri, revision }: ImageProps) {
   const imageRef = useRef<HTMLImageElement>(null);
   const [isSlow, setIsSlow] = useState(false);
-  const [hasFailed, setHasFailed] = useState(false);
-  const showsImage = uri !== null && !hasFailed;
+  const [failedRevision, setFailedRevision] = useState<number | null>(null);
+  const showsImage = uri !== null && failedRevision !== revision;
   const showsPlaceholder = placeholderUri !== null && (isSlow || !showsImage);
 
   useEffect(() => {
@@ -40,7 +36,7 @@ function ImageWithPlaceholder({
           ref={imageRef}
           alt=""
           src={uri}
-          onError={() => setHasFailed(true)}
+          onError={() => setFailedRevision(revision)}
           style={COVER_STYLE}
         />
       )}
@@ -49,7 +45,9 @@ function ImageWithPlaceholder({
 }
 
 /** One render and one image, where expo-image takes three renders and two images. */
-export function Picture({ source, placeholderUri }: PictureProps) {
+export function Picture({ source, placeholderUri, revision }: PictureProps) {
   const uri = typeof source === 'number' ? null : (source?.uri ?? null);
-  return <ImageWithPlaceholder key={uri} uri={uri} placeholderUri={placeholderUri} />;
+  return (
+    <ImageWithPlaceholder key={uri} uri={uri} placeholderUri={placeholderUri} revision={revision} />
+  );
 }

@@ -40,6 +40,10 @@ export function useChart(): ChartFood[] {
   return useApp().ports.bundledCatalog.getChart();
 }
 
+export function usePictureRevision(): number {
+  return useStore(useApp().stores.catalog, (state) => state.pictureRevision);
+}
+
 export function usePictureSource(url: string): PictureSource | null {
   const app = useApp();
   // The store's pictureRevision changes when downloaded pictures become available.
