@@ -21,7 +21,7 @@ function meetsKcalTarget({ kcal }: Totals, targets: Targets): boolean {
   return kcal !== null && kcal >= minKcal && kcal <= maxKcal;
 }
 
-function meetsProteinTarget({ proteinG }: Totals, targets: Targets): boolean {
+export function meetsProteinTarget({ proteinG }: Totals, targets: Targets): boolean {
   return targets.proteinG === null || (proteinG !== null && proteinG >= targets.proteinG);
 }
 
